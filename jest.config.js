@@ -1,0 +1,26 @@
+const PACKAGES_SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@exodus',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'jschardet',
+  'pitchy',
+  'react-redux',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!${PACKAGES_SHIPPED_UNCOMPILED.join('|')})`,
+  ],
+  testTimeout: 60_000,
+};

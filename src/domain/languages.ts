@@ -1,0 +1,48 @@
+export interface Language {
+  /** BCP 47. */
+  tag: string;
+  ownName: string;
+  /** ISO 639-2, as video files label their audio tracks. */
+  trackCodes: string[];
+}
+
+export const LANGUAGES: Language[] = [
+  { tag: 'en', ownName: 'English', trackCodes: ['eng'] },
+  { tag: 'zh-Hans', ownName: '简体中文', trackCodes: [] },
+  { tag: 'zh-Hant', ownName: '繁體中文', trackCodes: [] },
+  { tag: 'zh', ownName: '中文', trackCodes: ['zho', 'chi'] },
+  { tag: 'ja', ownName: '日本語', trackCodes: ['jpn'] },
+  { tag: 'ko', ownName: '한국어', trackCodes: ['kor'] },
+  { tag: 'es', ownName: 'Español', trackCodes: ['spa'] },
+  { tag: 'fr', ownName: 'Français', trackCodes: ['fra', 'fre'] },
+  { tag: 'de', ownName: 'Deutsch', trackCodes: ['deu', 'ger'] },
+  { tag: 'pt', ownName: 'Português', trackCodes: ['por'] },
+  { tag: 'it', ownName: 'Italiano', trackCodes: ['ita'] },
+  { tag: 'nl', ownName: 'Nederlands', trackCodes: ['nld', 'dut'] },
+  { tag: 'sv', ownName: 'Svenska', trackCodes: ['swe'] },
+  { tag: 'pl', ownName: 'Polski', trackCodes: ['pol'] },
+  { tag: 'cs', ownName: 'Čeština', trackCodes: ['ces', 'cze'] },
+  { tag: 'hu', ownName: 'Magyar', trackCodes: ['hun'] },
+  { tag: 'ro', ownName: 'Română', trackCodes: ['ron', 'rum'] },
+  { tag: 'tr', ownName: 'Türkçe', trackCodes: ['tur'] },
+  { tag: 'vi', ownName: 'Tiếng Việt', trackCodes: ['vie'] },
+  { tag: 'id', ownName: 'Bahasa Indonesia', trackCodes: ['ind'] },
+  { tag: 'el', ownName: 'Ελληνικά', trackCodes: ['ell', 'gre'] },
+  { tag: 'ru', ownName: 'Русский', trackCodes: ['rus'] },
+  { tag: 'uk', ownName: 'Українська', trackCodes: ['ukr'] },
+  { tag: 'ar', ownName: 'العربية', trackCodes: ['ara'] },
+  { tag: 'fa', ownName: 'فارسی', trackCodes: ['fas', 'per'] },
+  { tag: 'he', ownName: 'עברית', trackCodes: ['heb'] },
+  { tag: 'hi', ownName: 'हिन्दी', trackCodes: ['hin'] },
+  { tag: 'th', ownName: 'ไทย', trackCodes: ['tha'] },
+];
+
+/** Written Chinese is always one of the two scripts, so plain `zh` is for sound. */
+export const NATIVE_LANGUAGES = LANGUAGES.filter(
+  ({ tag }) => tag !== 'en' && tag !== 'zh',
+);
+
+export function languageName(tag: string): string {
+  const language = LANGUAGES.find(candidate => candidate.tag === tag);
+  return language?.ownName ?? tag.toUpperCase();
+}

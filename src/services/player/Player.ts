@@ -1,0 +1,56 @@
+import type { ComponentType } from 'react';
+
+import type { AudioTrack } from '../../domain/films/audioTracks';
+
+export interface PlayerSource {
+  uri: string;
+  /** The lock screen's two rows. */
+  title: string;
+  caption: string;
+}
+
+/** `buffering` is a halt that ends by itself, as after a seek on Android. */
+export type PlayerMotion = 'playing' | 'buffering' | 'paused';
+
+/** Which pair of buttons the iOS lock screen shows. Android shows both. */
+export type LockScreenButtons = 'seconds' | 'lines';
+
+/** There is no event for a seek, whoever made it. */
+export type PlayerEvent =
+  | { type: 'loaded'; audioTracks: AudioTrack[] }
+  | { type: 'tick'; positionMs: number }
+  | { type: 'motion'; motion: PlayerMotion }
+  | { type: 'ended' }
+  | { type: 'failed' }
+  | { type: 'lineButton'; direction: 1 | -1 };
+
+/** Plays one film at a time. It lives outside React and outlasts its screens. */
+export interface Player {
+  /** Draws the picture, filling its parent. Mount one at a time. */
+  Picture: ComponentType;
+  /** Answers with one `loaded` (paused at 0) or with `failed`. */
+  load(source: PlayerSource, onEvent: (event: PlayerEvent) => void): void;
+  /** Stops, lets go of the file and sends no more events. */
+  unload(): void;
+  play(): void;
+  pause(): void;
+  /** Pauses, and resolves once the microphone can safely take over. */
+  giveUpAudio(): Promise<void>;
+  /** Returns before the seek happens, so stale ticks may follow. */
+  seekTo(positionMs: number): void;
+  /** Where the film is now, without waiting for the next tick. */
+  readPositionMs(): number;
+  /** Keeps the pitch, and never starts playback. */
+  setSpeed(speed: number): void;
+  setTickInterval(intervalMs: number): void;
+  selectAudioTrack(id: string): void;
+  /** Plays on behind the lock screen, with these buttons. `null` turns that off. */
+  setBackgroundPlay(buttons: LockScreenButtons | null): void;
+  release(): void;
+}
+
+export interface VideoService {
+  createPlayer(): Player;
+  /** Whether this very phone has a decoder for the file's picture. */
+  canShowPicture(uri: string): Promise<boolean>;
+}

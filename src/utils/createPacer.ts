@@ -1,0 +1,15 @@
+const SLICE_MS = 10;
+
+/**
+ * Long work awaits the returned function between its steps. It gives the
+ * thread away every few milliseconds, so that a loop's time updates get through.
+ */
+export function createPacer(): () => Promise<void> {
+  let sliceStartMs = performance.now();
+
+  return async () => {
+    if (performance.now() - sliceStartMs < SLICE_MS) return;
+    await new Promise(resolve => setTimeout(resolve, 0));
+    sliceStartMs = performance.now();
+  };
+}
