@@ -1,0 +1,28 @@
+/** The first place in an ascending list that holds `value` or more, or else its length. */
+export function firstAtLeast(ascending: number[], value: number): number {
+  let low = 0;
+  let high = ascending.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((ascending[middle] ?? Infinity) < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The place in an ascending list that is nearest to `value`. */
+export function nearestTo(ascending: number[], value: number): number {
+  const after = firstAtLeast(ascending, value);
+  const gapBefore = value - (ascending[after - 1] ?? -Infinity);
+  const gapAfter = (ascending[after] ?? Infinity) - value;
+  return gapBefore < gapAfter ? after - 1 : after;
+}
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Always one of the values, or 0 when there are none. */
+export function median(values: number[]): number {
+  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
+}

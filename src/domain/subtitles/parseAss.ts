@@ -1,0 +1,56 @@
+import type { Entry } from './entry';
+import type { Row } from './rows';
+
+/** Where each field stands in a Dialogue row. */
+interface Columns {
+  start: number;
+  end: number;
+  text: number;
+  count: number;
+}
+
+const STANDARD_COLUMNS: Columns = { start: 1, end: 2, text: 9, count: 10 };
+const FORMAT = /^format ?:/i;
+// Embedded fonts and images are encoded without commas, so they never match.
+const DIALOGUE = /^dialogue ?:[^,]*,/i;
+
+/** Reads ASS and its forerunner SSA. */
+export function parseAss(rows: Row[]): Entry[] {
+  const entries: Entry[] = [];
+  let columns = STANDARD_COLUMNS;
+  for (const { text } of rows) {
+    if (DIALOGUE.test(text)) entries.push(toEntry(fieldsOf(text), columns));
+    else if (FORMAT.test(text)) columns = toColumns(fieldsOf(text)) ?? columns;
+  }
+  return entries;
+}
+
+function fieldsOf(row: string): string[] {
+  return row.slice(row.indexOf(':') + 1).split(',');
+}
+
+/** Null for the Format row of another section, such as the styles. */
+function toColumns(fields: string[]): Columns | null {
+  const names = fields.map(field => field.trim().toLowerCase());
+  const columns = {
+    start: names.indexOf('start'),
+    end: names.indexOf('end'),
+    text: names.indexOf('text'),
+    count: names.length,
+  };
+  return Object.values(columns).includes(-1) ? null : columns;
+}
+
+function toEntry(fields: string[], columns: Columns): Entry {
+  // Only the text can hold commas, so every field too many is part of it.
+  const commaCount = fields.length - columns.count;
+  if (commaCount < 0) return { start: '', end: '', markup: '' };
+
+  const field = (column: number): string =>
+    fields[column > columns.text ? column + commaCount : column] ?? '';
+  return {
+    start: field(columns.start),
+    end: field(columns.end),
+    markup: fields.slice(columns.text, columns.text + commaCount + 1).join(','),
+  };
+}
