@@ -1,0 +1,157 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+
+import type { FileStore } from './FileStore';
+
+const PROGRESS_INTERVAL_MS = 200;
+
+export const phoneFiles: FileStore = {
+  async pick() {
+    const { assets } = await getDocumentAsync({
+      // Subtitle files have no dependable MIME type.
+      type: '*/*',
+      // The picker's own copy would block the main thread for a whole film.
+      copyToCacheDirectory: false,
+    });
+    const picked = assets?.[0];
+    if (!picked) return null;
+
+    return {
+      uri: picked.uri,
+      name: picked.name,
+      sizeBytes: picked.size ?? null,
+      // iOS always hands over a copy, and Android the learner's original.
+      isTemporary: Platform.OS === 'ios',
+    };
+  },
+
+  async readOutside({ uri, sizeBytes }, maxBytes) {
+    const source = new File(uri);
+    // Some Android providers only stream, which suits bytes() but not a handle.
+    if (sizeBytes && sizeBytes <= maxBytes) return source.bytes();
+
+    const handle = source.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(maxBytes);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async bringIn(file, path, onProgress) {
+    const source = new File(file.uri);
+    const target = fileAt(path);
+    // A copy reports no progress, but it writes straight to its target.
+    const report = () => onProgress?.(sizeOfEntry(target));
+    const timer = setInterval(report, PROGRESS_INTERVAL_MS);
+
+    try {
+      await replace(target, file.sizeBytes, () =>
+        file.isTemporary ? source.move(target) : source.copy(target),
+      );
+    } finally {
+      clearInterval(timer);
+    }
+    report();
+  },
+
+  async discard(file) {
+    try {
+      if (file.isTemporary) new File(file.uri).delete();
+    } catch {
+      // It has been moved in, or else the system clears it when space is short.
+    }
+  },
+
+  async write(path, bytes) {
+    const target = fileAt(path);
+    await replace(target, bytes.length, async () => target.write(bytes));
+  },
+
+  async read(path) {
+    return fileAt(path).bytes();
+  },
+
+  async open(path) {
+    const file = fileAt(path);
+    // File.slice would load the whole film.
+    const handle = file.open(FileMode.ReadOnly);
+
+    return {
+      sizeBytes: file.size,
+      async read(start, end) {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      },
+      close: () => handle.close(),
+    };
+  },
+
+  async uriOf(path) {
+    return fileAt(path).uri;
+  },
+
+  async exists(path) {
+    return entryAt(path).exists;
+  },
+
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map(entry => entry.name) : [];
+  },
+
+  async sizeOf(path) {
+    return sizeOfEntry(entryAt(path));
+  },
+
+  async remove(path) {
+    deleteIfThere(entryAt(path));
+  },
+
+  // Paths.availableDiskSpace omits what iOS can purge and counts what Android reserves.
+  freeBytes: () => getFreeDiskStorageAsync(),
+};
+
+/** The library neither notices a short file nor cleans up after a failure. */
+async function replace(
+  target: File,
+  expectedBytes: number | null,
+  fill: () => Promise<void>,
+): Promise<void> {
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  deleteIfThere(target);
+
+  try {
+    await fill();
+    if (expectedBytes !== null && target.size < expectedBytes) {
+      throw new Error(`Wrote ${target.size} of ${expectedBytes} bytes.`);
+    }
+  } catch (error) {
+    deleteIfThere(target);
+    throw error;
+  }
+}
+
+function fileAt(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function folderAt(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+function entryAt(path: string): File | Directory {
+  const folder = folderAt(path);
+  return folder.exists ? folder : fileAt(path);
+}
+
+/** Both platforms give null for a missing file, whatever the types say. */
+function sizeOfEntry(entry: File | Directory): number {
+  return entry.size ?? 0;
+}
+
+function deleteIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}

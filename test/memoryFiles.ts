@@ -1,0 +1,147 @@
+import type {
+  FileStore,
+  OpenFile,
+  OutsideFile,
+} from '../src/services/files/FileStore';
+
+const PLENTY_OF_BYTES = 64e9;
+
+export interface MemoryFiles extends FileStore {
+  /** Queues a file for the picker. With none queued, a pick is cancelled. */
+  offer(
+    name: string,
+    bytes: Uint8Array,
+    overrides?: Partial<OutsideFile>,
+  ): OutsideFile;
+  /** Makes a file as the recorder does. */
+  putTemporary(name: string, bytes: Uint8Array): OutsideFile;
+  /** How many temporary files have been neither brought in nor discarded. */
+  temporaryCount(): number;
+  /** Every file in the app's storage, sorted. */
+  paths(): string[];
+  /** Writing uses this space up and removing gives it back. */
+  setFreeBytes(freeBytes: number): void;
+  /** The next `bringIn` fails halfway. */
+  failNextCopy(): void;
+}
+
+export function createMemoryFiles(): MemoryFiles {
+  const stored = new Map<string, Uint8Array>();
+  const outside = new Map<string, Uint8Array>();
+  const temporaryUris = new Set<string>();
+  const offered: OutsideFile[] = [];
+  let outsideCount = 0;
+  let capacityBytes = PLENTY_OF_BYTES;
+  let shouldFailCopy = false;
+
+  const paths = () => [...stored.keys()].sort();
+  const pathsAt = (path: string) =>
+    paths().filter(other => `${other}/`.startsWith(asFolder(path)));
+  const sizeOf = (path: string) =>
+    pathsAt(path).reduce((sum, other) => sum + find(stored, other).length, 0);
+  const freeBytes = () => capacityBytes - sizeOf('');
+
+  function putOutside(
+    name: string,
+    bytes: Uint8Array,
+    overrides?: Partial<OutsideFile>,
+  ): OutsideFile {
+    outsideCount += 1;
+    const file = {
+      uri: `outside://${outsideCount}/${name}`,
+      name,
+      sizeBytes: bytes.length,
+      isTemporary: false,
+      ...overrides,
+    };
+    outside.set(file.uri, bytes);
+    if (file.isTemporary) temporaryUris.add(file.uri);
+    return file;
+  }
+
+  async function write(path: string, bytes: Uint8Array) {
+    stored.delete(path);
+    if (bytes.length > freeBytes()) throw new Error('No space left.');
+    stored.set(path, new Uint8Array(bytes));
+  }
+
+  async function discard(file: OutsideFile) {
+    if (temporaryUris.delete(file.uri)) outside.delete(file.uri);
+  }
+
+  return {
+    pick: async () => offered.shift() ?? null,
+    readOutside: async (file, maxBytes) =>
+      new Uint8Array(find(outside, file.uri).subarray(0, maxBytes)),
+    async bringIn(file, path, onProgress) {
+      stored.delete(path);
+      const bytes = find(outside, file.uri);
+      onProgress?.(Math.floor(bytes.length / 2));
+      if (shouldFailCopy || bytes.length < (file.sizeBytes ?? 0)) {
+        shouldFailCopy = false;
+        throw new Error('The copy stopped short.');
+      }
+      await write(path, bytes);
+      await discard(file);
+      onProgress?.(bytes.length);
+    },
+    discard,
+
+    write,
+    read: async path => find(stored, path).slice(),
+    open: async path => openBytes(find(stored, path)),
+    uriOf: async path => `memory:///${path}`,
+    exists: async path => pathsAt(path).length > 0,
+    async list(folder) {
+      const names = pathsAt(folder).map(path =>
+        path.slice(asFolder(folder).length).replace(/\/.*/, ''),
+      );
+      return [...new Set(names.filter(Boolean))];
+    },
+    sizeOf: async path => sizeOf(path),
+    remove: async path => pathsAt(path).forEach(other => stored.delete(other)),
+    freeBytes: async () => freeBytes(),
+
+    offer(name, bytes, overrides) {
+      const file = putOutside(name, bytes, overrides);
+      offered.push(file);
+      return file;
+    },
+    putTemporary: (name, bytes) =>
+      putOutside(name, bytes, { isTemporary: true }),
+    temporaryCount: () => temporaryUris.size,
+    paths,
+    setFreeBytes(bytes) {
+      capacityBytes = sizeOf('') + bytes;
+    },
+    failNextCopy() {
+      shouldFailCopy = true;
+    },
+  };
+}
+
+/** Like a phone's file handle, it cannot be read once it is closed. */
+export function openBytes(bytes: Uint8Array): OpenFile {
+  let isClosed = false;
+
+  return {
+    sizeBytes: bytes.length,
+    async read(start, end) {
+      if (isClosed) throw new Error('The file is closed.');
+      return bytes.slice(start, end);
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+}
+
+function asFolder(path: string): string {
+  return path === '' ? '' : `${path}/`;
+}
+
+function find(files: Map<string, Uint8Array>, key: string): Uint8Array {
+  const bytes = files.get(key);
+  if (!bytes) throw new Error(`There is no file at ${key}.`);
+  return bytes;
+}
