@@ -1,0 +1,73 @@
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppState, Dimensions, Linking, Platform } from 'react-native';
+
+import type { Device, Orientation } from './Device';
+
+const TABLET_MIN_SIDE_PT = 600;
+
+const PHONE_LOCKS: Record<Orientation, OrientationLock> = {
+  upright: OrientationLock.PORTRAIT_UP,
+  landscape: OrientationLock.LANDSCAPE,
+  free: OrientationLock.DEFAULT,
+};
+
+export const phoneDevice: Device = {
+  system: Platform.OS === 'ios' ? 'ios' : 'android',
+
+  languageTags: () => getLocales().map(locale => locale.languageTag),
+
+  // It rests only in deep sleep, which a phone does not enter while it plays.
+  nowMs: () => performance.now(),
+
+  keepAwake(isOn) {
+    ignoreRefusal(isOn ? activateKeepAwakeAsync() : deactivateKeepAwake());
+  },
+
+  setOrientation(orientation) {
+    if (!isTablet()) {
+      ignoreRefusal(lockAsync(PHONE_LOCKS[orientation]));
+    } else if (Platform.OS === 'android') {
+      // A folding phone may have been locked while it was shut. An iPad is
+      // left alone, since there even this lock forbids upside down.
+      ignoreRefusal(lockAsync(OrientationLock.DEFAULT));
+    }
+  },
+
+  hapticTick() {
+    // Android's own key tick obeys the touch setting and needs no permission.
+    ignoreRefusal(
+      Platform.OS === 'android'
+        ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+        : Haptics.selectionAsync(),
+    );
+  },
+
+  openSettings: () => ignoreRefusal(Linking.openSettings()),
+
+  hideSplash: () => SplashScreen.hide(),
+
+  // Android reports its permission dialog and file picker exactly as it does
+  // the Home button, so `left` also comes while the app waits for their answer.
+  onLeave(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'inactive') listener('covered');
+      if (state === 'background') listener('left');
+    });
+    return () => subscription.remove();
+  },
+};
+
+/** Goes by the screen, since split view makes a tablet's window narrow. */
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= TABLET_MIN_SIDE_PT;
+}
+
+/** Android refuses these while the app has no activity, and nothing is lost. */
+function ignoreRefusal(request: Promise<void>): void {
+  request.catch(() => {});
+}
