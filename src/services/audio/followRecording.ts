@@ -1,0 +1,77 @@
+import type { AudioRecorder } from 'expo-audio';
+
+import { PEAK_MS } from '../../domain/takes/peaks';
+import { createPeakMeter } from './peakMeter';
+import type { RecorderListener } from './Recorder';
+
+/** iOS may never report the end of a take that was interrupted. */
+const END_REPORT_WAIT_MS = 500;
+
+export interface Recording {
+  /** Resolves to the milliseconds recorded, and rejects if the file is broken. */
+  finish(): Promise<number>;
+}
+
+/** Reports the peaks and the interruption of a recorder that has just started. */
+export function followRecording(
+  native: AudioRecorder,
+  listener: RecorderListener,
+): Recording {
+  const meter = createPeakMeter(peak => listener.onPeak(peak));
+  let isFollowing = true;
+  let isFinishing = false;
+  let isBroken = false;
+
+  // Android measures from one reading to the next, so its first is always zero.
+  native.getStatus();
+
+  const poller = setInterval(() => {
+    meter.add(native.getStatus());
+    // A call sends no event, and on iOS the status can still say "recording".
+    if (!native.isRecording) interrupt();
+  }, PEAK_MS);
+
+  const endReported = new Promise<void>(resolve => {
+    native.addListener('recordingStatusUpdate', ({ hasError }) => {
+      // iOS reports no error when it gives up by itself, as on a full disk.
+      if (hasError || !isFinishing) isBroken = true;
+      resolve();
+      interrupt();
+    });
+  });
+
+  function stopFollowing(): void {
+    isFollowing = false;
+    clearInterval(poller);
+  }
+
+  function interrupt(): void {
+    if (!isFollowing) return;
+    stopFollowing();
+    listener.onInterrupted();
+  }
+
+  return {
+    async finish() {
+      isFinishing = true;
+      stopFollowing();
+      // Stopping zeroes the duration, so the last reading comes first.
+      meter.add(native.getStatus());
+      await native.stop();
+      // On Android a failed stop resolves too, and only the report tells.
+      await waitAtMost(END_REPORT_WAIT_MS, endReported);
+      if (isBroken) throw new Error('The recording could not be written.');
+      return meter.recordedMs();
+    },
+  };
+}
+
+function waitAtMost(limitMs: number, event: Promise<void>): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, limitMs);
+    void event.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}

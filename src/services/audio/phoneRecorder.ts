@@ -1,0 +1,32 @@
+import { AudioModule, type NativeAudioModule } from 'expo-audio';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { createExpoRecorder, type RecordingFiles } from './expoRecorder';
+import type { Recorder } from './Recorder';
+
+const nativeAudio: NativeAudioModule = AudioModule;
+
+const cacheFiles: RecordingFiles = {
+  async describe(uri) {
+    const { name, size } = new File(uri);
+    return { uri, name, sizeBytes: size, isTemporary: true };
+  },
+  remove: uri => deleteQuietly(new File(uri)),
+};
+
+/** Create it once: it starts by clearing any take that a killed app left behind. */
+export function createPhoneRecorder(): Recorder {
+  const recordingsFolder = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+  deleteQuietly(new Directory(Paths.cache, recordingsFolder));
+
+  return createExpoRecorder(nativeAudio.AudioRecorder, cacheFiles);
+}
+
+function deleteQuietly(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {
+    // Either it is not there, or the next launch clears it.
+  }
+}
