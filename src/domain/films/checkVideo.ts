@@ -15,7 +15,6 @@ const EXTENSION = /\.(mp4|m4v|mov)$/i;
 const OPENING_BOXES = ['ftyp', 'moov', 'mdat', 'wide', 'free', 'skip'];
 
 const PICTURE_CODECS = ['H.264', 'HEVC'];
-const ENCRYPTED_TAG = 'encv';
 /** iOS plays these with sound but no picture. */
 const HEVC_TAGS_BLANK_ON_IOS = ['hev1', 'dvhe'];
 
@@ -49,11 +48,7 @@ export function checkPlayable(
   { picture, soundTracks }: VideoFacts,
   system: PhoneSystem,
 ): VideoProblem | null {
-  if (
-    !picture ||
-    !PICTURE_CODECS.includes(picture.codec) ||
-    picture.tag === ENCRYPTED_TAG
-  ) {
+  if (!picture || !PICTURE_CODECS.includes(picture.codec)) {
     return { kind: 'format' };
   }
   if (system === 'ios' && HEVC_TAGS_BLANK_ON_IOS.includes(picture.tag)) {

@@ -42,7 +42,7 @@ export async function inspectVideo(
     }
     return await readFacts(input, await readEditedSeconds(file, boxes));
   } catch {
-    // mediabunny throws plain errors at a damaged index.
+    // mediabunny throws plain errors at a damaged index or an encrypted frame.
     return { kind: 'format' };
   } finally {
     input.dispose();
