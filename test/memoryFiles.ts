@@ -81,6 +81,8 @@ export function createMemoryFiles(): MemoryFiles {
         shouldFailCopy = false;
         throw new Error('The copy stopped short.');
       }
+      // As on a phone, moving a file takes no more space.
+      if (file.isTemporary) capacityBytes += bytes.length;
       await write(path, bytes);
       await discard(file);
       onProgress?.(bytes.length);
