@@ -1,51 +1,58 @@
-import { PitchDetector } from 'pitchy';
-
-import type { Speech } from './speech';
+import { splitIntoBands } from './bands';
+import { loudnessOf } from './loudness';
+import { trackPitch } from './pitch';
+import { within } from './runs';
+import { FRAME_MS, type Speech } from './speech';
 import { quantile } from './statistics';
+import { findVoice } from './voice';
 
-export const ANALYSIS_RATE = 8000;
-const FRAME_MS = 20;
-const HOP = (ANALYSIS_RATE * FRAME_MS) / 1000;
-const MIN_CLARITY = 0.8;
-const GATE_OVER_FLOOR = 3;
+export { ANALYSIS_RATE } from './speech';
 
-export function* analyseSpeechInSteps(
-  samples: Float32Array,
-): Generator<void, Speech> {
-  const detector = PitchDetector.forFloat32Array(2 * HOP);
-  const padded = new Float32Array(samples.length + 2 * HOP);
-  padded.set(samples, HOP);
-  const amplitudes: number[] = [];
-  const heardHz: number[] = [];
-  for (let start = 0; start < samples.length; start += HOP) {
-    const frame = padded.subarray(start, start + 2 * HOP);
-    const [hz, clarity] = detector.findPitch(frame, ANALYSIS_RATE);
-    amplitudes.push(Math.hypot(...frame));
-    heardHz.push(clarity >= MIN_CLARITY ? Math.round(hz) : 0);
-    yield;
-  }
-  const peak = quantile(amplitudes, 1) || 1;
-  const gate = quantile(amplitudes, 0.1) * GATE_OVER_FLOOR;
-  const pitchHz = heardHz.map((hz, i) =>
-    (amplitudes[i] ?? 0) > gate ? hz : 0,
-  );
-  const voiced = pitchHz.map(hz => hz > 0);
-  return {
-    frameMs: FRAME_MS,
-    levels: amplitudes.map(level => Math.round((100 * level) / peak) / 100),
-    pitchHz,
-    voice: voiced.includes(true)
-      ? {
-          startMs: voiced.indexOf(true) * FRAME_MS,
-          endMs: (voiced.lastIndexOf(true) + 1) * FRAME_MS,
-        }
-      : null,
-  };
-}
+/** With no voice to scale to, this keeps a room's hiss from being drawn at full height. */
+const USUAL_VOICE_DB = -20;
+/** One sharp "s" should not set the scale. */
+const TREBLE_PEAK_QUANTILE = 0.95;
 
+/** Analyses mono samples at ANALYSIS_RATE. */
 export function analyseSpeech(samples: Float32Array): Speech {
   const steps = analyseSpeechInSteps(samples);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;
+}
+
+/** Yields after every frame, so that the caller can share the thread with a playing loop. */
+export function* analyseSpeechInSteps(
+  samples: Float32Array,
+): Generator<void, Speech> {
+  const { wholeDb, trebleDb, bass } = yield* splitIntoBands(samples);
+  const loudness = loudnessOf(wholeDb);
+  yield;
+  const pitchHz = yield* trackPitch(bass, loudness);
+  yield;
+  const voice = findVoice(loudness, pitchHz);
+  yield;
+  const fullDb = voice
+    ? Math.max(...within(voice, wholeDb))
+    : Math.max(loudness.peakDb, USUAL_VOICE_DB);
+  const fullTrebleDb = Math.round(
+    quantile(voice ? within(voice, trebleDb) : trebleDb, TREBLE_PEAK_QUANTILE),
+  );
+  yield;
+
+  return {
+    frameMs: FRAME_MS,
+    levels: wholeDb.map(db => levelOf(db - fullDb)),
+    pitchHz: pitchHz.map(Math.round),
+    voice: voice && {
+      startMs: voice.start * FRAME_MS,
+      endMs: voice.end * FRAME_MS,
+    },
+    trebleDb: trebleDb.map(db => Math.round(db) - fullTrebleDb),
+    headroomDb: Math.round(loudness.peakDb - loudness.floorDb),
+  };
+}
+
+function levelOf(db: number): number {
+  return Math.min(1, Math.round(100 * 10 ** (db / 20)) / 100);
 }

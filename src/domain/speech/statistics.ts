@@ -1,9 +1,15 @@
+// Each summary of an empty list is 0.
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 export function mean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+  return sum(values) / (values.length || 1);
 }
 
 export function quantile(values: number[], share: number): number {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   return sorted[Math.round(share * (sorted.length - 1))] ?? 0;
 }
 
@@ -11,8 +17,20 @@ export function median(values: number[]): number {
   return quantile(values, 0.5);
 }
 
+export function covariance(a: number[], b: number[]): number {
+  const [meanA, meanB] = [mean(a), mean(b)];
+  return mean(a.map((value, i) => (value - meanA) * ((b[i] ?? 0) - meanB)));
+}
+
+export function deviation(values: number[]): number {
+  return Math.sqrt(covariance(values, values));
+}
+
+export function standardised(values: number[]): number[] {
+  const [centre, spread] = [mean(values), deviation(values) || 1];
+  return values.map(value => (value - centre) / spread);
+}
+
 export function correlation(a: number[], b: number[]): number {
-  const covariance = (x: number[], y: number[]) =>
-    mean(x.map((value, i) => value * (y[i] ?? 0))) - mean(x) * mean(y);
-  return covariance(a, b) / Math.sqrt(covariance(a, a) * covariance(b, b)) || 0;
+  return covariance(standardised(a), standardised(b));
 }

@@ -1,0 +1,49 @@
+import { createFilter } from './filters';
+import { ANALYSIS_RATE, FRAME_MS } from './speech';
+
+export const SILENCE_DB = -90;
+/** Pitch costs half as much to find at this rate, and is about as accurate. */
+export const BASS_RATE = 4000;
+
+const FRAME_SAMPLES = (ANALYSIS_RATE * FRAME_MS) / 1000;
+const BASS_STRIDE = ANALYSIS_RATE / BASS_RATE;
+const RUMBLE_HZ = 100;
+const BASS_HZ = 500;
+const TREBLE_HZ = 1800;
+
+export interface Bands {
+  /** The loudness of each frame. */
+  wholeDb: number[];
+  trebleDb: number[];
+  /** The part of the sound that carries the pitch, as samples at BASS_RATE. */
+  bass: Float32Array;
+}
+
+export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
+  const cutRumble = createFilter('highPass', RUMBLE_HZ);
+  const keepBass = createFilter('lowPass', BASS_HZ);
+  const keepTreble = createFilter('highPass', TREBLE_HZ);
+  const wholeDb: number[] = [];
+  const trebleDb: number[] = [];
+  const bass = new Float32Array(Math.ceil(samples.length / BASS_STRIDE));
+
+  for (let centre = 0; centre < samples.length; centre += FRAME_SAMPLES) {
+    const start = Math.max(0, centre - FRAME_SAMPLES / 2);
+    const frame = cutRumble(
+      samples.subarray(start, centre + FRAME_SAMPLES / 2),
+    );
+    wholeDb.push(decibelsOf(frame));
+    trebleDb.push(decibelsOf(keepTreble(frame)));
+    bass.set(
+      keepBass(frame).filter((_, i) => i % BASS_STRIDE === 0),
+      start / BASS_STRIDE,
+    );
+    yield;
+  }
+  return { wholeDb, trebleDb, bass };
+}
+
+function decibelsOf(frame: Float32Array): number {
+  const energy = frame.reduce((total, sample) => total + sample * sample, 0);
+  return Math.max(SILENCE_DB, 10 * Math.log10(energy / frame.length));
+}

@@ -1,0 +1,32 @@
+import { SILENCE_DB } from './bands';
+import { type Run, within } from './runs';
+import { quantile } from './statistics';
+
+const FLOOR_QUANTILE = 0.1;
+
+export interface Loudness {
+  framesDb: number[];
+  /** The loudness that each frame shares with both neighbours. A click has none. */
+  heldDb: number[];
+  /** The clip without the digital silence that recorders and encoders pad it with. */
+  recorded: Run;
+  peakDb: number;
+  /** The music or noise that is left between the words. */
+  floorDb: number;
+}
+
+export function loudnessOf(framesDb: number[]): Loudness {
+  const heldDb = framesDb.map((db, i) =>
+    Math.min(framesDb[i - 1] ?? SILENCE_DB, db, framesDb[i + 1] ?? SILENCE_DB),
+  );
+  const recorded = {
+    start: heldDb.findIndex(db => db > SILENCE_DB),
+    end: heldDb.findLastIndex(db => db > SILENCE_DB) + 1,
+  };
+  const peakDb = Math.max(SILENCE_DB, ...heldDb);
+  const floorDb = Math.min(
+    peakDb,
+    quantile(within(recorded, framesDb), FLOOR_QUANTILE),
+  );
+  return { framesDb, heldDb, recorded, peakDb, floorDb };
+}

@@ -1,0 +1,45 @@
+import type { Pair } from './align';
+import { type Delivery, totalMs } from './delivery';
+import { correlation, mean, sum } from './statistics';
+
+/** About a syllable. */
+const BEAT_PAIRS = 10;
+const MIN_HESITATION_MS = 300;
+const MIN_HESITATION_SHARE = 0.15;
+
+/** 1 when the same beats come at the same places, whatever the pace. Other words get about 0.45. */
+export function rhythmLikeness(pairs: Pair[]): number {
+  const likenessIn = (band: 'loudnessDb' | 'trebleDb') =>
+    correlation(
+      pairs.map(pair => pair.original[band]),
+      pairs.map(pair => pair.take[band]),
+    );
+  return (
+    mean([likenessIn('loudnessDb'), likenessIn('trebleDb')]) -
+    mistimedShare(pairs)
+  );
+}
+
+/** Whether the take pauses for clearly longer than the original would at the take's pace. */
+export function hesitates(original: Delivery, take: Delivery): boolean {
+  const expectedMs = (original.pausedMs * take.spokenMs) / original.spokenMs;
+  return (
+    take.pausedMs - expectedMs >=
+    Math.max(MIN_HESITATION_MS, MIN_HESITATION_SHARE * totalMs(take))
+  );
+}
+
+/** The share of the take's time that would have to move to other beats. */
+function mistimedShare(pairs: Pair[]): number {
+  const original = beatShares(pairs.map(pair => pair.original.atMs));
+  const take = beatShares(pairs.map(pair => pair.take.atMs));
+  return sum(take.map((share, i) => Math.max(0, share - (original[i] ?? 0))));
+}
+
+function beatShares(timesMs: number[]): number[] {
+  const beatsMs = timesMs
+    .slice(BEAT_PAIRS)
+    .map((endMs, i) => endMs - (timesMs[i] ?? 0));
+  const allMs = sum(beatsMs);
+  return beatsMs.map(beatMs => beatMs / allMs);
+}
