@@ -1,4 +1,4 @@
-export interface Language {
+interface Language {
   /** BCP 47. */
   tag: string;
   ownName: string;
@@ -38,11 +38,21 @@ export const LANGUAGES: Language[] = [
 ];
 
 /** Written Chinese is always one of the two scripts, so plain `zh` is for sound. */
-export const NATIVE_LANGUAGES = LANGUAGES.filter(
-  ({ tag }) => tag !== 'en' && tag !== 'zh',
+export const NATIVE_LANGUAGES = LANGUAGES.map(({ tag }) => tag).filter(
+  tag => tag !== 'en' && tag !== 'zh',
 );
 
 export function languageName(tag: string): string {
   const language = LANGUAGES.find(candidate => candidate.tag === tag);
   return language?.ownName ?? tag.toUpperCase();
+}
+
+/** The language in a name such as `ferry.ko.srt` or `ferry.spa.ass`. */
+export function languageOfFileName(name: string): string | undefined {
+  const code = name.toLowerCase().split('.').slice(1).at(-2) ?? '';
+  return LANGUAGES.find(
+    ({ tag, trackCodes }) =>
+      NATIVE_LANGUAGES.includes(tag) &&
+      (tag.toLowerCase() === code || trackCodes.includes(code)),
+  )?.tag;
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AudioTrack } from '../../domain/films/audioTracks';
+import type { LockScreenButtons } from '../../domain/films/film';
 
 export interface PlayerSource {
   uri: string;
@@ -11,9 +12,6 @@ export interface PlayerSource {
 
 /** `buffering` is a halt that ends by itself, as after a seek on Android. */
 export type PlayerMotion = 'playing' | 'buffering' | 'paused';
-
-/** Which pair of buttons the iOS lock screen shows. Android shows both. */
-export type LockScreenButtons = 'seconds' | 'lines';
 
 /** There is no event for a seek, whoever made it. */
 export type PlayerEvent =

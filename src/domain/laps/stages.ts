@@ -1,0 +1,38 @@
+import type { SubtitleSlot } from '../lines/tracks';
+
+export const STAGES = [1, 2, 3, 4, 5] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const SUBTITLE_MODES = ['none', 'native', 'english', 'both'] as const;
+export type SubtitleMode = (typeof SUBTITLE_MODES)[number];
+
+export type SubtitlesAtHand = Record<SubtitleSlot, boolean>;
+
+export const MODE_OF_STAGE: Record<Stage, SubtitleMode> = {
+  1: 'none',
+  2: 'native',
+  3: 'english',
+  4: 'english',
+  5: 'none',
+};
+
+export const SLOTS_OF_MODE: Record<SubtitleMode, SubtitleSlot[]> = {
+  none: [],
+  native: ['native'],
+  english: ['english'],
+  both: ['english', 'native'],
+};
+
+export function missingForMode(
+  mode: SubtitleMode,
+  atHand: SubtitlesAtHand,
+): SubtitleSlot | undefined {
+  return SLOTS_OF_MODE[mode].find(slot => !atHand[slot]);
+}
+
+export function missingForStage(
+  stage: Stage,
+  atHand: SubtitlesAtHand,
+): SubtitleSlot | undefined {
+  return missingForMode(MODE_OF_STAGE[stage], atHand);
+}

@@ -1,0 +1,62 @@
+import { lengthOf, type Span } from '../span';
+import { melodyOf } from '../speech/melody';
+import type { Speech } from '../speech/speech';
+import { PEAK_MS, voiceInPeaks } from './peaks';
+import type { Take } from './take';
+
+/** The breath of quiet that is drawn on either side of a voice. */
+export const MARGIN_MS = 100;
+
+/** A voice as it is drawn: from just before it starts, at its own loudness. */
+export interface Trace {
+  frameMs: number;
+  levels: number[];
+  /** In semitones around the speaker's middle. */
+  melody: (number | null)[];
+  /** The time in the clip at which the drawing starts. */
+  startMs: number;
+  voiceMs: number;
+}
+
+export function traceOfSpeech(speech: Speech): Trace {
+  const { frameMs, levels, voice } = speech;
+  return fromVoiceOn(wholeClip(frameMs, levels, melodyOf(speech)), voice);
+}
+
+/** A take is drawn from its metering peaks until it has been analysed. */
+export function traceOfTake({ speech, peaks }: Take): Trace {
+  return speech
+    ? traceOfSpeech(speech)
+    : fromVoiceOn(liveTrace(peaks), voiceInPeaks(peaks));
+}
+
+/** A take that is still growing keeps its start, so that the bars stand still. */
+export function liveTrace(peaks: number[]): Trace {
+  // Until the voice comes, the room's hum must not be blown up to full height.
+  const loudest = voiceInPeaks(peaks) ? Math.max(...peaks) : 1;
+  const levels = peaks.map(peak => peak / loudest);
+  return wholeClip(PEAK_MS, levels, []);
+}
+
+export function wholeClip(
+  frameMs: number,
+  levels: number[],
+  melody: Trace['melody'],
+): Trace {
+  const voiceMs = levels.length * frameMs;
+  return { frameMs, levels, melody, startMs: 0, voiceMs };
+}
+
+function fromVoiceOn(clip: Trace, voice: Span | null): Trace {
+  if (!voice) return clip;
+
+  const firstFrame = Math.round((voice.startMs - MARGIN_MS) / clip.frameMs);
+  const frames = { length: clip.levels.length - firstFrame };
+  return {
+    frameMs: clip.frameMs,
+    levels: Array.from(frames, (_, at) => clip.levels[firstFrame + at] ?? 0),
+    melody: Array.from(frames, (_, at) => clip.melody[firstFrame + at] ?? null),
+    startMs: firstFrame * clip.frameMs,
+    voiceMs: lengthOf(voice),
+  };
+}
