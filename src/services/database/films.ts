@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+
+import type { Film } from '../../domain/films/film';
+import type { Db } from './repository';
+import { films, subtitleFiles, takes } from './schema';
+
+export async function listFilms(db: Db): Promise<Film[]> {
+  return db.select().from(films);
+}
+
+export async function insertFilm(db: Db, film: Film): Promise<void> {
+  await db.insert(films).values(film);
+}
+
+export async function updateFilm(
+  db: Db,
+  id: string,
+  changes: Partial<Film>,
+): Promise<void> {
+  await db.update(films).set(changes).where(eq(films.id, id));
+}
+
+/** Every other row belongs to a film, and goes with it. */
+export async function deleteFilm(db: Db, id: string): Promise<void> {
+  await db.delete(films).where(eq(films.id, id));
+}
+
+/** The path of every file that a row refers to. */
+export async function listFilePaths(db: Db): Promise<string[]> {
+  const rows = await db
+    .select({ path: films.videoPath })
+    .from(films)
+    .unionAll(db.select({ path: subtitleFiles.path }).from(subtitleFiles))
+    .unionAll(db.select({ path: takes.path }).from(takes));
+  return rows.map(row => row.path);
+}

@@ -1,0 +1,75 @@
+import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
+
+import type { LapSession } from '../../domain/laps/session';
+import type { Stage } from '../../domain/laps/stages';
+import type { Db } from './repository';
+import { laps, lapSessions } from './schema';
+
+/** One row a film, with the stage of each of its laps in order. */
+export async function listLaps(
+  db: Db,
+): Promise<{ filmId: string; stages: Stage[] }[]> {
+  const stages = sql`json_group_array(stage order by number)`.mapWith(
+    (json: string) => JSON.parse(json) as Stage[],
+  );
+  return db
+    .select({ filmId: laps.filmId, stages })
+    .from(laps)
+    .groupBy(laps.filmId);
+}
+
+export async function listLatestSessions(db: Db): Promise<LapSession[]> {
+  // The order of insertion, since the phone's clock can be set back.
+  const latest = db
+    .select({ rowid: sql`max(rowid)` })
+    .from(lapSessions)
+    .groupBy(lapSessions.filmId);
+  return db
+    .select()
+    .from(lapSessions)
+    .where(inArray(sql`rowid`, latest));
+}
+
+/** Voids the film's open session, if it has one, and starts this one. */
+export async function insertSession(
+  db: Db,
+  session: LapSession,
+): Promise<void> {
+  const { filmId, status } = lapSessions;
+  await db
+    .update(lapSessions)
+    .set({ status: 'void' })
+    .where(and(eq(filmId, session.filmId), eq(status, 'active')));
+  await db.insert(lapSessions).values(session);
+}
+
+/** A counted session is frozen, so a late save cannot reopen it. */
+export async function updateSession(
+  db: Db,
+  { id, ...session }: LapSession,
+): Promise<void> {
+  await db
+    .update(lapSessions)
+    .set(session)
+    .where(and(eq(lapSessions.id, id), ne(lapSessions.status, 'counted')));
+}
+
+/** Adds the session's lap and freezes the session. */
+export async function insertLap(
+  db: Db,
+  session: LapSession,
+  completedAt: string,
+): Promise<void> {
+  const { id: sessionId, filmId, stage } = session;
+  const [earlier] = await db
+    .select({ count: count() })
+    .from(laps)
+    .where(eq(laps.filmId, filmId));
+  const number = (earlier?.count ?? 0) + 1;
+
+  await db
+    .insert(laps)
+    .values({ filmId, number, stage, sessionId, completedAt })
+    .onConflictDoNothing({ target: laps.sessionId });
+  await updateSession(db, { ...session, status: 'counted' });
+}

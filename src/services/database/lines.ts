@@ -1,0 +1,55 @@
+import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+
+import type { Successors } from '../../domain/lines/changeTracks';
+import type { Masteries, Mastery } from '../../domain/lines/mastery';
+import type { Trim } from '../../domain/lines/trim';
+import type { Db } from './repository';
+import { lines, notes, takes } from './schema';
+
+export interface LineWork {
+  masteries: Masteries;
+  /** By line id. */
+  trims: Record<string, Trim>;
+}
+
+export async function readLineWork(db: Db, filmId: string): Promise<LineWork> {
+  const isTouched = or(ne(lines.mastery, 'new'), isNotNull(lines.trim));
+  const rows = await db
+    .select()
+    .from(lines)
+    .where(and(eq(lines.filmId, filmId), isTouched));
+
+  const work: LineWork = { masteries: {}, trims: {} };
+  for (const { id, mastery, trim } of rows) {
+    work.masteries[id] = mastery;
+    if (trim) work.trims[id] = trim;
+  }
+  return work;
+}
+
+export async function updateLine(
+  db: Db,
+  id: string,
+  changes: { mastery: Mastery } | { trim: Trim },
+): Promise<void> {
+  await db.update(lines).set(changes).where(eq(lines.id, id));
+}
+
+/** Hands takes and notes on to each line's successor, and sets the successors' mastery. */
+export async function handOnLineWork(
+  db: Db,
+  successors: Successors,
+  masteries: Masteries,
+): Promise<void> {
+  const moves = JSON.stringify(Object.fromEntries(successors));
+
+  await db.run(sql`
+    update ${takes} set line_id = move.value ->> 'id'
+    from json_each(${moves}) as move where line_id = move.key`);
+  await db.run(sql`
+    update ${notes} set line_id = move.value ->> 'id', quote = move.value ->> 'english'
+    from json_each(${moves}) as move where line_id = move.key`);
+  await db.run(sql`
+    update ${lines} set mastery = carried.value
+    from json_each(${JSON.stringify(masteries)}) as carried where ${lines.id} = carried.key`);
+}

@@ -1,0 +1,87 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Film } from '../../domain/films/film';
+import {
+  cueId,
+  tracksOnlyIn,
+  type SubtitleFile,
+  type SubtitleTrack,
+  type Tracks,
+} from '../../domain/lines/tracks';
+import { required } from '../../utils/required';
+import { updateFilm } from './films';
+import type { Db } from './repository';
+import { cues, lines, subtitleFiles } from './schema';
+
+export async function readTracks(db: Db, film: Film): Promise<Tracks> {
+  const { englishSubtitleId: englishId, nativeSubtitleId: nativeId } = film;
+  return {
+    english: englishId === null ? null : await readTrack(db, englishId),
+    native: nativeId === null ? null : await readTrack(db, nativeId),
+  };
+}
+
+/** Stores the tracks that the film did not have before, and points the film at them. */
+export async function insertTracks(
+  db: Db,
+  filmId: string,
+  { before, after }: { before: Tracks; after: Tracks },
+): Promise<void> {
+  for (const track of tracksOnlyIn(after, before)) {
+    await insertTrack(db, track);
+    if (track === after.english) await insertLines(db, track);
+  }
+  await updateFilm(db, filmId, {
+    englishSubtitleId: after.english?.id ?? null,
+    nativeSubtitleId: after.native?.id ?? null,
+  });
+}
+
+export async function updateSubtitleFile(
+  db: Db,
+  { id, language, timing, isMatched }: SubtitleFile,
+): Promise<void> {
+  await db
+    .update(subtitleFiles)
+    .set({ language, timing, isMatched })
+    .where(eq(subtitleFiles.id, id));
+}
+
+/** Its cues, lines and takes go too. Its lines' notes become film notes. */
+export async function deleteSubtitleFile(db: Db, id: string): Promise<void> {
+  await db.delete(subtitleFiles).where(eq(subtitleFiles.id, id));
+}
+
+async function readTrack(db: Db, id: string): Promise<SubtitleTrack> {
+  const [file] = await db
+    .select()
+    .from(subtitleFiles)
+    .where(eq(subtitleFiles.id, id));
+  const inOrder = await db
+    .select({ startMs: cues.startMs, endMs: cues.endMs, text: cues.text })
+    .from(cues)
+    .where(eq(cues.subtitleFileId, id))
+    .orderBy(cues.index);
+  return { ...required(file, 'subtitle file'), cues: inOrder };
+}
+
+async function insertTrack(db: Db, track: SubtitleTrack): Promise<void> {
+  const { cues: fileCues, ...file } = track;
+  const rows = fileCues.map((cue, index) => ({
+    ...cue,
+    id: cueId(file, index),
+  }));
+
+  await db.insert(subtitleFiles).values(file);
+  // As one JSON parameter, any number of cues is one statement, unpacked off the JS thread.
+  await db.run(sql`
+    insert into ${cues} (id, subtitle_file_id, "index", start_ms, end_ms, text)
+    select value ->> 'id', ${file.id}, key, value ->> 'startMs', value ->> 'endMs', value ->> 'text'
+    from json_each(${JSON.stringify(rows)})`);
+}
+
+async function insertLines(db: Db, english: SubtitleFile): Promise<void> {
+  await db.run(sql`
+    insert into ${lines} (id, film_id)
+    select id, ${english.filmId} from ${cues} where subtitle_file_id = ${english.id}`);
+}

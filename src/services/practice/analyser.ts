@@ -1,0 +1,73 @@
+import { lengthOf, type Span } from '../../domain/span';
+import {
+  analyseSpeechInSteps,
+  ANALYSIS_RATE,
+} from '../../domain/speech/analyseSpeech';
+import type { Speech } from '../../domain/speech/speech';
+import { createPacer } from '../../utils/createPacer';
+import { createQueue } from '../../utils/createQueue';
+import { openFilmSound, type FilmSound } from '../media/filmSound';
+import type { Services } from '../Services';
+
+export interface FilmClip extends Span {
+  videoPath: string;
+  trackIndex: number;
+}
+
+/** Decodes and analyses sound a little at a time, so that loops keep their timing. */
+export interface Analyser {
+  /** Null if, by its turn, the clip is no longer wanted. */
+  ofClip(clip: FilmClip, isWanted: () => boolean): Promise<Speech | null>;
+  ofTake(path: string): Promise<Speech>;
+  /** Lets go of the film, whose index takes tens of megabytes. */
+  closeFilm(): Promise<void>;
+}
+
+export function createAnalyser({
+  files,
+  decodeAudio,
+}: Pick<Services, 'files' | 'decodeAudio'>): Analyser {
+  const inTurn = createQueue();
+  let film: { videoPath: string; sound: FilmSound } | null = null;
+
+  function closeFilm(): void {
+    film?.sound.close();
+    film = null;
+  }
+
+  async function samplesOf(clip: FilmClip): Promise<Float32Array> {
+    const { videoPath, trackIndex } = clip;
+    if (film?.videoPath !== videoPath) {
+      closeFilm();
+      film = { videoPath, sound: openFilmSound(await files.open(videoPath)) };
+    }
+    const cut = await film.sound.cut(trackIndex, clip);
+    const samples = new Float32Array(sampleCount(lengthOf(clip)));
+    if (!cut) return samples;
+
+    const decoded = await decodeAudio(cut.bytes, ANALYSIS_RATE);
+    const offset = sampleCount(clip.startMs - cut.startMs);
+    return samples.map((_, at) => decoded[at + offset] ?? 0);
+  }
+
+  return {
+    ofClip: (clip, isWanted) =>
+      inTurn(async () => (isWanted() ? analyse(await samplesOf(clip)) : null)),
+    ofTake: async path =>
+      analyse(await decodeAudio(await files.read(path), ANALYSIS_RATE)),
+    closeFilm: () => inTurn(async () => closeFilm()),
+  };
+}
+
+async function analyse(samples: Float32Array): Promise<Speech> {
+  const giveWay = createPacer();
+  const steps = analyseSpeechInSteps(samples);
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    await giveWay();
+  }
+}
+
+function sampleCount(ms: number): number {
+  return Math.round((ms * ANALYSIS_RATE) / 1000);
+}
