@@ -1,0 +1,5 @@
+import * as en from './locales/en';
+
+export type Strings = typeof en;
+
+export const RESOURCES = { en: { translation: { ...en } } };

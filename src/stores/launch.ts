@@ -1,0 +1,60 @@
+import { listFilePaths } from '../services/database/films';
+import { openRepository } from '../services/database/repository';
+import { sweepStrayFiles } from '../services/files/sweepStrayFiles';
+import { createAnalyser } from '../services/practice/analyser';
+import { createPracticePlayer } from '../services/practice/practicePlayer';
+import type { Services } from '../services/Services';
+import { checkVideos, readLibrary } from './library/loadLibrary';
+import { libraryLoaded } from './library/slice';
+import { leaveApp } from './playback/controls';
+import { closePlayer } from './playback/lapPlayer';
+import { loadSettings, settingsLoaded } from './settings';
+import { interruptShadowing } from './shadowing/visit';
+import { createStore, type AppStore, type Tools } from './store';
+
+export interface RunningApp {
+  store: AppStore;
+  tools: Tools;
+  shutDown(): void;
+}
+
+/** Opens the database and builds the store. Files are checked afterwards, unawaited. */
+export async function launch(services: Services): Promise<RunningApp> {
+  const settings = await loadSettings(services);
+  const repository = await openRepository(await services.openDatabase());
+  const library = await repository.read(readLibrary);
+
+  const tools: Tools = {
+    ...services,
+    repository,
+    lapPlayer: services.video.createPlayer(),
+    practicePlayer: createPracticePlayer(services),
+    analyser: createAnalyser(services),
+    sweep: repository
+      .read(listFilePaths)
+      .then(paths => sweepStrayFiles(services.files, paths))
+      // A file that will not go is tried again at the next launch.
+      .catch(() => {}),
+  };
+  const store = createStore(tools);
+  store.dispatch(libraryLoaded(library));
+  store.dispatch(settingsLoaded(settings));
+  void store.dispatch(checkVideos());
+
+  const stopListening = services.device.onLeave(how => {
+    store.dispatch(interruptShadowing());
+    if (how === 'left') store.dispatch(leaveApp());
+  });
+
+  return {
+    store,
+    tools,
+    // Swiping the app away on Android unmounts it and would leave the film playing.
+    shutDown() {
+      stopListening();
+      store.dispatch(closePlayer());
+      tools.lapPlayer.release();
+      tools.practicePlayer.release();
+    },
+  };
+}

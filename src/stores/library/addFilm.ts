@@ -1,0 +1,51 @@
+import { newFilm, type FilmVideo } from '../../domain/films/film';
+import { withTracks } from '../../domain/lines/changeTracks';
+import type { Drafts, Match } from '../../domain/lines/drafts';
+import { NO_TRACKS, tracksOnlyIn } from '../../domain/lines/tracks';
+import { insertFilm } from '../../services/database/films';
+import { insertSession } from '../../services/database/laps';
+import { insertTracks } from '../../services/database/subtitles';
+import type { AsyncThunk } from '../store';
+import { tidyAway, trySaving } from '../trySaving';
+import { freshSession } from './changeFilm';
+import { tracksFromDrafts, writeDrafts } from './draftTracks';
+import { filmAdded } from './slice';
+
+export interface FilmDraft {
+  id: string;
+  title: string;
+  video: FilmVideo;
+  subtitles: Drafts;
+  nativeMatch: Match;
+}
+
+export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
+  return async (dispatch, _, { files, repository }) => {
+    const { id, title, video, subtitles, nativeMatch } = draft;
+    const createdAt = new Date().toISOString();
+    const film = newFilm({ id, title, createdAt, ...video });
+    const session = freshSession(film);
+    const { english = null, native = null } = tracksFromDrafts(subtitles, id);
+    const tracks = { english, native: native && { ...native, ...nativeMatch } };
+
+    const isSaved = await dispatch(
+      trySaving(async () => {
+        await writeDrafts(files, subtitles, tracks);
+        await repository.write(async db => {
+          await insertFilm(db, film);
+          await insertSession(db, session);
+          await insertTracks(db, id, { before: NO_TRACKS, after: tracks });
+        });
+      }),
+    );
+
+    if (isSaved) {
+      const entry = { session, laps: [], isVideoMissing: false };
+      dispatch(filmAdded({ ...entry, film: withTracks(film, tracks) }));
+    } else {
+      const written = tracksOnlyIn(tracks, NO_TRACKS);
+      await dispatch(tidyAway(written.map(track => track.path)));
+    }
+    return isSaved;
+  };
+}

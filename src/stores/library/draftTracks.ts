@@ -1,0 +1,35 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { UNMATCHED, type Drafts } from '../../domain/lines/drafts';
+import { SUBTITLE_SLOTS, type Tracks } from '../../domain/lines/tracks';
+import type { FileStore } from '../../services/files/FileStore';
+import { filePath } from '../../services/files/paths';
+
+/** Gives each draft its id and its place in the film's folder. */
+export function tracksFromDrafts(
+  drafts: Drafts,
+  filmId: string,
+): Partial<Tracks> {
+  const tracks: Partial<Tracks> = {};
+  for (const slot of SUBTITLE_SLOTS) {
+    const draft = drafts[slot];
+    if (!draft) continue;
+    const { name, format, language, cues } = draft;
+    const id = nanoid();
+    const path = filePath(filmId, 'subtitles', { id, name });
+    const file = { id, filmId, name, path, language, format };
+    tracks[slot] = { ...file, ...UNMATCHED, cues };
+  }
+  return tracks;
+}
+
+export async function writeDrafts(
+  files: FileStore,
+  drafts: Drafts,
+  tracks: Tracks,
+): Promise<void> {
+  for (const slot of SUBTITLE_SLOTS) {
+    const [draft, track] = [drafts[slot], tracks[slot]];
+    if (draft && track) await files.write(track.path, draft.bytes);
+  }
+}

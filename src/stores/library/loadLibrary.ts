@@ -1,0 +1,31 @@
+import { listFilms } from '../../services/database/films';
+import { listLaps, listLatestSessions } from '../../services/database/laps';
+import type { Db } from '../../services/database/repository';
+import { required } from '../../utils/required';
+import type { AsyncThunk } from '../store';
+import { videoChecked, type LibraryEntry } from './slice';
+
+export async function readLibrary(db: Db): Promise<LibraryEntry[]> {
+  const films = await listFilms(db);
+  const sessions = await listLatestSessions(db);
+  const laps = await listLaps(db);
+
+  return films.map(film => ({
+    film,
+    session: required(
+      sessions.find(session => session.filmId === film.id),
+      'session for a film',
+    ),
+    laps: laps.find(({ filmId }) => filmId === film.id)?.stages ?? [],
+    isVideoMissing: false,
+  }));
+}
+
+export function checkVideos(): AsyncThunk {
+  return async (dispatch, getState, { files }) => {
+    for (const { film } of Object.values(getState().library)) {
+      const isMissing = !(await files.exists(film.videoPath));
+      dispatch(videoChecked({ filmId: film.id, isMissing }));
+    }
+  };
+}

@@ -1,0 +1,37 @@
+import type { PickedSubtitles } from '../../domain/lines/drafts';
+import { MAX_SUBTITLE_BYTES } from '../../domain/subtitles/limits';
+import {
+  readSubtitles,
+  type SubtitleProblem,
+} from '../../domain/subtitles/readSubtitles';
+import type { AsyncThunk } from '../store';
+
+export interface RefusedSubtitles {
+  name: string;
+  problem: SubtitleProblem | 'unreadable';
+}
+
+/** Opens the picker and reads the file. Resolves to null if the learner cancels. */
+export function pickSubtitles(): AsyncThunk<
+  PickedSubtitles | RefusedSubtitles | null
+> {
+  return async (_, __, { files }) => {
+    const file = await files.pick();
+    if (!file) return null;
+
+    const { name, sizeBytes } = file;
+    try {
+      if ((sizeBytes ?? 0) > MAX_SUBTITLE_BYTES) {
+        return { name, problem: 'tooLarge' };
+      }
+      // One byte over the limit shows that a file of unknown size is too large.
+      const bytes = await files.readOutside(file, MAX_SUBTITLE_BYTES + 1);
+      const { problem, ...reading } = readSubtitles(bytes);
+      return problem ? { name, problem } : { name, bytes, ...reading };
+    } catch {
+      return { name, problem: 'unreadable' };
+    } finally {
+      await files.discard(file);
+    }
+  };
+}

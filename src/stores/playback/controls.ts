@@ -1,0 +1,86 @@
+import { missedPositionMs } from '../../domain/laps/progress';
+import {
+  afterSeek,
+  afterUndo,
+  isAtEnd,
+  opensNextLap,
+} from '../../domain/laps/viewing';
+import { spanBeside } from '../../domain/lines/timeline';
+import { selectLines } from '../openFilm/selectors';
+import type { Thunk } from '../store';
+import { startNextLap } from './lapPlayer';
+import { backToLap, loopLine } from './loop';
+import { saveProgress } from './saving';
+import { selectPlayback, selectViewing } from './selectors';
+import { catchUp, cuePlayer, pause, play, showViewing } from './transport';
+
+const SKIP_MS = 10_000;
+
+export function togglePlay(): Thunk {
+  return (dispatch, getState) => {
+    dispatch(catchUp());
+    dispatch(selectPlayback(getState()).isPlaying ? pause() : play());
+  };
+}
+
+/** Seeks in the lap, leaving any loop first. `target` gets the lap's exact position. */
+export function seekLap(target: (fromMs: number) => number): Thunk {
+  return (dispatch, getState, { device }) => {
+    dispatch(catchUp());
+    dispatch(backToLap());
+    const before = selectViewing(getState());
+    const toMs = target(before.playhead.positionMs);
+    const after = afterSeek(before, toMs, device.nowMs());
+    if (opensNextLap(before, after)) return void dispatch(startNextLap());
+
+    dispatch(showViewing(after));
+    dispatch(cuePlayer());
+    if (isAtEnd(after)) dispatch(pause());
+    else void dispatch(saveProgress());
+  };
+}
+
+export function skipSeconds(direction: 1 | -1): Thunk {
+  return seekLap(fromMs => fromMs + direction * SKIP_MS);
+}
+
+/** Moves the loop if there is one, and otherwise the lap. */
+export function stepLine(direction: 1 | -1): Thunk {
+  return (dispatch, getState) => {
+    dispatch(catchUp());
+    const { loop, viewing } = selectPlayback(getState());
+    const lines = selectLines(getState());
+
+    if (loop) {
+      const line = lines[lines.indexOf(loop.line) + direction];
+      if (line) dispatch(loopLine(line));
+    } else {
+      const line = spanBeside(lines, viewing.playhead.positionMs, direction);
+      if (line) dispatch(seekLap(() => line.startMs));
+    }
+  };
+}
+
+export function undoSkip(): Thunk {
+  return (dispatch, getState) => {
+    dispatch(backToLap());
+    dispatch(showViewing(afterUndo(selectViewing(getState()))));
+    dispatch(cuePlayer());
+    void dispatch(saveProgress());
+  };
+}
+
+export function watchMissed(): Thunk {
+  return (dispatch, getState) => {
+    const { session, durationMs } = selectViewing(getState());
+    dispatch(seekLap(() => missedPositionMs(session, durationMs)));
+    dispatch(play());
+  };
+}
+
+export function leaveApp(): Thunk {
+  return (dispatch, getState) => {
+    const { playback } = getState();
+    if (playback?.isPlaying && !playback.isAudioOnly) dispatch(togglePlay());
+  };
+}

@@ -1,0 +1,65 @@
+import { chooseTrack, type AudioTrack } from '../../domain/films/audioTracks';
+import { SLOTS_OF_MODE } from '../../domain/laps/stages';
+import { isAtEnd, type Viewing } from '../../domain/laps/viewing';
+import { lastStartedIndex, textAt } from '../../domain/lines/timeline';
+import type { SubtitleSlot } from '../../domain/lines/tracks';
+import { required } from '../../utils/required';
+import {
+  selectCues,
+  selectFilm,
+  selectLaps,
+  selectLines,
+} from '../openFilm/selectors';
+import type { State } from '../store';
+import type { Playback } from './slice';
+
+export const selectPlayback = (state: State): Playback =>
+  required(state.playback, 'open Player');
+
+export const selectViewing = (state: State): Viewing =>
+  selectPlayback(state).viewing;
+
+export const selectShown = (state: State): Viewing =>
+  selectPlayback(state).shown;
+
+export function selectLapNumber(state: State): number {
+  const isCounted = selectViewing(state).session.status === 'counted';
+  return selectLaps(state).length + (isCounted ? 0 : 1);
+}
+
+export function selectHasEnded(state: State): boolean {
+  const { viewing, loop } = selectPlayback(state);
+  return isAtEnd(viewing) && !loop;
+}
+
+/** A loop's speed is its own. */
+export function selectSpeed(state: State): number {
+  const { viewing, loop } = selectPlayback(state);
+  return (loop ?? viewing).speed;
+}
+
+export function selectAudioTrack(state: State): AudioTrack | undefined {
+  const { audioTracks } = selectPlayback(state);
+  return chooseTrack(audioTracks, selectFilm(state).audioTrackId);
+}
+
+/** The line that is looping, or else the last one to have started; -1 before the first. */
+export function selectCurrentLineIndex(state: State): number {
+  const { viewing, loop } = selectPlayback(state);
+  const lines = selectLines(state);
+  return loop
+    ? lines.indexOf(loop.line)
+    : lastStartedIndex(lines, viewing.playhead.positionMs);
+}
+
+/** Null for a track that is off. */
+export function selectSubtitle(
+  state: State,
+  slot: SubtitleSlot,
+): string | null {
+  const { viewing, loop, subtitleMode } = selectPlayback(state);
+  if (!SLOTS_OF_MODE[subtitleMode].includes(slot)) return null;
+  return loop
+    ? loop.line[slot]
+    : textAt(selectCues(state)[slot], viewing.playhead.positionMs);
+}

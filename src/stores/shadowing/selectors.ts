@@ -1,0 +1,54 @@
+import { trackToDraw } from '../../domain/films/checkVideo';
+import { trackToPlay } from '../../domain/films/trackToPlay';
+import type { PhoneSystem } from '../../domain/films/video';
+import { lengthOf, type Span } from '../../domain/span';
+import type { Speech } from '../../domain/speech/speech';
+import { MAX_TAKE_MS, type Take } from '../../domain/takes/take';
+import type { FilmClip } from '../../services/practice/analyser';
+import { selectOpenEntry } from '../openFilm/selectors';
+import type { State } from '../store';
+
+export type NoClip = 'videoMissing' | 'noSound' | 'undecodable' | 'tooLong';
+export type Sound = Speech | NoClip | 'loading' | 'failed';
+
+export function clipKey({ trackIndex, startMs, endMs }: FilmClip): string {
+  return `${trackIndex}:${startMs}-${endMs}`;
+}
+
+export function selectClip(
+  state: State,
+  { startMs, endMs }: Span,
+  system: PhoneSystem,
+): FilmClip | NoClip {
+  const { film, isVideoMissing } = selectOpenEntry(state);
+  if (isVideoMissing) return 'videoMissing';
+  if (lengthOf({ startMs, endMs }) > MAX_TAKE_MS) return 'tooLong';
+
+  const heard = trackToPlay(film, film.soundTracks, system);
+  if (!heard) return 'noSound';
+  const trackIndex = trackToDraw(film.soundTracks, heard.id);
+  if (trackIndex === null) return 'undecodable';
+  return { videoPath: film.videoPath, trackIndex, startMs, endMs };
+}
+
+export function selectSound(
+  state: State,
+  span: Span,
+  system: PhoneSystem,
+): Sound {
+  const clip = selectClip(state, span, system);
+  if (typeof clip === 'string') return clip;
+  return state.shadowing.sounds[clipKey(clip)] ?? 'loading';
+}
+
+export function selectTake(state: State): Take | undefined {
+  const { takes, chosenTakeId } = state.shadowing;
+  return takes?.find(take => take.id === chosenTakeId) ?? takes?.at(-1);
+}
+
+/** Null unless the microphone is on, or its take is still being put away. */
+export function selectLivePeaks(state: State): number[] | null {
+  const { audio, livePeaks } = state.shadowing;
+  const isPuttingAway = audio === 'closingMic' && livePeaks.length > 0;
+  return audio === 'recording' || isPuttingAway ? livePeaks : null;
+}

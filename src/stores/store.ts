@@ -1,0 +1,59 @@
+import {
+  combineSlices,
+  configureStore,
+  type Action,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+} from '@reduxjs/toolkit';
+
+import type { Repository } from '../services/database/repository';
+import type { Player } from '../services/player/Player';
+import type { Analyser } from '../services/practice/analyser';
+import type { PracticePlayer } from '../services/practice/practicePlayer';
+import type { Services } from '../services/Services';
+import { librarySlice } from './library/slice';
+import { openFilmSlice } from './openFilm/slice';
+import { followPlayer } from './playback/followPlayer';
+import { playbackSlice } from './playback/slice';
+import { settingsSlice } from './settings';
+import { shadowingSlice } from './shadowing/slice';
+import { toastSlice } from './toast';
+
+/** What thunks work with: the services, and what launch builds on them. */
+export interface Tools extends Services {
+  repository: Repository;
+  lapPlayer: Player;
+  practicePlayer: PracticePlayer;
+  analyser: Analyser;
+  /** Launch's search for stray files. An import waits for it, or would look like one. */
+  sweep: Promise<void>;
+}
+
+const reducer = combineSlices(
+  librarySlice,
+  openFilmSlice,
+  playbackSlice,
+  settingsSlice,
+  shadowingSlice,
+  toastSlice,
+);
+
+export type State = ReturnType<typeof reducer>;
+export type Dispatch = ThunkDispatch<State, Tools, Action>;
+export type Thunk<Result = void> = ThunkAction<Result, State, Tools, Action>;
+export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;
+export type AppStore = Store<State> & { dispatch: Dispatch };
+
+export function createStore(tools: Tools): AppStore {
+  return configureStore({
+    reducer,
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: tools },
+        // Both checks would walk every cue of the film at every time update.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(followPlayer),
+  });
+}
