@@ -1,0 +1,28 @@
+import { Component, type ReactNode } from 'react';
+
+import { Failure } from './Failure';
+
+interface Props {
+  header?: ReactNode;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+
+    return (
+      <Failure
+        what="screen"
+        header={this.props.header}
+        onRetry={() => this.setState({ hasFailed: false })}
+      />
+    );
+  }
+}

@@ -1,0 +1,72 @@
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, KeyboardAvoidingView, Pressable } from 'react-native';
+
+import { AlwaysDark, themedStyles } from '../../theme/useTheme';
+import { required } from '../../utils/required';
+import { Arriving } from '../ui/Arriving';
+import { layout } from '../ui/layout';
+import { OverlayContext } from './OverlayHost';
+
+interface Props {
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Shows its children over a scrim. The scrim and Android's back button close it. */
+export function Overlay({ onClose, children }: Props): null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const id = useId();
+  const setLayer = required(useContext(OverlayContext), 'overlay host');
+  const isAlwaysDark = useContext(AlwaysDark);
+  const onBack = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useLayoutEffect(() => {
+    setLayer(
+      id,
+      <AlwaysDark value={isAlwaysDark}>
+        <Arriving
+          onAccessibilityEscape={onClose}
+          style={[layout.cover, styles.scrim]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={layout.cover}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[layout.fill, layout.seeThrough]}
+          >
+            {children}
+          </KeyboardAvoidingView>
+        </Arriving>
+      </AlwaysDark>,
+    );
+  });
+
+  useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', onBack);
+    return () => back.remove();
+  }, []);
+
+  return null;
+}
+
+const useStyles = themedStyles(palette => ({
+  scrim: { backgroundColor: palette.scrim },
+}));

@@ -1,0 +1,47 @@
+import {
+  createContext,
+  Fragment,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+
+import { layout } from '../ui/layout';
+
+type SetLayer = (id: string, layer: ReactElement | null) => void;
+
+export const OverlayContext = createContext<SetLayer | null>(null);
+
+/**
+ * Draws sheets and dialogs above every screen. They are not native modals,
+ * because iOS drops a modal, or the file picker, that opens while another closes.
+ */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  const [layers, setLayers] = useState(new Map<string, ReactElement>());
+
+  const setLayer = useCallback<SetLayer>((id, layer) => {
+    setLayers(before => {
+      const after = new Map(before);
+      if (layer) after.set(id, layer);
+      else after.delete(id);
+      return after;
+    });
+  }, []);
+
+  return (
+    <OverlayContext value={setLayer}>
+      <View
+        collapsable={false}
+        aria-hidden={layers.size > 0}
+        style={layout.fill}
+      >
+        {children}
+      </View>
+      {[...layers].map(([id, layer]) => (
+        <Fragment key={id}>{layer}</Fragment>
+      ))}
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { changeFilm } from '../../stores/library/changeFilm';
+import {
+  countFilmWork,
+  removeFilm,
+  type FilmWork,
+} from '../../stores/library/removeFilm';
+import { selectEntry } from '../../stores/library/selectors';
+import { Dialog } from '../common/Dialog';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { Divider } from '../ui/Divider';
+import { TitleField } from './TitleField';
+
+interface Props {
+  filmId: string;
+  onClose(): void;
+  onDeleted?(): void;
+}
+
+/** Offers Rename and Delete, and then asks the question that goes with each. */
+export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { film, laps } = useAppSelector(state => selectEntry(state, filmId));
+  const [isRenaming, setIsRenaming] = useState(false);
+  const [atStake, setAtStake] = useState<FilmWork | null>(null);
+  const [title, setTitle] = useState(film.title);
+
+  async function rename(): Promise<void> {
+    if (await dispatch(changeFilm(filmId, { title: title.trim() }))) onClose();
+  }
+
+  async function remove(): Promise<void> {
+    onClose();
+    if (await dispatch(removeFilm(filmId))) onDeleted?.();
+  }
+
+  if (isRenaming) {
+    return (
+      <Dialog
+        title={t('film.rename')}
+        confirmLabel={t('common.save')}
+        canConfirm={title.trim() !== ''}
+        onConfirm={rename}
+        onClose={onClose}
+      >
+        <TitleField autoFocus value={title} onChange={setTitle} />
+      </Dialog>
+    );
+  }
+
+  if (atStake) {
+    return (
+      <Dialog
+        isDestructive
+        title={t('film.delete.title', { title: film.title })}
+        body={t('film.delete.body', {
+          laps: t('film.lapCount', { count: laps.length }),
+          takes: t('shadowing.takeCount', { count: atStake.takeCount }),
+          notes: t('notes.count', { count: atStake.noteCount }),
+        })}
+        confirmLabel={t('common.delete')}
+        onConfirm={remove}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={film.title} onClose={onClose}>
+      <Divider />
+      <ListRow
+        icon="pencil-outline"
+        label={t('film.rename')}
+        onPress={() => setIsRenaming(true)}
+      />
+      <Divider />
+      <ListRow
+        isDestructive
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => void dispatch(countFilmWork(filmId)).then(setAtStake)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectMasteryCounts,
+  selectSentences,
+  selectTracks,
+} from '../../stores/openFilm/selectors';
+import { Icon, type IconName } from '../ui/Icon';
+import { Raised } from '../ui/Raised';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface Props {
+  onOpen(screen: 'Sentences' | 'Notes' | 'Subtitles'): void;
+}
+
+export function FilmTiles({ onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { mastered } = useAppSelector(selectMasteryCounts);
+  const total = useAppSelector(selectSentences).length;
+  const noteCount = useAppSelector(state => state.openFilm.notes.length);
+  const { english, native } = useAppSelector(selectTracks);
+  const languages = [english, native].flatMap(track =>
+    track ? [track.language.slice(0, 2).toUpperCase()] : [],
+  );
+
+  return (
+    <Row style={styles.tiles}>
+      <Tile
+        icon="chatbox-ellipses-outline"
+        label={t('lines.title')}
+        figure={total > 0 ? `${mastered}/${total}` : ''}
+        onPress={() => onOpen('Sentences')}
+      />
+      <Tile
+        icon="document-text-outline"
+        label={t('notes.title')}
+        figure={noteCount > 0 ? String(noteCount) : ''}
+        onPress={() => onOpen('Notes')}
+      />
+      <Tile
+        icon="text-outline"
+        label={t('subtitles.title')}
+        figure={languages.join('·')}
+        onPress={() => onOpen('Subtitles')}
+      />
+    </Row>
+  );
+}
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  figure: string;
+  onPress(): void;
+}
+
+function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
+  return (
+    <Raised {...touch} tone="card" style={styles.tile} faceStyle={styles.face}>
+      <Row isSpread gap={2}>
+        <Icon name={icon} colour="goldText" />
+        <Text type="figure" colour="quiet" maxFontSizeMultiplier={1}>
+          {figure}
+        </Text>
+      </Row>
+      <Text type="control">{touch.label}</Text>
+    </Raised>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch', marginTop: 'auto' },
+  tile: { flex: 1 },
+  face: { minHeight: 76, gap: 4, padding: 10 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { openFilm } from '../../stores/openFilm/openFilm';
+import { usePalette } from '../../theme/useTheme';
+import { Failure } from '../common/Failure';
+import { Header } from '../common/Header';
+import { Page } from '../common/Page';
+import { layout } from '../ui/layout';
+
+interface Props {
+  needsContents: boolean;
+  children: ReactElement;
+}
+
+/** Lets a screen take the open film, and its lines and notes, for granted. */
+export function OpenFilmGate({
+  needsContents,
+  children,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const dispatch = useAppDispatch();
+  const filmId = useAppSelector(state => state.openFilm.filmId);
+  const status = useAppSelector(state => state.openFilm.status);
+
+  // A deleted film's screen is still mounted while it slides away.
+  if (filmId === null) return null;
+  if (status === 'ready' || !needsContents) return children;
+
+  return status === 'failed' ? (
+    <Failure
+      what="screen"
+      header={<Header />}
+      onRetry={() => void dispatch(openFilm(filmId))}
+    />
+  ) : (
+    <Page header={<Header />}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={palette.gold}
+        style={layout.fill}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { subtitlesAtHand } from '../../domain/films/film';
+import { missingForStage, STAGES, type Stage } from '../../domain/laps/stages';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { restartFilm } from '../../stores/library/changeFilm';
+import { selectFilm, selectFilmId } from '../../stores/openFilm/selectors';
+import { Dialog } from '../common/Dialog';
+import { Remark } from '../common/Remark';
+import { Segmented } from '../ui/Segmented';
+import { StageSquare } from '../ui/StageSquare';
+import { Text } from '../ui/Text';
+import { useLapSummary } from './useLapSummary';
+
+export function StagePicker(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const filmId = useAppSelector(selectFilmId);
+  const atHand = useAppSelector(
+    state => subtitlesAtHand(selectFilm(state)),
+    shallowEqual,
+  );
+  const lap = useLapSummary();
+  const [askedStage, setAskedStage] = useState<Stage | null>(null);
+
+  function changeTo(currentStage: Stage): void {
+    setAskedStage(null);
+    void dispatch(restartFilm(filmId, { currentStage }));
+  }
+
+  return (
+    <View style={styles.picker}>
+      <Text type="label" colour="quiet">
+        {t('film.stage')}
+      </Text>
+      <Segmented
+        label={t('film.stage')}
+        segments={STAGES.map(stage => ({
+          value: stage,
+          text: String(stage),
+          label: t('film.stageAndName', {
+            stage,
+            name: t(`film.stages.${stage}.name`),
+          }),
+          badge: <StageSquare stage={stage} />,
+          isDisabled: missingForStage(stage, atHand) !== undefined,
+        }))}
+        chosen={lap.stage}
+        onChoose={lap.hasProgressToLose ? setAskedStage : changeTo}
+      />
+      <View style={styles.description}>
+        <Text type="subheading">{t(`film.stages.${lap.stage}.title`)}</Text>
+        <Text colour="quiet">{t(`film.stages.${lap.stage}.body`)}</Text>
+      </View>
+      {!atHand.native && (
+        <Remark icon="lock-closed-outline" text={t('film.stageNeeds.native')} />
+      )}
+      {!atHand.english && (
+        <Remark
+          icon="lock-closed-outline"
+          text={t('film.stageNeeds.english')}
+        />
+      )}
+      {askedStage && (
+        <Dialog
+          title={t('film.changeStage.title', { stage: askedStage })}
+          body={t('film.changeStage.body', { percent: lap.percent })}
+          confirmLabel={t('film.changeStage.confirm')}
+          onConfirm={() => changeTo(askedStage)}
+          onClose={() => setAskedStage(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 8, paddingTop: 4 },
+  description: { paddingTop: 4 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MAX_TITLE_LENGTH } from '../../domain/films/title';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface Props {
+  /** Null until there is a title to show, which is no error yet. */
+  value: string | null;
+  step?: number;
+  autoFocus?: boolean;
+  onChange(title: string): void;
+}
+
+export function TitleField({
+  value,
+  step,
+  autoFocus,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const isBlank = value?.trim() === '';
+
+  return (
+    <Card outline={isBlank ? 'error' : 'hairline'} style={styles.card}>
+      <Row isSpread>
+        <Text type="label" colour="quiet">
+          {step && `${step} · `}
+          {t('import.titleField')}
+        </Text>
+        <Text type="figure" colour="quiet">
+          {value?.length ?? 0} / {MAX_TITLE_LENGTH}
+        </Text>
+      </Row>
+      <Field
+        type="subheading"
+        label={t('import.titleField')}
+        placeholder={t('import.titlePlaceholder')}
+        value={value ?? ''}
+        maxLength={MAX_TITLE_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onChangeText={onChange}
+      />
+      {isBlank && (
+        <Text type="small" colour="error" role="alert" style={styles.error}>
+          {t('import.titleBlank')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 2 },
+  error: { paddingBottom: 10 },
+});

@@ -1,0 +1,82 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { lineTest, type LineFilter } from '../../domain/lines/filter';
+import { hasEnglish, type Line } from '../../domain/lines/lines';
+import { lastStartedIndex } from '../../domain/lines/timeline';
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectFilm,
+  selectLines,
+  selectLinesById,
+  selectMasteries,
+} from '../../stores/openFilm/selectors';
+import { EmptyState } from '../common/EmptyState';
+import { LIST_DEFAULTS } from '../common/listDefaults';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { layout } from '../ui/layout';
+import { LineRow } from './LineRow';
+
+interface Props {
+  filter: LineFilter;
+  onShadow(line: Line): void;
+  onOpenNotes(line: Line): void;
+}
+
+/** Opens at the last line practised. A search starts from the top. */
+export const SentenceList = memo(function SentenceList({
+  filter,
+  onShadow,
+  onOpenNotes,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Line>>(null);
+  const lines = useAppSelector(selectLines);
+  const masteries = useAppSelector(selectMasteries);
+  const lastLine = useAppSelector(state =>
+    selectLinesById(state).get(selectFilm(state).lastLineId ?? ''),
+  );
+  const shown = useMemo(
+    () => lines.filter(lineTest(filter, masteries)),
+    [lines, filter, masteries],
+  );
+  // By time, since the line itself may have just left the filter.
+  const placeMs = filter.query === '' ? (lastLine?.startMs ?? 0) : 0;
+  const topIndex = Math.max(0, lastStartedIndex(shown, placeMs) - 1);
+
+  useEffect(() => {
+    void list.current?.scrollToIndex({ index: topIndex });
+  }, [filter, topIndex]);
+
+  if (shown.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('lines.noMatchTitle')}
+        body={t('lines.noMatchBody')}
+      />
+    );
+  }
+
+  return (
+    <Card isFlush style={layout.fill}>
+      <FlashList
+        {...LIST_DEFAULTS}
+        ref={list}
+        data={shown}
+        initialScrollIndex={topIndex}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: line }) => (
+          <LineRow
+            line={line}
+            isCurrent={line === lastLine}
+            onPress={hasEnglish(line) ? onShadow : undefined}
+            onOpenNotes={onOpenNotes}
+          />
+        )}
+      />
+    </Card>
+  );
+});

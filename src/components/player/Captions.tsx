@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DARK, TOUCH_TARGET, type Colour } from '../../theme/tokens';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+const SIZES = {
+  small: { fontSize: 15, lineHeight: 19 },
+  large: { fontSize: 22, lineHeight: 27 },
+};
+const NATIVE_SCALE = 0.87;
+const NATIVE_ROWS = 2;
+const BOX_PADDING = 2;
+
+interface Props {
+  /** Null for a track that is off. One that is on keeps its place while it is silent. */
+  english: string | null;
+  native: string | null;
+  size?: keyof typeof SIZES;
+  onPress?(): void;
+}
+
+export function Captions({
+  english,
+  native,
+  size = 'small',
+  onPress,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (!english && !native) return null;
+
+  const scale = english === null ? 1 : NATIVE_SCALE;
+  const nativeSize = {
+    fontSize: SIZES[size].fontSize * scale,
+    lineHeight: SIZES[size].lineHeight * scale,
+  };
+  const minHeight = NATIVE_ROWS * nativeSize.lineHeight + 2 * BOX_PADDING;
+  const rows = (
+    <>
+      <Caption text={english} colour="text" size={SIZES[size]} />
+      {native !== null && (
+        <View style={english !== null && { minHeight }}>
+          <Caption text={native} colour="gold" size={nativeSize} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[layout.cover, layout.seeThrough, styles.area]}>
+      {onPress ? (
+        <Touch
+          label={t('player.loopThisLine')}
+          onPress={onPress}
+          style={styles.rows}
+        >
+          {rows}
+        </Touch>
+      ) : (
+        <View style={styles.rows}>{rows}</View>
+      )}
+    </View>
+  );
+}
+
+interface CaptionProps {
+  text: string | null;
+  colour: Colour;
+  size: (typeof SIZES)['small'];
+}
+
+function Caption({ text, colour, size }: CaptionProps): ReactElement | null {
+  if (!text) return null;
+
+  return (
+    <Text
+      type="bodyStrong"
+      colour={colour}
+      isCentred
+      style={[styles.box, size]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', justifyContent: 'flex-end', padding: 6 },
+  rows: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 1,
+  },
+  box: {
+    overflow: 'hidden',
+    paddingHorizontal: 8,
+    paddingVertical: BOX_PADDING,
+    borderRadius: 5,
+    backgroundColor: DARK.captionBox,
+  },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  coveragePercent,
+  outcomeOf,
+  skippedPercent,
+} from '../../domain/laps/progress';
+import { LAP_GOAL } from '../../domain/laps/session';
+import { useAppSelector } from '../../hooks/store';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
+import { selectShown } from '../../stores/playback/selectors';
+import { Header } from '../common/Header';
+import { Page } from '../common/Page';
+import { Scroll } from '../common/Scroll';
+import { pastGoal } from '../film/LapCount';
+import { LapGrid } from '../film/LapGrid';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { EndActions } from './EndActions';
+
+export function EndCard(): ReactElement {
+  const title = useAppSelector(state => selectFilm(state).title);
+  const laps = useAppSelector(selectLaps);
+  const { session, durationMs } = useAppSelector(selectShown);
+  const { isShort } = useScreenShape();
+  const isCounted = session.status === 'counted';
+
+  return (
+    <View style={layout.cover}>
+      <Page header={<Header title={title} />} footer={<EndActions />}>
+        <Scroll>
+          <View style={[layout.centre, styles.middle]}>
+            <Verdict />
+            <View
+              style={[styles.grid, (isShort || !isCounted) && styles.smallGrid]}
+            >
+              <LapGrid
+                laps={laps}
+                landsLastLap={isCounted}
+                openStage={
+                  session.status === 'active' ? session.stage : undefined
+                }
+                openPercent={coveragePercent(session, durationMs)}
+              />
+            </View>
+            <Reason />
+          </View>
+        </Scroll>
+      </Page>
+    </View>
+  );
+}
+
+function Verdict(): ReactElement {
+  const { t } = useTranslation();
+  const count = useAppSelector(selectLaps).length;
+  const { status } = useAppSelector(selectShown).session;
+
+  return (
+    <>
+      <Text
+        type="label"
+        role="heading"
+        colour={status === 'counted' ? 'goldText' : 'coral'}
+      >
+        {t(`player.end.${status}`)}
+      </Text>
+      <Text type="display" isCentred>
+        {t('player.end.lapsDone', { done: Math.min(count, LAP_GOAL) })}
+        {pastGoal(count)}
+      </Text>
+    </>
+  );
+}
+
+function Reason(): ReactElement {
+  const { t } = useTranslation();
+  const { session, durationMs } = useAppSelector(selectShown);
+
+  return (
+    <Text colour="quiet" isCentred>
+      {t(`player.end.reasons.${outcomeOf(session, durationMs)}`, {
+        percent: coveragePercent(session, durationMs),
+        skipped: skippedPercent(session, durationMs),
+        stage: session.stage,
+      })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, gap: 8 },
+  grid: { width: 268, marginTop: 8, marginBottom: 16 },
+  smallGrid: { width: 190, marginTop: 0, marginBottom: 8 },
+});

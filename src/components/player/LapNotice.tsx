@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { lacksOnlyEnding, minutesToEnding } from '../../domain/laps/progress';
+import { MAX_LAP_SPEED } from '../../domain/laps/session';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { undoSkip, watchMissed } from '../../stores/playback/controls';
+import { startNextLap } from '../../stores/playback/lapPlayer';
+import { selectShown } from '../../stores/playback/selectors';
+import { Notice } from '../common/Notice';
+import { MinutesLeftNotice, SkipNotice } from '../film/LapNotices';
+import { Chip } from '../ui/Chip';
+
+/** Whatever stands between this viewing and a square. */
+export function LapNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { session, playhead, speed, durationMs } = useAppSelector(selectShown);
+  const nextLap = (
+    <Chip
+      label={t('film.startNextLap')}
+      onPress={() => void dispatch(startNextLap())}
+    />
+  );
+
+  if (session.status === 'void') {
+    return (
+      <SkipNotice onUndo={() => dispatch(undoSkip())}>{nextLap}</SkipNotice>
+    );
+  }
+  if (session.status === 'counted') {
+    return (
+      <Notice
+        icon="checkmark-circle"
+        colour="teal"
+        message={t('player.counted')}
+      >
+        {nextLap}
+      </Notice>
+    );
+  }
+  if (lacksOnlyEnding(session, durationMs)) {
+    const minutes = minutesToEnding(playhead.positionMs, speed, durationMs);
+    return minutes > 0 ? (
+      <MinutesLeftNotice minutes={minutes} />
+    ) : (
+      <Notice
+        icon="flag-outline"
+        colour="coral"
+        message={t('player.endingJumped')}
+      >
+        <Chip
+          isGold
+          label={t('player.watchMissed')}
+          onPress={() => dispatch(watchMissed())}
+        />
+      </Notice>
+    );
+  }
+  if (speed > MAX_LAP_SPEED) {
+    return (
+      <Notice
+        icon="speedometer-outline"
+        colour="coral"
+        message={t('player.tooFast')}
+      />
+    );
+  }
+  return null;
+}

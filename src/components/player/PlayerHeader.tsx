@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../hooks/store';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import { selectFilm } from '../../stores/openFilm/selectors';
+import { selectLapNumber, selectShown } from '../../stores/playback/selectors';
+import { Header } from '../common/Header';
+import { IconButton } from '../ui/IconButton';
+import type { FullScreen } from './useFullScreen';
+
+export function PlayerHeader({
+  fullScreen,
+}: {
+  fullScreen: FullScreen;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useScreenShape();
+  const title = useAppSelector(state => selectFilm(state).title);
+  const stage = useAppSelector(state => selectShown(state).session.stage);
+  const lap = t('player.lap', { number: useAppSelector(selectLapNumber) });
+
+  return (
+    <Header
+      title={
+        isTablet
+          ? `${title} · ${lap}`
+          : `${lap} · ${t(`film.stages.${stage}.name`)}`
+      }
+      action={
+        <IconButton
+          icon={fullScreen.isOn ? 'contract' : 'expand'}
+          label={t(
+            fullScreen.isOn ? 'player.leaveFullScreen' : 'player.fullScreen',
+          )}
+          isDisabled={!fullScreen.isAllowed}
+          onPress={fullScreen.toggle}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTools } from '../../hooks/services';
+import { useAppSelector } from '../../hooks/store';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { usePageInsets } from '../../hooks/usePageInsets';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import {
+  selectHasEnded,
+  selectPlayback,
+} from '../../stores/playback/selectors';
+import { PAGE_MARGIN } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
+import { ChipStrip } from '../ui/ChipRow';
+import { layout } from '../ui/layout';
+import { EndCard } from './EndCard';
+import { FullScreenLayer } from './FullScreenLayer';
+import { LapCaptions } from './LapCaptions';
+import { LinePanel } from './LinePanel';
+import { ListeningView } from './ListeningView';
+import { LockScreenChoice } from './LockScreenChoice';
+import { PhoneLines } from './PhoneLines';
+import { PictureFrame } from './PictureFrame';
+import { PlayerHeader } from './PlayerHeader';
+import { PlayerNotices } from './PlayerNotices';
+import { PlayerOptions } from './PlayerOptions';
+import { ScrubBar } from './ScrubBar';
+import { Transport } from './Transport';
+import { useFullScreen } from './useFullScreen';
+
+/** Every shape of screen is this one tree, so the picture never remounts when the device turns. */
+export function PlayerLayout(): ReactElement {
+  const styles = useStyles();
+  const insets = usePageInsets();
+  const isFocused = useIsFocused();
+  const { Picture } = useTools().lapPlayer;
+  const { isTablet, isLandscape } = useScreenShape();
+  const hasEnded = useAppSelector(selectHasEnded);
+  const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
+  const isAudioOnly = useAppSelector(
+    state => selectPlayback(state).isAudioOnly,
+  );
+  const fullScreen = useFullScreen(!hasEnded && !isAudioOnly);
+  const isFramed = !fullScreen.isOn && !hasEnded;
+  const hasPanel = isFramed && isTablet;
+  const shape = !hasPanel ? 'alone' : isLandscape ? 'beside' : 'above';
+
+  useKeepAwake(isPlaying && !isAudioOnly);
+
+  return (
+    <View style={[styles.screen, isFramed && insets]}>
+      {isFocused && <StatusBar style="light" hidden={fullScreen.isOn} />}
+      <View
+        style={[
+          layout.fill,
+          hasPanel && styles.panes,
+          shape === 'beside' && styles.sideBySide,
+        ]}
+      >
+        <View style={styles[shape]}>
+          {isFramed && (
+            <View style={!isTablet && styles.margins}>
+              <PlayerHeader fullScreen={fullScreen} />
+            </View>
+          )}
+          <PictureFrame
+            isRounded={hasPanel}
+            style={
+              isFramed
+                ? [styles.picture, !isTablet && styles.phonePicture]
+                : layout.fill
+            }
+          >
+            <Picture />
+            {fullScreen.isOn && <FullScreenLayer fullScreen={fullScreen} />}
+            {isFramed && isAudioOnly && <ListeningView />}
+            {isFramed && !isAudioOnly && (
+              <LapCaptions size={isTablet ? 'large' : 'small'} />
+            )}
+          </PictureFrame>
+          {isFramed && (
+            <View
+              style={[styles.below, !isTablet && [layout.fill, styles.margins]]}
+            >
+              <PlayerNotices />
+              <LockScreenChoice />
+              {!isTablet && <PhoneLines />}
+              <View style={styles.controls}>
+                <ScrubBar />
+                <Transport />
+                <ChipStrip isCentred>
+                  <PlayerOptions />
+                </ChipStrip>
+              </View>
+            </View>
+          )}
+        </View>
+        {hasPanel && <LinePanel />}
+      </View>
+      {hasEnded && <EndCard />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+  panes: { gap: 20, paddingHorizontal: 22, paddingVertical: 10 },
+  sideBySide: { flexDirection: 'row' },
+  alone: { flex: 1 },
+  beside: { flex: 1.85 },
+  above: {},
+  margins: { paddingHorizontal: PAGE_MARGIN },
+  picture: { width: '100%', aspectRatio: 16 / 9, flexShrink: 1 },
+  phonePicture: { maxHeight: '32%' },
+  below: { flexGrow: 1, gap: 8, paddingTop: 12 },
+  controls: { gap: 4, marginTop: 'auto' },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPEEDS } from '../../domain/films/film';
+import { missingForMode, SUBTITLE_MODES } from '../../domain/laps/stages';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectTracks } from '../../stores/openFilm/selectors';
+import {
+  setAudioOnly,
+  setAudioTrack,
+  setSpeed,
+} from '../../stores/playback/options';
+import { selectPlayback, selectSpeed } from '../../stores/playback/selectors';
+import { playbackChanged } from '../../stores/playback/slice';
+import { ChoiceChip } from '../common/ChoiceChip';
+import { Chip } from '../ui/Chip';
+import { SpeedChip } from './SpeedChip';
+import { useAudioTracks } from './useAudioTracks';
+
+/** The Player's four chips, for a strip or a row to lay out. */
+export function PlayerOptions(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const speed = useAppSelector(selectSpeed);
+  const audio = useAudioTracks();
+  const mode = useAppSelector(state => selectPlayback(state).subtitleMode);
+  const isAudioOnly = useAppSelector(
+    state => selectPlayback(state).isAudioOnly,
+  );
+  const { english, native } = useAppSelector(selectTracks);
+  const atHand = { english: english !== null, native: native !== null };
+
+  return (
+    <>
+      <SpeedChip
+        speeds={SPEEDS}
+        speed={speed}
+        onChoose={to => dispatch(setSpeed(to))}
+      />
+      {audio.current && (
+        <ChoiceChip
+          icon="volume-medium-outline"
+          title={t('player.audioTrack')}
+          text={audio.current.label}
+          choices={audio.choices}
+          chosen={audio.current.value}
+          onChoose={id => void dispatch(setAudioTrack(id))}
+        />
+      )}
+      <ChoiceChip
+        icon="text-outline"
+        title={t('player.subtitles')}
+        text={t(`player.modes.${mode}.short`)}
+        isGold={mode !== 'none'}
+        choices={SUBTITLE_MODES.map(value => {
+          const isDisabled = missingForMode(value, atHand) !== undefined;
+          const detail = isDisabled ? t('player.noFile') : undefined;
+          return {
+            value,
+            label: t(`player.modes.${value}.name`),
+            detail,
+            isDisabled,
+          };
+        })}
+        chosen={mode}
+        onChoose={subtitleMode => dispatch(playbackChanged({ subtitleMode }))}
+      />
+      <Chip
+        role="switch"
+        icon="headset-outline"
+        label={t('player.audioOnly')}
+        isOn={isAudioOnly}
+        onPress={() => dispatch(setAudioOnly(!isAudioOnly))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChip } from '../common/ChoiceChip';
+
+interface Props {
+  speeds: number[];
+  speed: number;
+  onChoose(speed: number): void;
+  children?: ReactNode;
+}
+
+export function SpeedChip({ speeds, speed, ...rest }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ChoiceChip
+      title={t('player.speed')}
+      text={t('player.times', { speed })}
+      choices={speeds.map(value => ({
+        value,
+        label: t('player.times', { speed: value }),
+      }))}
+      chosen={speed}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useDevice } from '../../hooks/services';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import type { Orientation } from '../../services/device/Device';
+
+export interface FullScreen {
+  isAllowed: boolean;
+  isOn: boolean;
+  toggle(): void;
+}
+
+/** A phone is full screen on its side, by turning or by the button. A tablet only by the button. */
+export function useFullScreen(isAllowed: boolean): FullScreen {
+  const device = useDevice();
+  const { isTablet, isLandscape } = useScreenShape();
+  const [asked, setAsked] = useState<Orientation>('free');
+  const mayTurn = useIsFocused() && isAllowed;
+  const isOn = mayTurn && (asked === 'landscape' || (isLandscape && !isTablet));
+
+  useEffect(() => {
+    if (mayTurn) device.setOrientation(asked);
+  }, [device, asked, mayTurn]);
+
+  useEffect(() => {
+    if (mayTurn) return () => device.setOrientation('upright');
+  }, [device, mayTurn]);
+
+  return {
+    isAllowed,
+    isOn,
+    toggle: () => setAsked(isOn ? 'upright' : 'landscape'),
+  };
+}

@@ -1,0 +1,97 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '../../core/routes';
+import { useTools } from '../../hooks/services';
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectFilm,
+  selectFilmId,
+  selectIsVideoMissing,
+  selectLaps,
+} from '../../stores/openFilm/selectors';
+import { Header } from '../common/Header';
+import { Page } from '../common/Page';
+import { Scroll } from '../common/Scroll';
+import { FilmMenu } from '../film/FilmMenu';
+import { FilmTiles } from '../film/FilmTiles';
+import { GridCard } from '../film/GridCard';
+import { LapAction } from '../film/LapAction';
+import { LapCount } from '../film/LapCount';
+import { ReimportAction } from '../film/ReimportAction';
+import { StagePicker } from '../film/StagePicker';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+export function FilmHomeScreen({
+  navigation,
+}: ScreenProps<'FilmHome'>): ReactElement {
+  const { t } = useTranslation();
+  const { analyser } = useTools();
+  const filmId = useAppSelector(selectFilmId);
+  const title = useAppSelector(state => selectFilm(state).title);
+  const laps = useAppSelector(selectLaps);
+  const isVideoMissing = useAppSelector(selectIsVideoMissing);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  useEffect(() => () => void analyser.closeFilm(), [analyser]);
+
+  return (
+    <Page
+      header={
+        <Header
+          action={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('film.menu')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+        />
+      }
+      footer={
+        isVideoMissing ? (
+          <ReimportAction />
+        ) : (
+          <LapAction
+            onPlay={() => navigation.navigate('Player')}
+            onUndoSkip={() =>
+              navigation.navigate('Player', { undoesSkip: true })
+            }
+          />
+        )
+      }
+    >
+      <Scroll>
+        <Row isSpread gap={0} style={styles.heading}>
+          <Text type="heading" role="heading" style={layout.shrink}>
+            {title}
+          </Text>
+          <LapCount count={laps.length} />
+        </Row>
+        <GridCard />
+        <StagePicker />
+        <FilmTiles onOpen={screen => navigation.navigate(screen)} />
+      </Scroll>
+      {isMenuOpen && (
+        <FilmMenu
+          filmId={filmId}
+          onClose={() => setIsMenuOpen(false)}
+          onDeleted={navigation.popToTop}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 12,
+    marginBottom: -4,
+  },
+});

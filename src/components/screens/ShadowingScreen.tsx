@@ -1,0 +1,96 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../core/routes';
+import { lineTest, NO_FILTER } from '../../domain/lines/filter';
+import { nearestBeside } from '../../domain/lines/timeline';
+import { canPlay } from '../../domain/takes/audioOwner';
+import { useTools } from '../../hooks/services';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  selectMasteries,
+  selectSentences,
+} from '../../stores/openFilm/selectors';
+import { enterLine, leaveLine } from '../../stores/shadowing/visit';
+import { required } from '../../utils/required';
+import { Header } from '../common/Header';
+import { Page } from '../common/Page';
+import { Scroll } from '../common/Scroll';
+import { Feedback } from '../shadowing/Feedback';
+import { LineStage } from '../shadowing/LineStage';
+import { ListeningOptions } from '../shadowing/ListeningOptions';
+import { MasteryPicker } from '../shadowing/MasteryPicker';
+import { PrepareLine } from '../shadowing/PrepareLine';
+import { useLineSpan } from '../shadowing/useLineSpan';
+import { useSound } from '../shadowing/useSound';
+import { VoiceButtons } from '../shadowing/VoiceButtons';
+import { VoicesCard } from '../shadowing/VoicesCard';
+import { IconButton } from '../ui/IconButton';
+
+export function ShadowingScreen({
+  navigation,
+  route,
+}: ScreenProps<'Shadowing'>): ReactElement {
+  const { lineId, filter = NO_FILTER } = route.params;
+  const { t } = useTranslation();
+  const { practicePlayer } = useTools();
+  const dispatch = useAppDispatch();
+  const sentences = useAppSelector(selectSentences);
+  const passesFilter = lineTest(filter, useAppSelector(selectMasteries));
+  const canMoveOn = useAppSelector(state => canPlay(state.shadowing.audio));
+
+  const index = sentences.findIndex(({ id }) => id === lineId);
+  const line = required(sentences[index], 'line to shadow');
+  const previous = nearestBeside(sentences, index, -1, passesFilter);
+  const next = nearestBeside(sentences, index, 1, passesFilter);
+  const span = useLineSpan(line);
+  const sound = useSound(span);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(enterLine(lineId));
+      return () => dispatch(leaveLine());
+    }, [dispatch, lineId]),
+  );
+  useEffect(() => practicePlayer.unload, [practicePlayer]);
+
+  return (
+    <Page
+      header={
+        <Header
+          title={t('shadowing.title', {
+            number: index + 1,
+            total: sentences.length,
+          })}
+          action={
+            <IconButton
+              icon="document-text-outline"
+              label={t('notes.ofLine')}
+              onPress={() => navigation.navigate('Notes', { lineId })}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          <ListeningOptions line={line} />
+          <VoiceButtons />
+          <MasteryPicker lineId={lineId} />
+        </>
+      }
+    >
+      <Scroll gap={10}>
+        <LineStage
+          line={line}
+          previous={canMoveOn ? previous : undefined}
+          next={canMoveOn ? next : undefined}
+          onGo={({ id }) => navigation.setParams({ lineId: id })}
+        />
+        <VoicesCard span={span} sound={sound} />
+        <Feedback sound={sound} />
+      </Scroll>
+      {next && sound !== 'loading' && <PrepareLine line={next} />}
+    </Page>
+  );
+}

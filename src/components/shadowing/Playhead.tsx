@@ -1,0 +1,80 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { useTools } from '../../hooks/services';
+import { themedStyles } from '../../theme/useTheme';
+import { layout } from '../ui/layout';
+import type { Canvas } from './axis';
+
+interface Props {
+  /** The time, in the film or in the take, at the canvas's left edge. */
+  originMs: number;
+  canvas: Canvas;
+}
+
+/** Follows the practice player's time updates, with no render. */
+export function FilmPlayhead(props: Props): ReactElement {
+  const { practicePlayer } = useTools();
+  const timeMs = useSharedValue(0);
+
+  useEffect(
+    () => practicePlayer.onPosition(positionMs => timeMs.set(positionMs)),
+    [practicePlayer, timeMs],
+  );
+
+  return <Playhead timeMs={timeMs} {...props} />;
+}
+
+/** Runs once through a take. It carries meaning, so it moves under Reduce Motion too. */
+export function TakePlayhead({
+  durationMs,
+  ...props
+}: Props & { durationMs: number }): ReactElement {
+  const timeMs = useSharedValue(0);
+
+  useEffect(() => {
+    timeMs.set(
+      withTiming(durationMs, {
+        duration: durationMs,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }, [timeMs, durationMs]);
+
+  return <Playhead timeMs={timeMs} {...props} />;
+}
+
+/** A line at the sound's place, and a veil over the bars that are still to come. */
+function Playhead({
+  timeMs,
+  originMs,
+  canvas: { width, axisMs },
+}: Props & { timeMs: SharedValue<number> }): ReactElement {
+  const styles = useStyles();
+  const motion = useAnimatedStyle(() => {
+    const share = Math.max(0, timeMs.get() - originMs) / axisMs;
+    return { transform: [{ translateX: share * width }] };
+  });
+
+  return (
+    <Animated.View style={[layout.cover, styles.row, motion]}>
+      <View style={styles.line} />
+      <View style={styles.veil} />
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  row: { flexDirection: 'row' },
+  line: { width: 2, borderRadius: 1, backgroundColor: palette.text },
+  veil: { flex: 1, opacity: 0.55, backgroundColor: palette.card },
+}));

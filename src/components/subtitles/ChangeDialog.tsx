@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SubtitlePlan } from '../../stores/openFilm/changeSubtitles';
+import { Dialog } from '../common/Dialog';
+import { Remark } from '../common/Remark';
+
+interface Props {
+  plan: SubtitlePlan;
+  onConfirm(plan: SubtitlePlan): void;
+  onClose(): void;
+}
+
+/** Says what replacing or removing a file will cost, and asks. */
+export function ChangeDialog({
+  plan,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { removedSlot, droppedMasteryCount, loosenedNoteCount } = plan;
+  const droppedTakeCount = plan.droppedTakePaths.length;
+
+  return (
+    <Dialog
+      isDestructive
+      title={t(
+        removedSlot
+          ? `subtitles.${removedSlot}.removeQuestion`
+          : 'subtitles.replaceQuestion',
+      )}
+      body={t(removedSlot ? 'subtitles.removeBody' : 'subtitles.replaceBody')}
+      confirmLabel={t(removedSlot ? 'common.remove' : 'subtitles.replace')}
+      onConfirm={() => onConfirm(plan)}
+      onClose={onClose}
+    >
+      {droppedMasteryCount > 0 && (
+        <Remark
+          icon="pie-chart-outline"
+          colour="error"
+          text={t('subtitles.dropsMastery', { count: droppedMasteryCount })}
+        />
+      )}
+      {droppedTakeCount > 0 && (
+        <Remark
+          icon="mic-outline"
+          colour="error"
+          text={t('subtitles.dropsTakes', { count: droppedTakeCount })}
+        />
+      )}
+      {loosenedNoteCount > 0 && (
+        <Remark
+          icon="document-text-outline"
+          text={t('subtitles.keepsNotes', { count: loosenedNoteCount })}
+        />
+      )}
+      {plan.resetsStage && (
+        <Remark
+          icon="refresh"
+          colour="error"
+          text={t('subtitles.resetsStage')}
+        />
+      )}
+    </Dialog>
+  );
+}

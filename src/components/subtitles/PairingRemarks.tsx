@@ -1,0 +1,50 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Match } from '../../domain/lines/drafts';
+import { pairsPoorly } from '../../domain/subtitles/alignCues';
+import type { Cue } from '../../domain/subtitles/cue';
+import { retime } from '../../domain/subtitles/timing';
+import { Remark } from '../common/Remark';
+import { Chip } from '../ui/Chip';
+
+interface Props {
+  english: Cue[];
+  native: Match & { cues: Cue[] };
+  onUndo(): void;
+}
+
+/** How the native file sits against the English one. */
+export function PairingRemarks({
+  english,
+  native,
+  onUndo,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { cues, timing, isMatched } = native;
+  const isPoor = useMemo(
+    () => pairsPoorly(english, retime(cues, timing)),
+    [english, cues, timing],
+  );
+
+  return (
+    <>
+      {isMatched && (
+        <Remark
+          icon="checkmark-circle"
+          colour="tealText"
+          text={t('subtitles.matched')}
+        >
+          <Chip label={t('common.undo')} onPress={onUndo} />
+        </Remark>
+      )}
+      {isPoor && (
+        <Remark
+          icon="warning-outline"
+          colour="error"
+          text={t('subtitles.pairsPoorly')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Line } from '../../domain/lines/lines';
+import { lastStartedIndex } from '../../domain/lines/timeline';
+import { useTools } from '../../hooks/services';
+import { useAppSelector } from '../../hooks/store';
+import { selectFilm } from '../../stores/openFilm/selectors';
+import { clamp } from '../../utils/clamp';
+import { required } from '../../utils/required';
+import { Captions } from '../player/Captions';
+import { PictureFrame } from '../player/PictureFrame';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { useTimingPreview } from './useTimingPreview';
+
+/** Starts at the lap's own place, which is where the learner saw the timing go wrong. */
+export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
+  const { t } = useTranslation();
+  const { Picture } = useTools().practicePlayer;
+  const { lastPositionMs } = useAppSelector(selectFilm);
+  const [wanted, setWanted] = useState(lastStartedIndex(lines, lastPositionMs));
+  const index = clamp(wanted, 0, lines.length - 1);
+  const line = required(lines[index], 'line to preview');
+  const { captions, toggle } = useTimingPreview(line);
+  const { english, native } = captions ?? line;
+
+  return (
+    <PictureFrame isRounded style={styles.frame}>
+      <Picture />
+      <Captions english={english} native={native} />
+      <Row gap={0} style={styles.controls}>
+        <IconButton
+          icon="play-skip-back"
+          label={t('lines.previous')}
+          isDisabled={index === 0}
+          onPress={() => setWanted(index - 1)}
+        />
+        <IconButton
+          icon={captions ? 'pause' : 'play'}
+          label={t(captions ? 'player.pause' : 'player.play')}
+          onPress={toggle}
+        />
+        <IconButton
+          icon="play-skip-forward"
+          label={t('lines.next')}
+          isDisabled={index === lines.length - 1}
+          onPress={() => setWanted(index + 1)}
+        />
+      </Row>
+    </PictureFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: '30%', marginBottom: 12 },
+  controls: { position: 'absolute', top: 4, right: 4 },
+});

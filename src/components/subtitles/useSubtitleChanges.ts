@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { otherSlot, type Drafts } from '../../domain/lines/drafts';
+import type { SubtitleSlot } from '../../domain/lines/tracks';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  applySubtitles,
+  dropsWork,
+  planSubtitles,
+  type SubtitlePlan,
+} from '../../stores/openFilm/changeSubtitles';
+import { selectTracks } from '../../stores/openFilm/selectors';
+import { useSubtitlePicker, type Refusals } from './useSubtitlePicker';
+
+export interface SubtitleChanges {
+  refusals: Refusals;
+  /** The files saved last, for the remarks on how they were read. */
+  justSaved: Drafts;
+  /** A change that waits for the learner's answer. */
+  question: SubtitlePlan | null;
+  choose(slot: SubtitleSlot): Promise<void>;
+  remove(slot: SubtitleSlot): Promise<void>;
+  confirm(plan: SubtitlePlan): Promise<void>;
+  cancel(): void;
+}
+
+export function useSubtitleChanges(): SubtitleChanges {
+  const dispatch = useAppDispatch();
+  const tracks = useAppSelector(selectTracks);
+  const usualLanguage = useAppSelector(state => state.settings.nativeLanguage);
+  const picker = useSubtitlePicker();
+  const [justSaved, setJustSaved] = useState<Drafts>({});
+  const [question, setQuestion] = useState<SubtitlePlan | null>(null);
+
+  async function confirm(plan: SubtitlePlan): Promise<void> {
+    setQuestion(null);
+    if (await dispatch(applySubtitles(plan))) setJustSaved(plan.drafts);
+  }
+
+  return {
+    refusals: picker.refusals,
+    justSaved,
+    question,
+    async choose(slot) {
+      const drafts = await picker.pick({
+        slot,
+        isOtherEmpty: !tracks[otherSlot(slot)],
+        nativeLanguage: tracks.native?.language ?? usualLanguage,
+      });
+      if (!drafts) return;
+      const plan = await dispatch(planSubtitles(drafts));
+      if (dropsWork(plan)) setQuestion(plan);
+      else await confirm(plan);
+    },
+    async remove(slot) {
+      picker.dismiss(slot);
+      setQuestion(await dispatch(planSubtitles({}, slot)));
+    },
+    confirm,
+    cancel: () => setQuestion(null),
+  };
+}

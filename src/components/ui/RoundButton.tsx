@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { COLOUR_ON_TONE, Raised, type Tone } from './Raised';
+import type { TouchProps } from './Touch';
+
+export interface RoundButtonProps extends TouchProps {
+  tone: Tone;
+  icon: IconName;
+  size: number;
+}
+
+export function RoundButton({
+  icon,
+  size,
+  ...raised
+}: RoundButtonProps): ReactElement {
+  return (
+    <Raised
+      {...raised}
+      radius={size / 2}
+      faceStyle={[styles.face, { width: size, height: size }]}
+    >
+      <Icon
+        name={icon}
+        size={size * 0.42}
+        colour={COLOUR_ON_TONE[raised.tone]}
+      />
+    </Raised>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { TYPE, type TypeStyle } from '../../theme/fonts';
+import type { Colour } from '../../theme/tokens';
+import { usePalette } from '../../theme/useTheme';
+
+/** These wrap and scroll, so they follow the system's text size further than controls can. */
+const FOR_READING: TypeStyle[] = ['body', 'small', 'line', 'lineCurrent'];
+
+interface Props extends TextProps {
+  type?: TypeStyle;
+  colour?: Colour;
+  isCentred?: boolean;
+}
+
+export function Text({
+  type = 'body',
+  colour = 'text',
+  isCentred = false,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const color = usePalette()[colour];
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={FOR_READING.includes(type) ? 2 : 1.3}
+      style={[TYPE[type], { color }, isCentred && styles.centred, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -1,0 +1,66 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { ErrorBoundary } from '../components/common/ErrorBoundary';
+import { Failure } from '../components/common/Failure';
+import { OverlayHost } from '../components/common/OverlayHost';
+import { Toast } from '../components/common/Toast';
+import { DeviceContext, ToolsContext } from '../hooks/services';
+import { i18n } from '../i18n';
+import type { Services } from '../services/Services';
+import type { RunningApp } from '../stores/launch';
+import { FONT_FILES } from '../theme/fonts';
+import { Navigator } from './Navigator';
+import { useLaunch } from './useLaunch';
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const { device } = services;
+  const { app, retry } = useLaunch(services);
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isWaiting = app === 'launching' || (!hasFonts && !fontError);
+
+  useEffect(() => device.setOrientation('upright'), [device]);
+
+  useEffect(() => {
+    if (!isWaiting) device.hideSplash();
+  }, [device, isWaiting]);
+
+  if (isWaiting) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <DeviceContext value={device}>
+            <StatusBar />
+            {app === 'failed' ? (
+              <Failure what="library" onRetry={retry} />
+            ) : (
+              <Screens app={app} />
+            )}
+          </DeviceContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens({ app }: { app: RunningApp }): ReactElement {
+  return (
+    <Provider store={app.store}>
+      <ToolsContext value={app.tools}>
+        <ErrorBoundary>
+          <OverlayHost>
+            <Navigator />
+          </OverlayHost>
+          <Toast />
+        </ErrorBoundary>
+      </ToolsContext>
+    </Provider>
+  );
+}

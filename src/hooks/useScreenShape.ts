@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_SHORT_SIDE = 600;
+const TALL_PHONE_HEIGHT = 780;
+
+interface ScreenShape {
+  isTablet: boolean;
+  isLandscape: boolean;
+  /** Too little height for everything, at the learner's text size. */
+  isShort: boolean;
+}
+
+/** Goes by the window, so a tablet's narrow split view lays out as a phone. */
+export function useScreenShape(): ScreenShape {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isTablet: Math.min(width, height) >= TABLET_SHORT_SIDE,
+    isLandscape: width > height,
+    isShort: height / Math.max(1, fontScale) < TALL_PHONE_HEIGHT,
+  };
+}
