@@ -1,0 +1,37 @@
+import '../src/core/polyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../src/core/App';
+import { openPhoneDatabase } from '../src/services/database/openPhoneDatabase';
+import { createPhonePreferences } from '../src/services/preferences/phonePreferences';
+import type { Services } from '../src/services/Services';
+import { addSampleFilm } from './sample/addSampleFilm';
+import { createPreviewAudio } from './standIns/previewAudio';
+import { previewDevice } from './standIns/previewDevice';
+import { createPreviewFiles } from './standIns/previewFiles';
+import { previewVideo } from './standIns/previewVideo';
+
+const SAMPLE_ADDED = 'sampleAdded';
+
+const isEmpty = new URLSearchParams(location.search).has('empty');
+const library = isEmpty ? 'empty' : 'sample';
+
+const services: Services = {
+  device: previewDevice,
+  files: createPreviewFiles(library),
+  openDatabase: () => openPhoneDatabase(`${library}.db`),
+  preferences: createPhonePreferences(`${library}.settings`),
+  video: previewVideo,
+  ...createPreviewAudio(),
+};
+
+async function start(): Promise<void> {
+  if (!isEmpty && !localStorage.getItem(SAMPLE_ADDED)) {
+    await addSampleFilm(services);
+    localStorage.setItem(SAMPLE_ADDED, 'yes');
+  }
+  registerRootComponent(() => <App services={services} />);
+}
+
+void start();

@@ -1,0 +1,9 @@
+declare module '*.mp4' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.srt' {
+  const asset: number;
+  export default asset;
+}

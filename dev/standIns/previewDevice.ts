@@ -1,0 +1,22 @@
+import type { Device } from '../../src/services/device/Device';
+import { phoneDevice } from '../../src/services/device/phoneDevice';
+
+export const previewDevice: Device = {
+  ...phoneDevice,
+  // Chromium decodes much the same sound as Android. `?ios` shows an iPhone's choices.
+  system: new URLSearchParams(location.search).has('ios') ? 'ios' : 'android',
+
+  // Turns the desktop frame, if there is one, as the lock turns a phone.
+  setOrientation(orientation) {
+    const turned = parent.document.querySelector<HTMLInputElement>(
+      'main:not(:has(#tablet:checked)) #turned',
+    );
+    if (turned && orientation !== 'free') {
+      turned.checked = orientation === 'landscape';
+    }
+  },
+
+  openSettings() {
+    alert("Allow the microphone in the browser's settings for this site.");
+  },
+};
