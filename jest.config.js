@@ -9,6 +9,7 @@ const PACKAGES_SHIPPED_UNCOMPILED = [
   '@shopify',
   'immer',
   'jschardet',
+  'mediabunny',
   'pitchy',
   'react-redux',
 ];
@@ -17,7 +18,10 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './src/domain/subtitles/__tests__/setUpTextDecoder.ts',
+  ],
   setupFilesAfterEnv: ['./test/setup.ts'],
   transformIgnorePatterns: [
     `node_modules/(?!${PACKAGES_SHIPPED_UNCOMPILED.join('|')})`,

@@ -1,5 +1,5 @@
 import { lengthOf, overlapOf, type Span } from '../span';
-import { sum } from './numbers';
+import { mean } from '../speech/statistics';
 import { retime } from './timing';
 
 const MIN_OVERLAP = 0.4;
@@ -59,8 +59,7 @@ export function pairsPoorly(english: Span[], native: Span[]): boolean {
   const wrongFits = WRONG_OFFSETS_MS.map(offsetMs =>
     likeness(english, retime(native, { rate: 1, offsetMs })),
   );
-  const byChance = sum(wrongFits) / wrongFits.length;
-  return likeness(english, native) < byChance * MIN_GAIN_OVER_CHANCE;
+  return likeness(english, native) < mean(wrongFits) * MIN_GAIN_OVER_CHANCE;
 }
 
 /** The share of each track's cues that have a partner in the other. */

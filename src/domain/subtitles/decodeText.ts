@@ -1,11 +1,15 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
+
+import { MAX_SUBTITLE_BYTES } from './limits';
 
 const ENCODINGS = [
   'ascii',
   'utf-8',
   'utf-8-sig',
   'utf-16',
+  'utf-16-le',
+  'utf-16-be',
   'gb18030',
   'big5hkscs',
   'euc_kr',
@@ -17,9 +21,15 @@ const ENCODINGS = [
   'cp1254',
   'cp1255',
   'cp1256',
+  'tis-620',
 ];
 
 export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  return legacyHookDecode(bytes, encoding ?? 'utf-8');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    // Embedded fonts can put megabytes of ASCII before the first accent.
+    maxBytes: MAX_SUBTITLE_BYTES,
+  });
+  // The detector's `utf-16-le` is the decoder's `utf-16le`.
+  return legacyHookDecode(bytes, encoding?.replace('16-', '16') ?? 'utf-8');
 }

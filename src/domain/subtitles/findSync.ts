@@ -1,5 +1,6 @@
 import type { Span } from '../span';
-import { firstAtLeast, median, nearestTo, sum } from './numbers';
+import { mean, median } from '../speech/statistics';
+import { firstAtLeast, nearestTo } from './binarySearch';
 import { AS_WRITTEN, FRAME_RATE_CHANGES, type Timing } from './timing';
 
 /** A minute either way, with room for a change of frame rate on top. */
@@ -8,16 +9,19 @@ const BIN_MS = 100;
 const BIN_COUNT = (2 * MAX_OFFSET_MS) / BIN_MS + 1;
 /** Two people who time the same line start it about this close together. */
 const TOLERANCE_MS = 400;
-const IN_STEP_MS = 100;
+/** Files made for the same release differ by up to this much, out of habit. */
+const IN_STEP_MS = 250;
 const MIN_STARTS = 12;
 /** Starts closer than this are one moment: karaoke, or a sign that moves. */
 const MIN_START_GAP_MS = 250;
 /** More voters than this would cost time and change nothing. */
-const MAX_VOTERS = 2000;
+const MAX_VOTERS = 1000;
 /** Offsets nearer than this to the winner are its own slopes, not rivals. */
 const RIVAL_GAP_MS = 1500;
 /** The winner must stand this many times further above chance than any rival. */
-const MIN_LEAD = 2;
+const MIN_LEAD_RATIO = 2;
+/** In a short file luck can do that, so it must also lead by seven lines' worth of votes. */
+const MIN_LEAD_VOTES = 21;
 /** A change of frame rate must fit this many times better than a plain shift. */
 const MIN_RATE_GAIN = 1.1;
 
@@ -42,7 +46,7 @@ export function findSync(cues: Span[], reference: Span[]): Timing | null {
   if (!best) return null;
 
   const { rate, offsetMs } = best;
-  const isInStep = rate === 1 && Math.abs(offsetMs) <= IN_STEP_MS;
+  const isInStep = rate === 1 && Math.abs(offsetMs) < IN_STEP_MS;
   return isInStep ? AS_WRITTEN : { rate, offsetMs };
 }
 
@@ -75,9 +79,9 @@ function fitAtRate(
     .map(ms => (targets[nearestTo(targets, ms + roughMs)] ?? Infinity) - ms)
     .filter(ms => Math.abs(ms - roughMs) <= TOLERANCE_MS);
   const offsetMs = Math.round(median(offsets));
-  const closeness = sum(
-    offsets.map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs))),
-  );
+  const closeness = offsets
+    .map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs)))
+    .reduce((total, ms) => total + ms, 0);
   return { rate, offsetMs, closeness };
 }
 
@@ -113,7 +117,10 @@ function clearWinner(votes: number[]): number | null {
   const rivals = votes.filter(
     (_, bin) => Math.abs(bin - winner) * BIN_MS > RIVAL_GAP_MS,
   );
-  const chance = sum(rivals) / rivals.length;
-  const isClear = most - chance > MIN_LEAD * (Math.max(...rivals) - chance);
+  const chance = mean(rivals);
+  const runnerUp = Math.max(...rivals);
+  const isClear =
+    most - runnerUp >= MIN_LEAD_VOTES &&
+    most - chance >= MIN_LEAD_RATIO * (runnerUp - chance);
   return isClear ? winner * BIN_MS - MAX_OFFSET_MS : null;
 }

@@ -13,9 +13,11 @@ const SIGNATURES: [start: string, kind: ForeignKind][] = [
 const SIGNATURE_BYTES = 8;
 
 const OPENINGS: [pattern: RegExp, kind: ForeignKind][] = [
-  [/^\s*WEBVTT/, 'otherFormat'],
   [/<(?:sami|tt|tt:tt|transcript|timedtext)[\s>]/i, 'otherFormat'],
-  [/<(?:!doctype html|html|head|body)[\s>]/i, 'webPage'],
+  [
+    /^(?:<[?!][^>]*>\s*)*<(?:!doctype html|html|head|body|script|meta)[\s>]/i,
+    'webPage',
+  ],
   [/^[{[]\d+[}\]][{[]\d*[}\]]/m, 'otherFormat'], // MicroDVD, MPL2
   [/^\d+:\d\d:\d\d(?:\.\d+,\d+:|:\D)/m, 'otherFormat'], // SubViewer, SBV, TMPlayer
   [/^\[\d+:\d\d[.:]\d+\]/m, 'otherFormat'], // LRC
@@ -29,6 +31,6 @@ export function kindBySignature(bytes: Uint8Array): ForeignKind | null {
 }
 
 export function kindByOpening(text: string): ForeignKind | null {
-  const opening = text.slice(0, OPENING_LENGTH);
+  const opening = text.trimStart().slice(0, OPENING_LENGTH);
   return OPENINGS.find(([pattern]) => pattern.test(opening))?.[1] ?? null;
 }

@@ -1,7 +1,8 @@
 import { overlapOf, type Span } from '../span';
+import { median } from '../speech/statistics';
 import { alignCues } from './alignCues';
+import { nearestTo } from './binarySearch';
 import type { Cue } from './cue';
-import { median, nearestTo } from './numbers';
 import { wordsOf } from './wordsOf';
 
 /** How many shared lines on each side tell how far the new file is shifted there. */

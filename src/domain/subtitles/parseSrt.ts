@@ -22,6 +22,7 @@ const NO_TIMES: Times = { start: '', end: '' };
 export function parseSrt(fileRows: Row[]): Entry[] {
   const rows = fileRows.map(toSrtRow);
   const isNumbered = hasIndexes(rows);
+  const isWebVtt = rows[0]?.text.startsWith('WEBVTT');
   const entries: Entry[] = [];
   let entry: Entry | undefined;
 
@@ -31,10 +32,15 @@ export function parseSrt(fileRows: Row[]): Entry[] {
       row.isNumber && isIndex(rows[at - 1], row, next, isNumbered);
     if (opensCue && next?.times) return;
 
-    if (row.times || opensCue) {
+    // Above the first cue, any number but 1 belongs to a title.
+    const hasLostTimes = opensCue && (entries.length > 0 || row.text === '1');
+    if (row.times || hasLostTimes) {
       const { start, end } = row.times ?? NO_TIMES;
       entry = { start, end, markup: '' };
       entries.push(entry);
+    } else if (isWebVtt && row.followsBlank && entry?.markup) {
+      // WebVTT passes for SRT, but has notes and names between its cues.
+      entry = undefined;
     } else if (entry) {
       entry.markup += entry.markup === '' ? row.text : `\n${row.text}`;
     }

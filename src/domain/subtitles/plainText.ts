@@ -12,10 +12,12 @@ const DRAWING_MODE = /\\p\d/g;
 /** A drawing whose tag a converter dropped: `m 0 0 l 100 0 100 50`. */
 const BARE_DRAWING = /^m -?[\d.]+ -?[\d.]+ [mnlbs] [mnlbspc\d .-]+$/;
 
-// Only real tags, so that `a < b` and `<sighs>` survive.
-const STYLE_TAG =
-  /< ?\/? ?(?:[ibusp]|em|strong|font|span|div|center|small|big|su[bp]|ruby|rt) ?\/?>/gi;
-const OTHER_TAG = /<[a-z]+\s+[\w-]+ ?=[^<>]*>|<\/[a-z][^<>]*>/gi;
+// Only what is surely a tag, so that `a < b` and `<sighs>` survive.
+const BARE_TAG =
+  /<(?:[ibuspc]|em|strong|font|span|div|center|small|big|su[bp]|ruby|rt) ?\/?>/gi;
+const CLOSING_TAG = /<\/ ?[a-z][\w.]* ?>/gi;
+const TAG_WITH_ATTRIBUTES = /<[a-z]+\s+[\w-]+ ?=[^<>]*>/gi;
+const WEBVTT_TAG = /<(?:v[ .]|c\.|\d\d:\d\d)[^<>]*>/g;
 const ROW_BREAK = /\n|\\n|<br ?\/?>/i;
 const SPACES = /[ \t\u00a0]{2,}|[\t\u00a0]/g;
 const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e]/;
@@ -23,8 +25,10 @@ const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e]/;
 /** The words that a viewer would see, with `\n` between rows. */
 export function plainText(markup: string, format: SubtitleFormat): string {
   const untagged = withoutAssTags(markup, format)
-    .replace(STYLE_TAG, '')
-    .replace(OTHER_TAG, '');
+    .replace(BARE_TAG, '')
+    .replace(CLOSING_TAG, '')
+    .replace(TAG_WITH_ATTRIBUTES, '')
+    .replace(WEBVTT_TAG, '');
   return decodeHTMLStrict(untagged)
     .replace(SPACES, ' ')
     .split(ROW_BREAK)

@@ -31,7 +31,12 @@ export function readSubtitles(bytes: Uint8Array): SubtitleReading {
   if (binaryKind) return refusal(binaryKind);
 
   const text = decodeText(bytes);
+  const textKind = kindByOpening(text);
+  // Cues that a page quotes would come with its menus mixed in.
+  if (textKind === 'webPage') return refusal(textKind);
+
   const rows = toRows(text);
+  if (!rows) return refusal('tooManyCues');
   if (rows.length === 0) return refusal('empty');
 
   // Headers go missing and converters leave stray rows, so the cues decide.
@@ -43,10 +48,7 @@ export function readSubtitles(bytes: Uint8Array): SubtitleReading {
   if (cues.length > 0) return { format, cues, brokenCount, problem: null };
 
   const hasTimes = entries[format].length > brokenCount;
-  return refusal(
-    kindByOpening(text) ?? (hasTimes ? 'empty' : 'noTimecodes'),
-    format,
-  );
+  return refusal(textKind ?? (hasTimes ? 'empty' : 'noTimecodes'), format);
 }
 
 function refusal(

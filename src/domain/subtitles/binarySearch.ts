@@ -17,12 +17,3 @@ export function nearestTo(ascending: number[], value: number): number {
   const gapAfter = (ascending[after] ?? Infinity) - value;
   return gapBefore < gapAfter ? after - 1 : after;
 }
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-/** Always one of the values, or 0 when there are none. */
-export function median(values: number[]): number {
-  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
-}
