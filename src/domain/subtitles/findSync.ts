@@ -1,5 +1,5 @@
 import type { Span } from '../span';
-import { mean, median } from '../speech/statistics';
+import { mean, median, sum } from '../speech/statistics';
 import { firstAtLeast, nearestTo } from './binarySearch';
 import { AS_WRITTEN, FRAME_RATE_CHANGES, type Timing } from './timing';
 
@@ -79,9 +79,9 @@ function fitAtRate(
     .map(ms => (targets[nearestTo(targets, ms + roughMs)] ?? Infinity) - ms)
     .filter(ms => Math.abs(ms - roughMs) <= TOLERANCE_MS);
   const offsetMs = Math.round(median(offsets));
-  const closeness = offsets
-    .map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs)))
-    .reduce((total, ms) => total + ms, 0);
+  const closeness = sum(
+    offsets.map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs))),
+  );
   return { rate, offsetMs, closeness };
 }
 
