@@ -1,5 +1,5 @@
 import { align, type Pair } from './align';
-import { type Delivery, deliveryOf, totalMs } from './delivery';
+import { type Delivery, deliveryOf } from './delivery';
 import { isFlatter, melodyLikeness, missedEnding } from './intonation';
 import { hesitates, rhythmLikeness } from './rhythm';
 import type { Speech } from './speech';
@@ -46,6 +46,7 @@ const MELODY_SCALE: Scale = { two: 0.55, three: 0.78 };
 
 /** Words that take less than this share of the actor's time are audibly quicker. */
 const RUSHED_SHARE = 0.92;
+/** With less, music or noise passes for syllables. */
 const CLEAR_HEADROOM_DB = 15;
 const MAX_DEPTH_DB = 30;
 const DEPTH_SHARE = 0.8;
@@ -85,7 +86,7 @@ export function compareSpeech(original: Speech, take: Speech): Comparison {
 }
 
 function readPace(actor: Delivery, learner: Delivery): Reading {
-  const ratio = totalMs(learner) / totalMs(actor);
+  const ratio = learner.totalMs / actor.totalMs;
   const step = stepOn(PACE_SCALE, Math.min(ratio, 1 / ratio));
   if (ratio > 1) {
     const pausesAreWhy =

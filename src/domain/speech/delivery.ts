@@ -1,10 +1,10 @@
-import { lengthOf, type Span } from '../span';
+import type { Span } from '../span';
 import { melodyOf } from './melody';
 import type { Speech } from './speech';
 
 /** A consonant closes the mouth for up to this long. Any more quiet is a pause. */
 const MAX_CLOSURE_MS = 120;
-const QUIET_MARGIN_DB = 5;
+const HEARD_DEPTH_SHARE = 0.65;
 
 export interface Moment {
   atMs: number;
@@ -18,7 +18,7 @@ export interface Delivery {
   /** Every frame but those of the pauses. */
   moments: Moment[];
   spokenMs: number;
-  pausedMs: number;
+  totalMs: number;
 }
 
 /** Whatever lies more than `depthDb` below the voice's peak counts as equally quiet. */
@@ -27,27 +27,34 @@ export function deliveryOf(
   voice: Span,
   depthDb: number,
 ): Delivery {
-  const { frameMs, levels, trebleDb } = speech;
-  const melody = melodyOf(speech);
-  const moments: Moment[] = [];
-  let quietMs = 0;
+  const { frameMs } = speech;
+  const isHeard = (moment: Moment) =>
+    moment.loudnessDb > -HEARD_DEPTH_SHARE * depthDb;
+  const found = momentsOf(speech, depthDb).slice(
+    voice.startMs / frameMs,
+    voice.endMs / frameMs,
+  );
+  // A clean take loses the faint edges that music hides in the original.
+  const line = found.slice(
+    found.findIndex(isHeard),
+    found.findLastIndex(isHeard) + 1,
+  );
+  const moments = line.filter((_, i) =>
+    line.slice(Math.max(0, i - MAX_CLOSURE_MS / frameMs), i + 1).some(isHeard),
+  );
 
-  for (let atMs = voice.startMs; atMs < voice.endMs; atMs += frameMs) {
-    const i = atMs / frameMs;
-    const loudnessDb = 20 * Math.log10(levels[i] ?? 0);
-    quietMs = loudnessDb < QUIET_MARGIN_DB - depthDb ? quietMs + frameMs : 0;
-    if (quietMs > MAX_CLOSURE_MS) continue;
-    moments.push({
-      atMs,
-      loudnessDb: Math.max(-depthDb, loudnessDb),
-      trebleDb: Math.max(-depthDb, trebleDb[i] ?? -depthDb),
-      semitones: melody[i] ?? null,
-    });
-  }
-  const spokenMs = moments.length * frameMs;
-  return { moments, spokenMs, pausedMs: lengthOf(voice) - spokenMs };
+  return {
+    moments,
+    spokenMs: moments.length * frameMs,
+    totalMs: line.length * frameMs,
+  };
 }
 
-export function totalMs(delivery: Delivery): number {
-  return delivery.spokenMs + delivery.pausedMs;
+function momentsOf(speech: Speech, depthDb: number): Moment[] {
+  return melodyOf(speech).map((semitones, i) => ({
+    atMs: i * speech.frameMs,
+    loudnessDb: Math.max(-depthDb, 20 * Math.log10(speech.levels[i] ?? 0)),
+    trebleDb: Math.max(-depthDb, speech.trebleDb[i] ?? 0),
+    semitones,
+  }));
 }

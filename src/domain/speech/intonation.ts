@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import type { Pair } from './align';
 import type { Delivery, Moment } from './delivery';
 import { covariance, deviation, median, quantile } from './statistics';
@@ -5,8 +6,9 @@ import { covariance, deviation, median, quantile } from './statistics';
 const MIN_VOICED_PAIRS = 6;
 const MIN_VOICED_SHARE = 0.15;
 /** In square semitones. Without it, two level voices would be judged on their tremor. */
-const UNHEARD_VARIANCE = 0.3;
+const UNHEARD_VARIANCE = 0.15;
 const MISHEARD_SHARE = 0.1;
+const OUTLIER_SHARE = 0.1;
 const MAX_FLAT_RANGE_SHARE = 0.5;
 const ENDING_MS = 360;
 const MIN_ENDING_FRAMES = 6;
@@ -35,7 +37,10 @@ export function melodyLikeness(pairs: Pair[]): number | null {
 }
 
 export function isFlatter(original: Delivery, take: Delivery): boolean {
-  return rangeOf(take) < MAX_FLAT_RANGE_SHARE * rangeOf(original);
+  return (
+    deviation(tuneOf(take.moments)) <
+    MAX_FLAT_RANGE_SHARE * deviation(tuneOf(original.moments))
+  );
 }
 
 /** Which way the original ends, if the take ends the opposite way. */
@@ -75,13 +80,12 @@ function endingOf(moments: Moment[]): Ending | null {
   return turn > 0 ? 'riseAtEnd' : 'fallAtEnd';
 }
 
-function rangeOf({ moments }: Delivery): number {
-  const tune = tuneOf(moments);
-  return quantile(tune, 1 - MISHEARD_SHARE) - quantile(tune, MISHEARD_SHARE);
-}
-
+/** The voiced moments in semitones, reined in so that a creak cannot outweigh the rest. */
 function tuneOf(moments: Moment[]): number[] {
-  return moments.flatMap(moment => moment.semitones ?? []);
+  const tune = moments.flatMap(moment => moment.semitones ?? []);
+  const lowest = quantile(tune, OUTLIER_SHARE);
+  const highest = quantile(tune, 1 - OUTLIER_SHARE);
+  return tune.map(semitones => clamp(semitones, lowest, highest));
 }
 
 function isVoiced(moment: Moment): boolean {

@@ -13,7 +13,7 @@ const WINDOW_SAMPLES = 128;
 const HOP_SAMPLES = (BASS_RATE * FRAME_MS) / 1000;
 
 // pitchy takes the shortest period that fits at least this well beside the best.
-const STRICT_THRESHOLD = 0.95;
+const STRICT_THRESHOLD = 0.9;
 const LENIENT_THRESHOLD = 0.7;
 const DOUBTFUL_SEMITONES = -6;
 

@@ -1,5 +1,5 @@
 import type { Pair } from './align';
-import { type Delivery, totalMs } from './delivery';
+import type { Delivery } from './delivery';
 import { correlation, mean, sum } from './statistics';
 
 /** About a syllable. */
@@ -22,10 +22,10 @@ export function rhythmLikeness(pairs: Pair[]): number {
 
 /** Whether the take pauses for clearly longer than the original would at the take's pace. */
 export function hesitates(original: Delivery, take: Delivery): boolean {
-  const expectedMs = (original.pausedMs * take.spokenMs) / original.spokenMs;
+  const expectedMs = (original.totalMs * take.spokenMs) / original.spokenMs;
   return (
-    take.pausedMs - expectedMs >=
-    Math.max(MIN_HESITATION_MS, MIN_HESITATION_SHARE * totalMs(take))
+    take.totalMs - expectedMs >=
+    Math.max(MIN_HESITATION_MS, MIN_HESITATION_SHARE * take.totalMs)
   );
 }
 
@@ -40,6 +40,6 @@ function beatShares(timesMs: number[]): number[] {
   const beatsMs = timesMs
     .slice(BEAT_PAIRS)
     .map((endMs, i) => endMs - (timesMs[i] ?? 0));
-  const allMs = sum(beatsMs);
+  const allMs = sum(beatsMs) || 1;
   return beatsMs.map(beatMs => beatMs / allMs);
 }

@@ -8,9 +8,9 @@ const MIN_HEADROOM_DB = 7;
 // How far below the peak a sound, and a word's loudest part, may lie. Over
 // music they lie closer, at a share of the way down to the floor.
 const SOUND_DEPTH_DB = 25;
-const SOUND_DEPTH_SHARE = 0.5;
+const SOUND_DEPTH_SHARE = 0.6;
 const WORD_DEPTH_DB = 16;
-const WORD_DEPTH_SHARE = 0.33;
+const WORD_DEPTH_SHARE = 0.42;
 
 const CLICK_FRAMES = 3;
 const CLICK_DECAY_DB = 12;
