@@ -1,0 +1,10 @@
+export { default as common } from './common.json';
+export { default as film } from './film.json';
+export { default as import } from './import.json';
+export { default as library } from './library.json';
+export { default as lines } from './lines.json';
+export { default as notes } from './notes.json';
+export { default as player } from './player.json';
+export { default as settings } from './settings.json';
+export { default as shadowing } from './shadowing.json';
+export { default as subtitles } from './subtitles.json';
