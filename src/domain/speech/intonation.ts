@@ -4,14 +4,14 @@ import type { Delivery, Moment } from './delivery';
 import { covariance, deviation, median, quantile } from './statistics';
 
 const MIN_VOICED_PAIRS = 6;
-const MIN_VOICED_SHARE = 0.15;
+const MIN_VOICED_SHARE = 0.2;
 /** In square semitones. Without it, two level voices would be judged on their tremor. */
 const UNHEARD_VARIANCE = 0.15;
 const MISHEARD_SHARE = 0.1;
 const OUTLIER_SHARE = 0.1;
 const MAX_FLAT_RANGE_SHARE = 0.5;
-const ENDING_MS = 360;
-const MIN_ENDING_FRAMES = 6;
+const ENDING_MS = 300;
+const MIN_ENDING_FRAMES = 5;
 const MIN_TURN_SEMITONES = 1.5;
 
 type Ending = 'fallAtEnd' | 'riseAtEnd';
@@ -22,10 +22,8 @@ type Ending = 'fallAtEnd' | 'riseAtEnd';
  */
 export function melodyLikeness(pairs: Pair[]): number | null {
   const voiced = pairs.filter(areBothVoiced);
-  if (
-    voiced.length < Math.max(MIN_VOICED_PAIRS, MIN_VOICED_SHARE * pairs.length)
-  )
-    return null;
+  const needed = Math.max(MIN_VOICED_PAIRS, MIN_VOICED_SHARE * pairs.length);
+  if (voiced.length < needed) return null;
 
   const trusted = withoutWorst(voiced);
   const original = tuneOf(trusted.map(pair => pair.original));

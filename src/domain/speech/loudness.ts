@@ -6,7 +6,7 @@ const FLOOR_QUANTILE = 0.1;
 
 export interface Loudness {
   framesDb: number[];
-  /** The loudness that each frame shares with both neighbours. A click has none. */
+  /** The loudness that each frame shares with both neighbours, which a click is too short for. */
   heldDb: number[];
   /** The clip without the digital silence that recorders and encoders pad it with. */
   recorded: Run;
