@@ -31,7 +31,11 @@ export const TYPE = StyleSheet.create({
   heading: { ...set('SourceSerif4_700Bold', 27, 34), letterSpacing: -0.5 },
   subheading: set('SourceSerif4_700Bold', 19, 25),
   lineLarge: set('SourceSerif4_600SemiBold', 20, 26),
-  lineCurrent: set('SourceSerif4_600SemiBold', 16, 22),
+  // Tightened to the width of `line`, so that a row keeps its height when it lights up.
+  lineCurrent: {
+    ...set('SourceSerif4_600SemiBold', 16, 22),
+    letterSpacing: -0.2,
+  },
   line: set('SourceSerif4_400Regular', 16, 22),
   quote: set('SourceSerif4_400Regular_Italic', 16, 21),
   quoteSmall: set('SourceSerif4_400Regular_Italic', 14, 19),

@@ -40,5 +40,5 @@ const useStyles = themedStyles(palette => ({
     alignSelf: 'center',
     paddingHorizontal: PAGE_MARGIN,
   },
-  footer: { gap: 8, paddingTop: 8 },
+  footer: { gap: 8, paddingTop: 10 },
 }));

@@ -113,7 +113,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 12,
     paddingVertical: 11,
   },
-  current: { borderRadius: RADIUS.card, backgroundColor: palette.goldTint },
+  current: { backgroundColor: palette.goldTint },
   time: { minWidth: 34 },
   // Beside the row and not inside it, where a screen reader could not reach it.
   overNoteIcon: {

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { lineTest, type LineFilter } from '../../domain/lines/filter';
 import { hasEnglish, type Line } from '../../domain/lines/lines';
 import { lastStartedIndex } from '../../domain/lines/timeline';
-import { useAppSelector } from '../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectFilm,
   selectLines,
   selectLinesById,
   selectMasteries,
 } from '../../stores/openFilm/selectors';
+import { prepareSound } from '../../stores/shadowing/sounds';
 import { EmptyState } from '../common/EmptyState';
 import { LIST_DEFAULTS } from '../common/listDefaults';
 import { Card } from '../ui/Card';
@@ -32,6 +33,7 @@ export const SentenceList = memo(function SentenceList({
   onOpenNotes,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Line>>(null);
   const lines = useAppSelector(selectLines);
   const masteries = useAppSelector(selectMasteries);
@@ -50,7 +52,8 @@ export const SentenceList = memo(function SentenceList({
     void list.current?.scrollToIndex({ index: topIndex });
   }, [filter, topIndex]);
 
-  if (shown.length === 0) {
+  const [first] = shown;
+  if (!first) {
     return (
       <EmptyState
         icon="search"
@@ -68,6 +71,7 @@ export const SentenceList = memo(function SentenceList({
         data={shown}
         initialScrollIndex={topIndex}
         ItemSeparatorComponent={Divider}
+        onLoad={() => void dispatch(prepareSound(first))}
         renderItem={({ item: line }) => (
           <LineRow
             line={line}

@@ -10,6 +10,7 @@ import { useSize } from '../../hooks/useSize';
 import { selectLines } from '../../stores/openFilm/selectors';
 import { loopLine } from '../../stores/playback/loop';
 import { selectCurrentLineIndex } from '../../stores/playback/selectors';
+import { RADIUS } from '../../theme/tokens';
 import { LIST_DEFAULTS } from '../common/listDefaults';
 import { LineRow } from '../lines/LineRow';
 import { Chip } from '../ui/Chip';
@@ -87,14 +88,17 @@ function LoopableRow({ item: line, index }: RowProps): ReactElement {
   );
 
   return (
-    <LineRow
-      line={line}
-      isCurrent={isCurrent}
-      onPress={() => dispatch(loopLine(line))}
-    />
+    <View style={styles.rounded}>
+      <LineRow
+        line={line}
+        isCurrent={isCurrent}
+        onPress={() => dispatch(loopLine(line))}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rounded: { overflow: 'hidden', borderRadius: RADIUS.card },
   wayBack: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

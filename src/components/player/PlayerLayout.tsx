@@ -116,5 +116,5 @@ const useStyles = themedStyles(palette => ({
   picture: { width: '100%', aspectRatio: 16 / 9, flexShrink: 1 },
   phonePicture: { maxHeight: '32%' },
   below: { flexGrow: 1, gap: 8, paddingTop: 12 },
-  controls: { gap: 4, marginTop: 'auto' },
+  controls: { gap: 7, marginTop: 'auto' },
 }));

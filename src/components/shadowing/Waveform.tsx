@@ -45,17 +45,27 @@ export const Melody = memo(function Melody({
 }: Props & { ghost?: Trace }): ReactElement {
   const palette = usePalette();
   const path = melodyPath(trace, canvas);
+  const ghostPath =
+    ghost && melodyPath(ghost, canvas, trace.voiceMs / ghost.voiceMs);
 
   return (
     <Svg width={canvas.width} height={canvas.height} style={layout.cover}>
-      {ghost && (
-        <Path
-          {...LINE}
-          d={melodyPath(ghost, canvas, trace.voiceMs / ghost.voiceMs)}
-          stroke={palette.gold}
-          strokeWidth={2}
-          strokeDasharray="1.5 4.5"
-        />
+      {ghostPath !== undefined && (
+        <>
+          <Path
+            {...LINE}
+            d={ghostPath}
+            stroke={palette.card}
+            strokeWidth={4.5}
+          />
+          <Path
+            {...LINE}
+            d={ghostPath}
+            stroke={palette.gold}
+            strokeWidth={2.2}
+            strokeDasharray="1.5 4"
+          />
+        </>
       )}
       <Path {...LINE} d={path} stroke={palette.card} strokeWidth={4.5} />
       <Path {...LINE} d={path} stroke={palette.text} strokeWidth={1.8} />

@@ -5,7 +5,7 @@ import { MARGIN_MS } from '../../domain/takes/trace';
 
 const TICK_STEPS_MS = [500, 1000, 2000, 5000, 10_000];
 const LONGEST_TICK_STEP_MS = 20_000;
-const MOST_TICK_STEPS = 5;
+const MOST_TICK_STEPS = 7;
 
 export interface Canvas {
   width: number;

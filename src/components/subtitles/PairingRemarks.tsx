@@ -5,6 +5,7 @@ import type { Match } from '../../domain/lines/drafts';
 import { pairsPoorly } from '../../domain/subtitles/alignCues';
 import type { Cue } from '../../domain/subtitles/cue';
 import { retime } from '../../domain/subtitles/timing';
+import { useSettled } from '../../hooks/useSettled';
 import { Remark } from '../common/Remark';
 import { Chip } from '../ui/Chip';
 
@@ -21,7 +22,9 @@ export function PairingRemarks({
   onUndo,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { cues, timing, isMatched } = native;
+  const { cues, isMatched } = native;
+  // Too slow to judge again at each step of a held button.
+  const timing = useSettled(native.timing);
   const isPoor = useMemo(
     () => pairsPoorly(english, retime(cues, timing)),
     [english, cues, timing],

@@ -54,6 +54,11 @@ export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: '30%', marginBottom: 12 },
+  frame: {
+    width: '100%',
+    maxHeight: '32%',
+    aspectRatio: 16 / 9,
+    marginBottom: 12,
+  },
   controls: { position: 'absolute', top: 4, right: 4 },
 });

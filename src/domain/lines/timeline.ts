@@ -1,27 +1,20 @@
+import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import type { Span } from '../span';
 import type { Cue } from '../subtitles/cue';
 
-/** More cues at once than a picture has room for. */
-const MAX_AT_ONCE = 8;
+/** A cue that outlasts this many later ones is a watermark, not a line. */
+const LOOK_BACK = 50;
 
 /** The index of the last span that has started by this time, or -1. */
 export function lastStartedIndex(spans: Span[], positionMs: number): number {
-  let low = 0;
-  let high = spans.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const span = spans[middle];
-    if (span && span.startMs <= positionMs) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
+  return firstIndexWhere(spans, span => span.startMs > positionMs) - 1;
 }
 
 /** The text of every cue on screen at this time. */
 export function textAt(cues: Cue[], positionMs: number): string {
   const started = lastStartedIndex(cues, positionMs) + 1;
   return cues
-    .slice(Math.max(0, started - MAX_AT_ONCE), started)
+    .slice(Math.max(0, started - LOOK_BACK), started)
     .filter(cue => positionMs < cue.endMs)
     .map(cue => cue.text)
     .join('\n');

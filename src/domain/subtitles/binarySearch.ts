@@ -1,13 +1,8 @@
+import { firstIndexWhere } from '../../utils/firstIndexWhere';
+
 /** The first place in an ascending list that holds `value` or more, or else its length. */
 export function firstAtLeast(ascending: number[], value: number): number {
-  let low = 0;
-  let high = ascending.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((ascending[middle] ?? Infinity) < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return firstIndexWhere(ascending, item => item >= value);
 }
 
 /** The place in an ascending list that is nearest to `value`. */

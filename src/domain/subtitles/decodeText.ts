@@ -33,3 +33,8 @@ export function decodeText(bytes: Uint8Array): string {
   // The detector's `utf-16-le` is the decoder's `utf-16le`.
   return legacyHookDecode(bytes, encoding?.replace('16-', '16') ?? 'utf-8');
 }
+
+/** The detector spends seconds unpacking its models on its first call. */
+export function warmUpDecoding(): void {
+  decodeText(new TextEncoder().encode('Ready'));
+}

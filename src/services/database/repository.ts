@@ -24,6 +24,8 @@ export async function openRepository(
 
   const db = drizzle(
     async (sql, params) => ({ rows: await connection.query(sql, params) }),
+    // Drizzle reads the casing only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
   // On one connection, a stray statement would join whatever transaction is open.

@@ -16,6 +16,8 @@ export interface FilmClip extends Span {
 
 /** Decodes and analyses sound a little at a time, so that loops keep their timing. */
 export interface Analyser {
+  /** Opens the index of the clip's track: the one step that holds the thread throughout. */
+  prepare(clip: FilmClip): Promise<void>;
   /** Null if, by its turn, the clip is no longer wanted. */
   ofClip(clip: FilmClip, isWanted: () => boolean): Promise<Speech | null>;
   ofTake(path: string): Promise<Speech>;
@@ -35,13 +37,16 @@ export function createAnalyser({
     film = null;
   }
 
-  async function samplesOf(clip: FilmClip): Promise<Float32Array> {
-    const { videoPath, trackIndex } = clip;
+  async function soundOf({ videoPath }: FilmClip): Promise<FilmSound> {
     if (film?.videoPath !== videoPath) {
       closeFilm();
       film = { videoPath, sound: openFilmSound(await files.open(videoPath)) };
     }
-    const cut = await film.sound.cut(trackIndex, clip);
+    return film.sound;
+  }
+
+  async function samplesOf(clip: FilmClip): Promise<Float32Array> {
+    const cut = await (await soundOf(clip)).cut(clip.trackIndex, clip);
     const samples = new Float32Array(sampleCount(lengthOf(clip)));
     if (!cut) return samples;
 
@@ -51,6 +56,8 @@ export function createAnalyser({
   }
 
   return {
+    prepare: clip =>
+      inTurn(async () => (await soundOf(clip)).prepare(clip.trackIndex)),
     ofClip: (clip, isWanted) =>
       inTurn(async () => (isWanted() ? analyse(await samplesOf(clip)) : null)),
     ofTake: async path =>

@@ -1,4 +1,5 @@
 import type { PickedSubtitles } from '../../domain/lines/drafts';
+import { warmUpDecoding } from '../../domain/subtitles/decodeText';
 import { MAX_SUBTITLE_BYTES } from '../../domain/subtitles/limits';
 import {
   readSubtitles,
@@ -16,7 +17,10 @@ export function pickSubtitles(): AsyncThunk<
   PickedSubtitles | RefusedSubtitles | null
 > {
   return async (_, __, { files }) => {
-    const file = await files.pick();
+    const picking = files.pick();
+    // The picker is the system's own screen, and stays smooth while this runs.
+    warmUpDecoding();
+    const file = await picking;
     if (!file) return null;
 
     const { name, sizeBytes } = file;

@@ -33,3 +33,12 @@ export function loadSound(span: Span, isWanted: () => boolean): AsyncThunk {
       .catch(() => undefined);
   };
 }
+
+/** For a quiet moment before Shadowing, so that its first loop need not wait. */
+export function prepareSound(span: Span): AsyncThunk {
+  return async (_, getState, { analyser, device }) => {
+    const clip = selectClip(getState(), span, device.system);
+    // A film that cannot be read says so when a line is opened.
+    if (typeof clip !== 'string') await analyser.prepare(clip).catch(() => {});
+  };
+}
