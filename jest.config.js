@@ -20,7 +20,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    './src/domain/subtitles/__tests__/setUpTextDecoder.ts',
+    './test/setUpTextDecoder.ts',
   ],
   setupFilesAfterEnv: ['./test/setup.ts'],
   transformIgnorePatterns: [

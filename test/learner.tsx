@@ -1,0 +1,132 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import { App } from '../src/core/App';
+import { storeFilm, type FilmOptions } from './films';
+import { createPhone, type Phone } from './phone';
+
+type Name = string | RegExp;
+
+const FRAME_MS = 100;
+const DRAG_WIDTH = 1000;
+
+/** The phone in the learner's hand. */
+export let phone: Phone;
+/** Called at each React commit. */
+export const onCommit = jest.fn();
+
+export async function takePhone(options?: Parameters<typeof createPhone>[0]) {
+  phone = await createPhone(options);
+  resize(390, 844);
+}
+
+export function resize(width: number, height: number) {
+  const size = { width, height, scale: 3, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+export async function openApp() {
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App services={phone.services} />
+    </Profiler>,
+  );
+  await wait(0);
+}
+
+export async function restartApp() {
+  phone.kill();
+  screen.unmount();
+  await openApp();
+}
+
+export async function openEmptyLibrary(
+  options?: Parameters<typeof createPhone>[0],
+) {
+  await takePhone(options);
+  await openApp();
+}
+
+export async function openFilmHome(
+  options: FilmOptions & Parameters<typeof createPhone>[0] = {},
+) {
+  await takePhone(options);
+  await storeFilm(phone, options);
+  await openApp();
+  await tap(/^Low Tide/);
+}
+
+export async function openPlayer(options?: Parameters<typeof openFilmHome>[0]) {
+  await openFilmHome(options);
+  await tap('Start lap');
+}
+
+export async function openShadowing(
+  options?: Parameters<typeof openFilmHome>[0],
+) {
+  await openFilmHome(options);
+  await tap('Sentences');
+  await tap(/^Is the bridge open/);
+}
+
+/** Lets time pass, and then whatever the new screen has started. */
+export async function wait(ms: number) {
+  await act(() => phone.pass(ms));
+  await act(() => phone.pass(0));
+}
+
+export function control(name: Name) {
+  return screen.getByRole(/^(button|radio|switch)$/, { name });
+}
+
+export async function tap(name: Name) {
+  fireEvent.press(control(name));
+  await wait(FRAME_MS);
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait(0);
+}
+
+/** Opens a chip's sheet and picks from it. */
+export async function choose(setting: string, choice: Name) {
+  await tap(new RegExp(`^${setting}, `));
+  await tap(choice);
+}
+
+export async function pick(button: Name, fileName: string, bytes: Uint8Array) {
+  phone.files.offer(fileName, bytes);
+  await tap(button);
+}
+
+/** Drags between two shares of an area's width, and lifts the finger. */
+export async function drag(testID: string, from: number, to: number) {
+  layOut(testID);
+  const finger = { x: to * DRAG_WIDTH, translationX: (to - from) * DRAG_WIDTH };
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`${testID}-drag`), [
+      { state: State.ACTIVE, ...finger },
+      { state: State.END, ...finger },
+    ]),
+  );
+  await wait(FRAME_MS);
+}
+
+export function layOut(testID: string) {
+  const layout = { width: DRAG_WIDTH, height: 44 };
+  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout } });
+  act(() => jest.advanceTimersByTime(0));
+}
+
+export async function recordTake() {
+  await tap('Record');
+  await wait(2200);
+  await tap('Stop');
+}

@@ -1,0 +1,153 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { fakeClipSamples, fakeClipWav } from '../dev/standIns/fakeClip';
+import { createFakeRecorder } from '../dev/standIns/fakeRecorder';
+import type { PhoneSystem, VideoFacts } from '../src/domain/films/video';
+import type { RecorderListener } from '../src/services/audio/Recorder';
+import { inspectVideo } from '../src/services/media/inspectVideo';
+import type { Services } from '../src/services/Services';
+import { createMemoryDatabase } from './memoryDatabase';
+import { createMemoryFiles } from './memoryFiles';
+import { SimulatedPlayer } from './simulatedPlayer';
+
+const STEP_MS = 10;
+const SETTLE_EVERY_MS = 100;
+const MIC_OPENING_MS = 50;
+export const TAKE_PLAYS_MS = 2200;
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
+/** Lets every promise that can go on do so. */
+export const settle = () => setImmediate();
+
+/** A whole phone in memory, whose clock moves only when a test says so. */
+export async function createPhone({
+  system = 'ios' as PhoneSystem,
+  languageTags = ['en-US'],
+} = {}) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  const database = await createMemoryDatabase();
+  const files = createMemoryFiles();
+  const leaveListeners = new Set<(how: 'covered' | 'left') => void>();
+  const recorder = createFakeRecorder(() =>
+    files.putTemporary('take.wav', fakeClipWav()),
+  );
+  let players: SimulatedPlayer[] = [];
+  let preferences = {};
+  let nowMs = 0;
+  let endTake = () => {};
+
+  const state = {
+    isAwake: false,
+    orientation: 'free',
+    showsEveryPicture: true,
+    allowsMic: true,
+    mic: null as RecorderListener | null,
+    playingTakeUri: null as string | null,
+  };
+
+  async function readMedia(uri: string) {
+    const file = await files.open(uri.replace('memory:///', ''));
+    return (await inspectVideo(file)) as VideoFacts;
+  }
+
+  const services = {
+    files,
+    openDatabase: database.open,
+    decodeAudio: jest.fn(async (_, sampleRate) => fakeClipSamples(sampleRate)),
+    device: {
+      system,
+      languageTags: () => languageTags,
+      nowMs: () => nowMs,
+      keepAwake: isOn => void (state.isAwake = isOn),
+      setOrientation: to => void (state.orientation = to),
+      hapticTick: () => {},
+      hideSplash: () => {},
+      openSettings: jest.fn(),
+      onLeave(listener) {
+        leaveListeners.add(listener);
+        return () => leaveListeners.delete(listener);
+      },
+    },
+    preferences: {
+      load: async () => preferences,
+      save: async changes => void Object.assign(preferences, changes),
+      clear: async () => void (preferences = {}),
+    },
+    video: {
+      createPlayer() {
+        players.push(new SimulatedPlayer(system, readMedia));
+        return players.at(-1)!;
+      },
+      canShowPicture: async () => state.showsEveryPicture,
+    },
+    recorder: {
+      requestPermission: async () => state.allowsMic,
+      async start(listener) {
+        if (
+          state.mic ||
+          state.playingTakeUri ||
+          players.some(player => player.isPlaying)
+        ) {
+          throw new Error('Something else has the audio.');
+        }
+        state.mic = listener;
+        await new Promise(resolve => setTimeout(resolve, MIC_OPENING_MS));
+        await recorder.start(listener);
+      },
+      stop() {
+        state.mic = null;
+        return recorder.stop();
+      },
+    },
+    takePlayer: {
+      play: (uri, onStart) =>
+        new Promise(resolve => {
+          endTake();
+          const timer = setTimeout(() => endTake(), TAKE_PLAYS_MS);
+          endTake = () => {
+            clearTimeout(timer);
+            state.playingTakeUri = null;
+            resolve();
+          };
+          state.playingTakeUri = uri;
+          onStart();
+        }),
+      stop: () => endTake(),
+    },
+  } satisfies Services;
+
+  return {
+    services,
+    database,
+    files,
+    state,
+    get player() {
+      return players[0];
+    },
+    get practicePlayer() {
+      return players[1];
+    },
+
+    /** Behind a locked screen, Android runs no timers. */
+    async pass(ms: number, { runsTimers = true } = {}) {
+      for (let passedMs = 0; passedMs < ms; passedMs += STEP_MS) {
+        if (passedMs % SETTLE_EVERY_MS === 0) await settle();
+        nowMs += STEP_MS;
+        players.forEach(player => player.step(STEP_MS));
+        if (runsTimers) jest.advanceTimersByTime(STEP_MS);
+      }
+      await settle();
+    },
+
+    leaveApp: () => leaveListeners.forEach(listener => listener('left')),
+
+    /** Ends the app with no chance to save. */
+    kill() {
+      database.kill();
+      players.forEach(player => player.unload());
+      players = [];
+      leaveListeners.clear();
+    },
+  };
+}
