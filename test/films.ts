@@ -1,6 +1,12 @@
 import { fillSlots, UNMATCHED } from '../src/domain/lines/drafts';
 import type { SubtitleSlot } from '../src/domain/lines/tracks';
 import { readSubtitles } from '../src/domain/subtitles/readSubtitles';
+import {
+  insertLap,
+  insertSession,
+  listLatestSessions,
+} from '../src/services/database/laps';
+import { openRepository } from '../src/services/database/repository';
 import { launch } from '../src/stores/launch';
 import { addFilm } from '../src/stores/library/addFilm';
 import {
@@ -32,6 +38,17 @@ export const SPANISH: Script = [
   [50, 52, 'Cuidado con la marea.'],
 ];
 
+/** Numbered lines about 3 s apart, as unevenly spaced as real dialogue. */
+export function chatter(
+  count: number,
+  { word = 'Line', lateBy = 0 } = {},
+): Script {
+  return Array.from({ length: count }, (_, index) => {
+    const start = lateBy + index * 3 + 1 + Math.sin(index ** 2);
+    return [start, start + 1, `${word} number ${index + 1}.`];
+  });
+}
+
 export function srt(script: Script): Uint8Array {
   const time = (seconds: number) =>
     new Date(seconds * 1000).toISOString().slice(11, 23).replace('.', ',');
@@ -42,7 +59,7 @@ export function srt(script: Script): Uint8Array {
   return new TextEncoder().encode(blocks.join('\n'));
 }
 
-export function draftsOf(slot: SubtitleSlot, script: Script | null) {
+function draftsOf(slot: SubtitleSlot, script: Script | null) {
   if (!script) return {};
   const bytes = srt(script);
   return fillSlots(
@@ -83,6 +100,18 @@ export async function storeFilm(phone: Phone, options: FilmOptions = {}) {
     addFilm({ id, title, video, subtitles, nativeMatch: UNMATCHED }),
   );
   phone.kill();
+}
+
+export async function storeLaps(phone: Phone, count: number) {
+  const repository = await openRepository(await phone.database.open());
+  await repository.write(async db => {
+    const [first] = await listLatestSessions(db);
+    for (let lap = 1; lap <= count; lap++) {
+      const session = { ...first, id: `lap-${lap}` };
+      await insertSession(db, session);
+      await insertLap(db, session, session.startedAt);
+    }
+  });
 }
 
 /** Launches the app with no screens, and opens the stored film. */

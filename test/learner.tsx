@@ -108,7 +108,7 @@ export async function pick(button: Name, fileName: string, bytes: Uint8Array) {
 
 /** Drags between two shares of an area's width, and lifts the finger. */
 export async function drag(testID: string, from: number, to: number) {
-  layOut(testID);
+  await layOut(testID);
   const finger = { x: to * DRAG_WIDTH, translationX: (to - from) * DRAG_WIDTH };
   act(() =>
     fireGestureHandler(getByGestureTestId(`${testID}-drag`), [
@@ -119,14 +119,20 @@ export async function drag(testID: string, from: number, to: number) {
   await wait(FRAME_MS);
 }
 
-export function layOut(testID: string) {
+export async function layOut(testID: string) {
   const layout = { width: DRAG_WIDTH, height: 44 };
   fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout } });
-  act(() => jest.advanceTimersByTime(0));
+  await wait(0);
 }
 
 export async function recordTake() {
   await tap('Record');
   await wait(2200);
   await tap('Stop');
+}
+
+export async function addNote(text: string) {
+  await tap('Add note');
+  await type('Note', text);
+  await tap('Save');
 }

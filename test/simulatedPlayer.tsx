@@ -97,7 +97,7 @@ export class SimulatedPlayer implements Player {
 
   seekTo(toMs: number) {
     this.seeks.push({ fromMs: this.positionMs, toMs });
-    this.seek = { toMs, leftMs: SEEK_DELAY_MS };
+    this.seek = { toMs, leftMs: this.isPlaying ? SEEK_DELAY_MS : 0 };
   }
 
   readPositionMs = () => Math.round(this.positionMs);
@@ -126,6 +126,9 @@ export class SimulatedPlayer implements Player {
 
   step(clockMs: number) {
     if (!this.media) return;
+    if (this.seek && this.seek.leftMs <= 0) this.land(this.seek.toMs);
+    if (this.seek) this.seek.leftMs -= clockMs;
+
     const filmMs = this.isPlaying && !this.isStalled ? clockMs * this.speed : 0;
     const wasAtEnd = this.isAtEnd();
 
@@ -136,8 +139,6 @@ export class SimulatedPlayer implements Player {
     this.sinceTickMs += this.system === 'ios' ? filmMs : clockMs;
     if (this.sinceTickMs >= this.tickIntervalMs) this.tick();
     if (this.isAtEnd() && !wasAtEnd) this.end();
-    if (this.seek && (this.seek.leftMs -= clockMs) <= 0)
-      this.land(this.seek.toMs);
 
     while (!this.isHeldUp && this.events.length > 0) {
       this.listener(this.events.shift()!);

@@ -46,6 +46,7 @@ it('6. adds no lap after a drag from 10% to 95%, and shows the skip message', as
   await wait(10_000);
 
   await drag('scrub-bar', 0.1, 0.95);
+  expect(screen.getByText('1:35')).toBeOnTheScreen();
   await wait(6000);
 
   expect(screen.getByText("Skipping isn't a lap.")).toBeOnTheScreen();

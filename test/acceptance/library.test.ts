@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ENGLISH, SPANISH, srt } from '../films';
 import {
+  addNote,
   control,
   openEmptyLibrary,
   openShadowing,
@@ -9,7 +10,6 @@ import {
   pick,
   recordTake,
   tap,
-  type,
 } from '../learner';
 import { makeVideo } from '../makeVideo';
 
@@ -86,9 +86,7 @@ it('12. deletes a film with its recordings and notes, leaving the Library empty'
   await openShadowing();
   await recordTake();
   await tap('Notes on this line');
-  await tap('Add note');
-  await type('Note', 'Rises at the end.');
-  await tap('Save');
+  await addNote('Rises at the end.');
   for (let depth = 4; depth > 0; depth--) await tap('Back');
 
   fireEvent(control(/^Low Tide/), 'longPress');

@@ -17,6 +17,7 @@ export function PictureFrame({
   return (
     <AlwaysDark value>
       <View
+        testID="picture-frame"
         style={[styles.frame, isRounded && styles.rounded, style]}
         {...rest}
       />

@@ -66,7 +66,7 @@ function Playhead({
   });
 
   return (
-    <Animated.View style={[layout.cover, styles.row, motion]}>
+    <Animated.View testID="playhead" style={[layout.cover, styles.row, motion]}>
       <View style={styles.line} />
       <View style={styles.veil} />
     </Animated.View>

@@ -1,5 +1,5 @@
 import type { Moment } from './delivery';
-import { standardised } from './statistics';
+import { standardised } from '../../utils/statistics';
 
 /** Longer lines are thinned to this, so that the work has a ceiling. */
 const MAX_POINTS = 150;

@@ -3,7 +3,7 @@ import { loudnessOf } from './loudness';
 import { trackPitch } from './pitch';
 import { within } from './runs';
 import { FRAME_MS, type Speech } from './speech';
-import { quantile } from './statistics';
+import { quantile } from '../../utils/statistics';
 import { findVoice } from './voice';
 
 export { ANALYSIS_RATE } from './speech';

@@ -1,6 +1,6 @@
 import { semitonesBetween } from './melody';
 import { gapMs, durationMs, type Run, runsOf, within } from './runs';
-import { median } from './statistics';
+import { median } from '../../utils/statistics';
 
 const FAINT_CLARITY = 0.6;
 const SURE_CLARITY = 0.8;

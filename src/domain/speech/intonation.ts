@@ -1,7 +1,12 @@
 import { clamp } from '../../utils/clamp';
 import type { Pair } from './align';
 import type { Delivery, Moment } from './delivery';
-import { covariance, deviation, median, quantile } from './statistics';
+import {
+  covariance,
+  deviation,
+  median,
+  quantile,
+} from '../../utils/statistics';
 
 const MIN_VOICED_PAIRS = 6;
 const MIN_VOICED_SHARE = 0.2;

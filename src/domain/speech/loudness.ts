@@ -1,6 +1,6 @@
 import { SILENCE_DB } from './bands';
 import { type Run, within } from './runs';
-import { quantile } from './statistics';
+import { quantile } from '../../utils/statistics';
 
 const FLOOR_QUANTILE = 0.1;
 

@@ -1,5 +1,5 @@
 import type { Speech } from './speech';
-import { median } from './statistics';
+import { median } from '../../utils/statistics';
 
 const SEMITONES_PER_OCTAVE = 12;
 

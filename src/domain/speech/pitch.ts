@@ -6,7 +6,7 @@ import { findGlides, type Guess, withoutStrays } from './glides';
 import type { Loudness } from './loudness';
 import { semitonesBetween } from './melody';
 import { FRAME_MS } from './speech';
-import { median } from './statistics';
+import { median } from '../../utils/statistics';
 
 /** 32 ms: two periods of a deep voice. One sample more would double pitchy's FFT. */
 const WINDOW_SAMPLES = 128;

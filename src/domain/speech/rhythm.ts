@@ -1,6 +1,6 @@
 import type { Pair } from './align';
 import type { Delivery } from './delivery';
-import { correlation, mean, sum } from './statistics';
+import { correlation, mean, sum } from '../../utils/statistics';
 
 /** About a syllable. */
 const BEAT_PAIRS = 10;

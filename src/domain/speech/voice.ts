@@ -1,6 +1,6 @@
 import type { Loudness } from './loudness';
 import { durationMs, gapMs, type Run, runsOf, within } from './runs';
-import { median } from './statistics';
+import { median } from '../../utils/statistics';
 
 /** Steady noise wavers by less than this. */
 const MIN_HEADROOM_DB = 7;

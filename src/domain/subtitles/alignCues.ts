@@ -1,5 +1,5 @@
 import { lengthOf, overlapOf, type Span } from '../span';
-import { mean } from '../speech/statistics';
+import { mean } from '../../utils/statistics';
 import { retime } from './timing';
 
 const MIN_OVERLAP = 0.4;

@@ -1,5 +1,5 @@
 import type { Span } from '../span';
-import { mean, median, sum } from '../speech/statistics';
+import { mean, median, sum } from '../../utils/statistics';
 import { firstAtLeast, nearestTo } from './binarySearch';
 import { AS_WRITTEN, FRAME_RATE_CHANGES, type Timing } from './timing';
 

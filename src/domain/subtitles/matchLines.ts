@@ -1,5 +1,5 @@
 import { overlapOf, type Span } from '../span';
-import { median } from '../speech/statistics';
+import { median } from '../../utils/statistics';
 import { alignCues } from './alignCues';
 import { nearestTo } from './binarySearch';
 import type { Cue } from './cue';

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/clamp';
 import type { Span } from '../span';
 
 /** How much of a recording each metering peak stands for. */
@@ -7,6 +8,8 @@ export const PEAK_MS = 50;
 const ENDING_SILENCE_MS = 4000;
 /** About -42 dB: under a soft voice at arm's length, over a quiet room. */
 const QUIETEST_VOICE = 0.008;
+/** This loud is a voice even in a held take with no quiet moment to compare it to. */
+const SURE_VOICE = 0.08;
 const VOICE_OVER_ROOM = 3;
 const ROOM_SHARE = 0.1;
 /** Longer than the knock of a finger on the glass. */
@@ -14,9 +17,10 @@ const SHORTEST_VOICE_PEAKS = 3;
 
 /** Where the voice starts and ends, or null for silence or a stray tap. */
 export function voiceInPeaks(peaks: number[]): Span | null {
-  const threshold = Math.max(
-    QUIETEST_VOICE,
+  const threshold = clamp(
     roomLevel(peaks) * VOICE_OVER_ROOM,
+    QUIETEST_VOICE,
+    SURE_VOICE,
   );
   let startMs: number | null = null;
   let endMs = 0;

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import { FILM_MS, storeLaps } from '../../../../test/films';
+import {
+  control,
+  openFilmHome,
+  openPlayer,
+  phone,
+  pick,
+  restartApp,
+  tap,
+  type,
+  wait,
+} from '../../../../test/learner';
+import { makeVideo } from '../../../../test/makeVideo';
+
+async function leaveLapAt(ms: number) {
+  await openPlayer();
+  await wait(ms);
+  await tap('Back');
+}
+
+it('changes the stage at once when there is nothing to lose', async () => {
+  await openFilmHome();
+
+  await tap(/^Stage 3/);
+
+  expect(control(/^Stage 3/)).toBeChecked();
+});
+
+it('asks before a change of stage ends the lap, and names what is lost', async () => {
+  await leaveLapAt(30_000);
+
+  await tap(/^Stage 3/);
+  expect(screen.getByText(/its 30% coverage is lost/)).toBeOnTheScreen();
+  await tap('Cancel');
+
+  expect(control('Continue lap · 30%')).toBeOnTheScreen();
+});
+
+it('starts from the beginning after a change of stage, and counts the lap for that stage', async () => {
+  await leaveLapAt(30_000);
+  await tap(/^Stage 3/);
+  await tap('Change stage');
+
+  await tap('Start lap');
+  await wait(FILM_MS);
+
+  expect(screen.getByText('Valid coverage 98% · Stage 3')).toBeOnTheScreen();
+});
+
+it('says how many minutes are left once 90% is covered', async () => {
+  await leaveLapAt(91_000);
+
+  expect(
+    screen.getByText('Play 1 more minute and this lap counts.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows laps past a hundred as "+n"', async () => {
+  await openFilmHome();
+  await storeLaps(phone, 103);
+  await restartApp();
+
+  await tap(/^Low Tide/);
+
+  expect(screen.getByText('100 / 100 laps +3')).toBeOnTheScreen();
+});
+
+it('renames the film for good', async () => {
+  await openFilmHome();
+  await tap('Film menu');
+  await tap('Rename');
+  await type('Title', ' High {{count}} "Tide" ');
+  await tap('Save');
+
+  await restartApp();
+
+  expect(screen.getByText('High {{count}} "Tide"')).toBeOnTheScreen();
+});
+
+it('returns to the Library when the film is deleted', async () => {
+  await openFilmHome();
+  await tap('Film menu');
+  await tap('Delete');
+
+  await tap('Delete');
+
+  expect(screen.getByText('One film, a hundred times')).toBeOnTheScreen();
+});
+
+describe('with the video missing', () => {
+  beforeEach(async () => {
+    await leaveLapAt(30_000);
+    await phone.files.remove('films/film/video');
+    await restartApp();
+    await tap(/^Low Tide.*File missing — re-import video\.$/);
+  });
+
+  it('keeps the lines readable', async () => {
+    await tap('Sentences');
+
+    await tap(/^Then we walk/);
+
+    expect(screen.getByText('Entonces caminamos.')).toBeOnTheScreen();
+  });
+
+  it('carries on with the lap once the same video is back', async () => {
+    await pick('Re-import video', 'again.mp4', await makeVideo());
+
+    await tap('Continue lap · 30%');
+
+    expect(phone.player.isPlaying).toBe(true);
+  });
+
+  it('asks about a video of another length, and leaves nothing if refused', async () => {
+    await pick(
+      'Re-import video',
+      'cut.mp4',
+      await makeVideo({ durationMs: 80_000 }),
+    );
+    expect(
+      screen.getByText(/It runs 1:20, and the old one ran 1:40/),
+    ).toBeOnTheScreen();
+
+    await tap('Cancel');
+
+    expect(await phone.files.list('films/film/video')).toEqual([]);
+  });
+
+  it('starts the lap again in a video of another length', async () => {
+    await pick(
+      'Re-import video',
+      'cut.mp4',
+      await makeVideo({ durationMs: 80_000 }),
+    );
+
+    await tap('Use this video');
+
+    expect(control('Start lap')).toBeOnTheScreen();
+  });
+});

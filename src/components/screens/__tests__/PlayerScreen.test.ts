@@ -1,0 +1,211 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { FILM_MS } from '../../../../test/films';
+import {
+  choose,
+  control,
+  drag,
+  layOut,
+  openFilmHome,
+  openPlayer,
+  phone,
+  restartApp,
+  tap,
+  wait,
+} from '../../../../test/learner';
+
+describe('subtitles', () => {
+  it.each([
+    [1, null],
+    [2, '¿Está abierto el puente?'],
+    [3, 'Is the bridge open?'],
+    [4, 'Is the bridge open?'],
+    [5, null],
+  ])('at stage %d show %s', async (stage, text) => {
+    await openFilmHome();
+    await tap(new RegExp(`^Stage ${stage}`));
+    await tap('Start lap');
+
+    await wait(3000);
+
+    const shown = within(screen.getByTestId('picture-frame')).queryByText(
+      /\?$/,
+    );
+    expect(shown && shown.props.children).toBe(text);
+  });
+
+  it('loop their line when tapped', async () => {
+    await openPlayer();
+    await choose('Subtitles', 'Both');
+    await wait(3000);
+
+    await tap('Loop this line');
+    await wait(4500);
+
+    expect(screen.getByText('Looping · 3')).toBeOnTheScreen();
+  });
+
+  it('when off, leave the list folded behind "Show lines"', async () => {
+    await openPlayer();
+    expect(screen.queryByText('Then we walk.')).toBeNull();
+
+    await tap('Show lines');
+
+    expect(screen.getByText('Then we walk.')).toBeOnTheScreen();
+  });
+});
+
+describe('skipping', () => {
+  it('is warned of before the finger lifts', async () => {
+    await openPlayer();
+    await layOut('scrub-bar');
+
+    act(() =>
+      getByGestureTestId('scrub-bar-drag').handlers.onUpdate({
+        x: 500,
+        translationX: 500,
+      }),
+    );
+
+    expect(screen.getByText('Too far: ends this lap')).toBeOnTheScreen();
+  });
+
+  it('is undone, with the place and the coverage from before', async () => {
+    await openPlayer();
+    await wait(20_000);
+    await drag('scrub-bar', 0.2, 0.8);
+
+    await tap('Undo');
+
+    expect(screen.getByText('0:20')).toBeOnTheScreen();
+    expect(screen.getByText('Valid coverage 20%')).toBeOnTheScreen();
+  });
+
+  it('can be undone from Film home after a restart', async () => {
+    await openPlayer();
+    await wait(20_000);
+    await drag('scrub-bar', 0.2, 0.8);
+    await restartApp();
+    await tap(/^Low Tide/);
+
+    await tap('Undo');
+
+    expect(screen.getByText('Valid coverage 20%')).toBeOnTheScreen();
+  });
+});
+
+describe('the ending', () => {
+  it('counts the lap while the credits run, and plays on', async () => {
+    await openPlayer();
+
+    await wait(98_500);
+
+    expect(screen.getByText('Lap 1 counted')).toBeOnTheScreen();
+    expect(control('Start next lap')).toBeOnTheScreen();
+    expect(phone.player.isPlaying).toBe(true);
+  });
+
+  it('opens the next lap when a counted one is dragged back to the start', async () => {
+    await openPlayer();
+    await wait(98_500);
+
+    await drag('scrub-bar', 0.98, 0);
+
+    expect(screen.getByText('Lap 2 · No subtitles')).toBeOnTheScreen();
+  });
+
+  it('when jumped over, is where "Watch what you missed" leads', async () => {
+    await openPlayer();
+    await wait(93_000);
+    await drag('scrub-bar', 0.93, 1);
+    expect(
+      screen.getByText(/^You covered 93%, but jumped over the ending/),
+    ).toBeOnTheScreen();
+
+    await tap('Watch what you missed');
+    await wait(6000);
+
+    expect(screen.getByText('1 of 100')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the lap could not be written', async () => {
+    await openPlayer();
+    phone.database.failNext(/^insert into "laps"/);
+    await wait(FILM_MS);
+
+    await tap('Retry');
+
+    expect(screen.getByText('1 of 100')).toBeOnTheScreen();
+  });
+});
+
+describe.each(['ios', 'android'] as const)('audio tracks on %s', system => {
+  const soundTracks = [
+    { language: null },
+    { language: 'fr' },
+    { language: 'en' },
+  ];
+
+  it('start on the English one', async () => {
+    await openPlayer({ system, video: { soundTracks } });
+
+    expect(phone.player.audioTrackId).toBe('en:1');
+  });
+
+  it('survive a restart, with the speed', async () => {
+    await openPlayer({ system, video: { soundTracks } });
+    await choose('Audio track', /^Français/);
+    await choose('Speed', '0.75×');
+    await restartApp();
+    await tap(/^Low Tide/);
+
+    await tap(/^Continue lap/);
+
+    expect(phone.player).toMatchObject({ audioTrackId: 'fr:1', speed: 0.75 });
+  });
+});
+
+it('passes over a track that Android may play as silence', async () => {
+  const soundTracks = [
+    { language: 'en', codec: 'AC-3' as const },
+    { language: 'en' },
+  ];
+
+  await openPlayer({ system: 'android', video: { soundTracks } });
+
+  expect(phone.player.audioTrackId).toBe('en:2');
+});
+
+it('goes on with the same lap after the player fails and Retry is tapped', async () => {
+  await openPlayer();
+  await wait(40_000);
+  act(() => phone.player.fail());
+  await wait(5000);
+
+  await tap('Retry');
+  await wait(FILM_MS - 40_000);
+
+  expect(screen.getByText('1 of 100')).toBeOnTheScreen();
+});
+
+it.each(['Pause', 'Audio only', 'Back'])(
+  'keeps the screen awake until %s',
+  async button => {
+    await openPlayer();
+    expect(phone.state.isAwake).toBe(true);
+
+    await tap(button);
+
+    expect(phone.state.isAwake).toBe(false);
+  },
+);
+
+it('lets an iPhone show line buttons on its lock screen', async () => {
+  await openPlayer({ system: 'ios' });
+  await tap('Audio only');
+
+  await tap('Lines');
+
+  expect(phone.player.backgroundButtons).toBe('lines');
+});

@@ -1,0 +1,52 @@
+import * as fc from 'fast-check';
+
+import { lastStartedIndex, spanBeside, spanNearest, textAt } from '../timeline';
+import { trackOf } from './trackOf';
+
+const { cues } = trackOf('en', [
+  [1, 3, 'One'],
+  [5, 9, 'Two'],
+  [6, 7, 'Three'],
+  [12, 14, 'Four'],
+]);
+
+it('finds the same cue as a search from the start', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(50)), fc.nat(60), (starts, positionMs) => {
+      const spans = starts
+        .sort((a, b) => a - b)
+        .map(startMs => ({ startMs, endMs: 99 }));
+
+      expect(lastStartedIndex(spans, positionMs)).toBe(
+        spans.findLastIndex(span => span.startMs <= positionMs),
+      );
+    }),
+  );
+});
+
+it.each([
+  [1000, 'One'],
+  [3000, ''],
+  [6500, 'Two\nThree'],
+  [8000, 'Two'],
+])('shows at %d ms: %j', (positionMs, text) => {
+  expect(textAt(cues, positionMs)).toBe(text);
+});
+
+it.each([
+  ['next before any line', 0, 1, 'One'],
+  ['next within a line', 2000, 1, 'Two'],
+  ['next after the last line', 13_000, 1, undefined],
+  ['previous within a line', 5500, -1, 'One'],
+  ['previous in the gap after a line', 4000, -1, 'One'],
+  ['previous within the first line', 2000, -1, undefined],
+] as const)('finds %s', (_, positionMs, direction, text) => {
+  expect(spanBeside(cues, positionMs, direction)?.text).toBe(text);
+});
+
+it.each([
+  [3500, 'One'],
+  [4500, 'Two'],
+])('takes the nearest line to %d ms to be %s', (positionMs, text) => {
+  expect(spanNearest(cues, positionMs).text).toBe(text);
+});

@@ -1,0 +1,56 @@
+import {
+  FILM_MS,
+  launchStore,
+  storeFilm,
+  type FilmOptions,
+} from '../../../../test/films';
+import { createPhone } from '../../../../test/phone';
+import type { PhoneSystem } from '../../../domain/films/video';
+import { selectLines } from '../../openFilm/selectors';
+import type { AppStore } from '../../store';
+import { openPlayer } from '../lapPlayer';
+import { loopLine } from '../loop';
+import { selectPlayback } from '../selectors';
+
+export type Viewer = Awaited<ReturnType<typeof startViewing>>;
+
+/** The Player with no screens, and a record of what really played that the app never sees. */
+export async function startViewing(
+  system: PhoneSystem = 'android',
+  film?: FilmOptions,
+) {
+  const phone = await createPhone({ system });
+  const reallyPlayed = new Uint8Array(FILM_MS);
+  let store: AppStore;
+
+  async function open() {
+    store = await launchStore(phone);
+    phone.player.onPlayed = (fromMs, toMs) => {
+      const isLap = !store.getState().playback?.loop;
+      if (isLap && phone.player.speed <= 1.5)
+        reallyPlayed.fill(1, fromMs, toMs);
+    };
+    await store.dispatch(openPlayer());
+    await phone.pass(0);
+  }
+
+  await storeFilm(phone, film);
+  await open();
+
+  return {
+    phone,
+    do: (thunk => store.dispatch(thunk)) as AppStore['dispatch'],
+    /** No timer runs, as behind a locked screen. */
+    watch: (ms: number) => phone.pass(ms, { runsTimers: false }),
+    loop: (index: number) =>
+      store.dispatch(loopLine(selectLines(store.getState())[index])),
+    async restart() {
+      phone.kill();
+      await open();
+    },
+    playback: () => selectPlayback(store.getState()),
+    session: () => selectPlayback(store.getState()).viewing.session,
+    lapCount: () => phone.database.count('laps'),
+    reallyPlayedMs: () => reallyPlayed.reduce((sum, played) => sum + played, 0),
+  };
+}

@@ -1,0 +1,103 @@
+import * as fc from 'fast-check';
+
+import { launchStore, storeFilm } from '../../../../test/films';
+import { createPhone } from '../../../../test/phone';
+import { selectLines } from '../../openFilm/selectors';
+import {
+  playBackToBack,
+  playMine,
+  playOriginal,
+  stopPlaying,
+} from '../listening';
+import { startRecording, stopRecording } from '../recording';
+import { recordHeld } from '../slice';
+import { enterLine, leaveLine } from '../visit';
+
+async function enterFirstLine() {
+  const phone = await createPhone();
+  await storeFilm(phone);
+  const { dispatch, getState } = await launchStore(phone);
+  dispatch(enterLine(selectLines(getState())[0].id));
+  return { phone, dispatch, getState };
+}
+
+const HAPPENINGS = {
+  record: ({ dispatch }) => dispatch(startRecording()),
+  stop: ({ dispatch }) => dispatch(stopRecording()),
+  original: ({ dispatch }) => dispatch(playOriginal()),
+  mine: ({ dispatch }) => dispatch(playMine()),
+  backToBack: ({ dispatch }) => dispatch(playBackToBack()),
+  pause: ({ dispatch }) => dispatch(stopPlaying()),
+  leaveApp: ({ phone }) => phone.leaveApp(),
+  call: ({ phone }) => phone.state.mic?.onInterrupted(),
+  fullDisk: ({ phone }) => phone.files.failNextCopy(),
+};
+
+const happenings = fc.array(
+  fc.tuple(
+    fc.constantFrom('record', 'record', ...Object.keys(HAPPENINGS)),
+    fc.constantFrom(null, 0, 20, 100, 800),
+  ),
+  { minLength: 5, maxLength: 30 },
+);
+
+function afterAnyHappenings(
+  check: (
+    shadowing: Awaited<ReturnType<typeof enterFirstLine>>,
+  ) => Promise<void>,
+) {
+  return fc.assert(
+    fc.asyncProperty(happenings, async chosen => {
+      const shadowing = await enterFirstLine();
+      for (const [name, gapMs] of chosen) {
+        HAPPENINGS[name](shadowing);
+        if (gapMs !== null) await shadowing.phone.pass(gapMs);
+      }
+      await check(shadowing);
+    }),
+    { numRuns: 40 },
+  );
+}
+
+it('never gives the audio to two at once', () =>
+  afterAnyHappenings(async ({ phone }) => {
+    await phone.pass(100);
+    const { mic, playingTakeUri } = phone.state;
+
+    expect(
+      [mic, playingTakeUri, phone.practicePlayer.isPlaying].filter(Boolean)
+        .length,
+    ).toBeLessThan(2);
+  }));
+
+it('leaves the microphone off, and no stray file, on leaving', () =>
+  afterAnyHappenings(async ({ phone, dispatch }) => {
+    dispatch(leaveLine());
+    await phone.pass(200);
+
+    expect([phone.state.mic, phone.files.temporaryCount()]).toEqual([null, 0]);
+    expect(await phone.files.list('films/film/takes')).toHaveLength(
+      phone.database.count('takes'),
+    );
+  }));
+
+it('never leaves the film silent', () =>
+  afterAnyHappenings(async ({ phone, dispatch }) => {
+    dispatch(stopRecording());
+    await phone.pass(200);
+    dispatch(playOriginal());
+    await phone.pass(3000);
+
+    expect(phone.practicePlayer.isPlaying).toBe(true);
+  }));
+
+it('stops a take at 60 s, and keeps it', async () => {
+  const { phone, dispatch, getState } = await enterFirstLine();
+  dispatch(startRecording());
+  dispatch(recordHeld());
+
+  await phone.pass(70_000);
+
+  expect(getState().shadowing.takes).toMatchObject([{ durationMs: 60_000 }]);
+  expect(getState().toast).toEqual({ kind: 'takeAtLimit' });
+});
