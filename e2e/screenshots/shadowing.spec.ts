@@ -1,0 +1,46 @@
+import { dragAcross, shown, tap } from '../learner';
+import { starting, test } from './camera';
+
+test('shadowing a line', async ({ page, t, shoot }) => {
+  await page.goto('/preview.html');
+  await tap(page, starting('The Last Ferry'));
+  await tap(page, t('lines.title'));
+  await page
+    .getByRole('button')
+    .filter({ hasText: /^0:\d\d/ })
+    .first()
+    .click();
+  for (const mastery of ['mastered', 'almost'] as const) {
+    await tap(page, t(`lines.mastery.${mastery}`));
+    await tap(page, t('lines.next'));
+  }
+  await page.getByTestId('original').waitFor();
+  await shoot('shadowing-first');
+
+  await tap(page, t('shadowing.record'));
+  await page.waitForTimeout(1000);
+  await shoot('shadowing-recording');
+  await page.waitForTimeout(500);
+  await tap(page, t('shadowing.stop'));
+  await shown(page, t('shadowing.meters.pace')).waitFor();
+  await shoot('shadowing-compared');
+
+  await tap(page, t('shadowing.takes'));
+  await shoot('shadowing-takes');
+  await page.getByRole('radio').first().click();
+  await dragAcross(page.getByTestId('original'), 0.1, 0.45);
+  await page.mouse.up();
+  await tap(page, new RegExp(t('shadowing.hideText')));
+  await shoot('shadowing-phrase');
+  await tap(page, t('shadowing.showText'));
+  await tap(page, t('shadowing.trim.open'));
+  await tap(page, t('common.later', { name: t('shadowing.trim.end') }));
+  await shoot('shadowing-trim');
+  await tap(page, t('common.done'));
+
+  await tap(page, t('common.back'));
+  await shoot('sentences');
+  await tap(page, t('lines.search'));
+  await page.getByRole('textbox').fill('zebra');
+  await shoot('sentences-no-match');
+});
