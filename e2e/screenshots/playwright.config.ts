@@ -8,7 +8,10 @@ const TALL = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 28 },
 };
-const TABLET = { viewport: { width: 1180, height: 820 }, insets: { top: 24 } };
+const TABLET = {
+  viewport: { width: 1180, height: 820 },
+  insets: { top: 24, bottom: 20 },
+};
 const UPRIGHT_TABLET = { ...TABLET, viewport: { width: 820, height: 1180 } };
 const DARK = { colorScheme: 'dark' } as const;
 

@@ -86,5 +86,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: 2,
     backgroundColor: palette.hairline,
   },
-  heading: { minHeight: 60 },
+  heading: { minHeight: 60, paddingVertical: 8 },
 }));

@@ -73,7 +73,7 @@ function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch', marginTop: 'auto' },
+  tiles: { alignItems: 'stretch', marginBottom: 4 },
   tile: { flex: 1 },
   face: { minHeight: 76, gap: 4, padding: 10 },
 });

@@ -46,7 +46,7 @@ export function GridCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 14 },
+  card: { flexDirection: 'row', gap: 14, paddingVertical: 12 },
   grid: { flex: 2, maxWidth: 340, justifyContent: 'center' },
   legend: { flex: 1, justifyContent: 'space-between' },
 });

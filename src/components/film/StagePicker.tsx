@@ -51,7 +51,7 @@ export function StagePicker(): ReactElement {
         chosen={lap.stage}
         onChoose={lap.hasProgressToLose ? setAskedStage : changeTo}
       />
-      <View style={styles.description}>
+      <View>
         <Text type="subheading">{t(`film.stages.${lap.stage}.title`)}</Text>
         <Text colour="quiet">{t(`film.stages.${lap.stage}.body`)}</Text>
       </View>
@@ -78,6 +78,5 @@ export function StagePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: 8, paddingTop: 4 },
-  description: { paddingTop: 4 },
+  picker: { gap: 8 },
 });

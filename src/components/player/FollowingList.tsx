@@ -18,6 +18,8 @@ import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 
 const OWN_SCROLL_MS = 1000;
+const NEAR_ROWS = 10;
+const TWO_ROWS_HEIGHT = 160;
 
 /** The film's lines, keeping the current one in view until the learner scrolls. */
 export function FollowingList(): ReactElement {
@@ -29,13 +31,19 @@ export function FollowingList(): ReactElement {
   const [firstIndex] = useState(index);
   const [{ height }, onLayout] = useSize();
   const [isFollowing, setIsFollowing] = useState(true);
-  const animated = !useReducedMotion();
+  const reducesMotion = useReducedMotion();
 
   useEffect(() => {
-    if (!isFollowing) return;
+    if (!isFollowing || !list.current) return;
+    const isNear =
+      Math.abs(index - list.current.getFirstVisibleIndex()) < NEAR_ROWS;
     ownScrollEndsAtMs.current = performance.now() + OWN_SCROLL_MS;
-    void list.current?.scrollToIndex({ index, animated, viewPosition: 0.5 });
-  }, [index, height, isFollowing, animated]);
+    void list.current.scrollToIndex({
+      index,
+      animated: isNear && !reducesMotion,
+      viewPosition: height < TWO_ROWS_HEIGHT ? 0 : 0.5,
+    });
+  }, [index, height, isFollowing, reducesMotion]);
 
   // A screen reader or a wheel scrolls with no drag.
   function noticeScroll(): void {

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import { usePageInsets } from '../../hooks/usePageInsets';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { useSize } from '../../hooks/useSize';
 import { selectPlayback } from '../../stores/playback/selectors';
 import { DARK, PAGE_MARGIN } from '../../theme/tokens';
@@ -29,6 +30,7 @@ export function FullScreenLayer({
 }): ReactElement {
   const { t } = useTranslation();
   const insets = usePageInsets();
+  const { isTablet } = useScreenShape();
   const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
   const [isAwake, setIsAwake] = useState(true);
   const [isTouched, setIsTouched] = useState(false);
@@ -69,7 +71,7 @@ export function FullScreenLayer({
             showsControls && { marginBottom: controls.height },
           ]}
         >
-          <LapCaptions size={showsControls ? 'small' : 'large'} />
+          <LapCaptions size={showsControls && !isTablet ? 'small' : 'large'} />
         </View>
         <Fading
           isShown={showsControls}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../core/routes';
 import { useTools } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import {
   selectFilm,
   selectFilmId,
@@ -26,6 +27,8 @@ import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
+const LONG_TITLE_LENGTH = 40;
+
 export function FilmHomeScreen({
   navigation,
 }: ScreenProps<'FilmHome'>): ReactElement {
@@ -35,6 +38,7 @@ export function FilmHomeScreen({
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
   const isVideoMissing = useAppSelector(selectIsVideoMissing);
+  const isTight = useScreenShape().isShort || title.length > LONG_TITLE_LENGTH;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   useEffect(() => () => void analyser.closeFilm(), [analyser]);
@@ -53,28 +57,34 @@ export function FilmHomeScreen({
         />
       }
       footer={
-        isVideoMissing ? (
-          <ReimportAction />
-        ) : (
-          <LapAction
-            onPlay={() => navigation.navigate('Player')}
-            onUndoSkip={() =>
-              navigation.navigate('Player', { undoesSkip: true })
-            }
-          />
-        )
+        <>
+          <FilmTiles onOpen={screen => navigation.navigate(screen)} />
+          {isVideoMissing ? (
+            <ReimportAction />
+          ) : (
+            <LapAction
+              onPlay={() => navigation.navigate('Player')}
+              onUndoSkip={() =>
+                navigation.navigate('Player', { undoesSkip: true })
+              }
+            />
+          )}
+        </>
       }
     >
       <Scroll>
         <Row isSpread gap={0} style={styles.heading}>
-          <Text type="heading" role="heading" style={layout.shrink}>
+          <Text
+            type={isTight ? 'subheading' : 'heading'}
+            role="heading"
+            style={layout.shrink}
+          >
             {title}
           </Text>
           <LapCount count={laps.length} />
         </Row>
         <GridCard />
         <StagePicker />
-        <FilmTiles onOpen={screen => navigation.navigate(screen)} />
       </Scroll>
       {isMenuOpen && (
         <FilmMenu

@@ -23,6 +23,7 @@ import { ListeningOptions } from '../shadowing/ListeningOptions';
 import { MasteryPicker } from '../shadowing/MasteryPicker';
 import { PrepareLine } from '../shadowing/PrepareLine';
 import { useLineSpan } from '../shadowing/useLineSpan';
+import { useScrollToWhatMatters } from '../shadowing/useScrollToWhatMatters';
 import { useSound } from '../shadowing/useSound';
 import { VoiceButtons } from '../shadowing/VoiceButtons';
 import { VoicesCard } from '../shadowing/VoicesCard';
@@ -46,6 +47,7 @@ export function ShadowingScreen({
   const next = nearestBeside(sentences, index, 1, passesFilter);
   const span = useLineSpan(line);
   const sound = useSound(span);
+  const scroll = useScrollToWhatMatters();
 
   useFocusEffect(
     useCallback(() => {
@@ -80,7 +82,7 @@ export function ShadowingScreen({
         </>
       }
     >
-      <Scroll gap={10}>
+      <Scroll ref={scroll} gap={10}>
         <LineStage
           line={line}
           previous={canMoveOn ? previous : undefined}

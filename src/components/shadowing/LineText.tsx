@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Line } from '../../domain/lines/lines';
+import { useScreenShape } from '../../hooks/useScreenShape';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -10,11 +11,14 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-const LONG_LINE_LENGTH = 60;
+/** How many letters fit in two rows of the large type. */
+const LARGE_TYPE_HOLDS = { betweenButtons: 40, fullWidth: 60 };
 
 /** A tap hides the words, for practising by ear. They keep their room, so nothing jumps. */
 export function LineText({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useScreenShape();
+  const room = LARGE_TYPE_HOLDS[isShort ? 'betweenButtons' : 'fullWidth'];
   const [isHidden, setIsHidden] = useState(false);
 
   return (
@@ -29,9 +33,7 @@ export function LineText({ line }: { line: Line }): ReactElement {
     >
       <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
         <Text
-          type={
-            line.english.length > LONG_LINE_LENGTH ? 'lineCurrent' : 'lineLarge'
-          }
+          type={line.english.length > room ? 'lineCurrent' : 'lineLarge'}
           isCentred
         >
           {line.english}

@@ -1,53 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 export function TimeAxis({ ticksMs }: { ticksMs: number[] }): ReactElement {
   const { t } = useTranslation();
-  const seconds = ticksMs.map(ms => ms / 1000);
+  // The axis's far end has no room for a label.
+  const labels = ticksMs
+    .slice(0, -1)
+    .map((ms, index, labelled) =>
+      index === labelled.length - 1
+        ? t('common.seconds', { seconds: ms / 1000 })
+        : t('common.number', { amount: ms / 1000 }),
+    );
 
   return (
     <Row gap={0} aria-hidden>
-      <Text
-        type="figure"
-        colour="quiet"
-        maxFontSizeMultiplier={1}
-        style={styles.first}
-      >
-        0
-      </Text>
-      {seconds.slice(1, -1).map(amount => (
+      {labels.map((label, index) => (
         <Text
-          key={amount}
+          key={label}
           type="figure"
           colour="quiet"
           maxFontSizeMultiplier={1}
-          style={styles.middle}
+          style={index === 0 ? styles.halfStep : styles.step}
         >
-          {t('common.number', { amount })}
+          {label}
         </Text>
       ))}
-      <Row style={styles.end}>
-        <Text
-          type="figure"
-          colour="quiet"
-          maxFontSizeMultiplier={1}
-          style={styles.last}
-        >
-          {t('common.seconds', { seconds: seconds.at(-1) })}
-        </Text>
-      </Row>
+      <View style={styles.halfStep} />
     </Row>
   );
 }
 
-// The end labels get half a step each, which centres the others on their ticks.
+// Half a step at either end centres the other labels on their ticks.
 const styles = StyleSheet.create({
-  first: { flex: 1 },
-  middle: { flex: 2, textAlign: 'center' },
-  end: { flex: 1 },
-  last: { position: 'absolute', right: 0, width: 60, textAlign: 'right' },
+  halfStep: { flex: 1 },
+  step: { flex: 2, textAlign: 'center' },
 });

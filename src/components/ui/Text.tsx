@@ -8,6 +8,10 @@ import { usePalette } from '../../theme/useTheme';
 /** These wrap and scroll, so they follow the system's text size further than controls can. */
 const FOR_READING: TypeStyle[] = ['body', 'small', 'line', 'lineCurrent'];
 
+/** These have no Chinese, Japanese or Korean, and the system's fallback would not be bold. */
+const BOLD_FACES: TypeStyle[] = ['title', 'heading', 'subheading', 'label'];
+const CJK = /[\u3040-\u9fff\uac00-\ud7af]/;
+
 interface Props extends TextProps {
   type?: TypeStyle;
   colour?: Colour;
@@ -22,14 +26,25 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const color = usePalette()[colour];
+  const isBoldCjk =
+    BOLD_FACES.includes(type) && CJK.test(String(rest.children));
 
   return (
     <NativeText
       maxFontSizeMultiplier={FOR_READING.includes(type) ? 2 : 1.3}
-      style={[TYPE[type], { color }, isCentred && styles.centred, style]}
+      style={[
+        TYPE[type],
+        isBoldCjk && styles.systemBold,
+        { color },
+        isCentred && styles.centred,
+        style,
+      ]}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  systemBold: { fontFamily: 'System', fontWeight: '700' },
+});
