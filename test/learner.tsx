@@ -127,7 +127,7 @@ export async function layOut(testID: string) {
 
 export async function recordTake() {
   await tap('Record');
-  await wait(2200);
+  await wait(2500);
   await tap('Stop');
 }
 
@@ -135,4 +135,13 @@ export async function addNote(text: string) {
   await tap('Add note');
   await type('Note', text);
   await tap('Save');
+}
+
+/** Makes one of the file store's calls answer late, as it does for a large film. */
+export function slowDown(call: 'bringIn' | 'list', ms: number) {
+  const atOnce = phone.files[call] as (...args: unknown[]) => Promise<never>;
+  phone.files[call] = async (...args: unknown[]) => {
+    await new Promise(resolve => setTimeout(resolve, ms));
+    return atOnce(...args);
+  };
 }

@@ -13,12 +13,12 @@ import { SimulatedPlayer } from './simulatedPlayer';
 const STEP_MS = 10;
 const SETTLE_EVERY_MS = 100;
 const MIC_OPENING_MS = 50;
-export const TAKE_PLAYS_MS = 2200;
+const TAKE_PLAYS_MS = 2200;
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 /** Lets every promise that can go on do so. */
-export const settle = () => setImmediate();
+const settle = () => setImmediate();
 
 /** A whole phone in memory, whose clock moves only when a test says so. */
 export async function createPhone({
@@ -44,7 +44,14 @@ export async function createPhone({
     allowsMic: true,
     mic: null as RecorderListener | null,
     playingTakeUri: null as string | null,
+    /** The most that ever played or recorded at one moment. */
+    mostAudioUsers: 0,
   };
+
+  function countAudioUsers() {
+    const playing = players.map(player => player.isPlaying);
+    return [state.mic, state.playingTakeUri, ...playing].filter(Boolean).length;
+  }
 
   async function readMedia(uri: string) {
     const file = await files.open(uri.replace('memory:///', ''));
@@ -84,13 +91,6 @@ export async function createPhone({
     recorder: {
       requestPermission: async () => state.allowsMic,
       async start(listener) {
-        if (
-          state.mic ||
-          state.playingTakeUri ||
-          players.some(player => player.isPlaying)
-        ) {
-          throw new Error('Something else has the audio.');
-        }
         state.mic = listener;
         await new Promise(resolve => setTimeout(resolve, MIC_OPENING_MS));
         await recorder.start(listener);
@@ -136,11 +136,16 @@ export async function createPhone({
         nowMs += STEP_MS;
         players.forEach(player => player.step(STEP_MS));
         if (runsTimers) jest.advanceTimersByTime(STEP_MS);
+        state.mostAudioUsers = Math.max(
+          state.mostAudioUsers,
+          countAudioUsers(),
+        );
       }
       await settle();
     },
 
     leaveApp: () => leaveListeners.forEach(listener => listener('left')),
+    coverApp: () => leaveListeners.forEach(listener => listener('covered')),
 
     /** Ends the app with no chance to save. */
     kill() {

@@ -11,6 +11,7 @@ import type {
 } from '../src/services/player/Player';
 
 const SEEK_DELAY_MS = 60;
+const HAND_OVER_MS = 150;
 
 interface Media {
   durationMs: number;
@@ -93,6 +94,7 @@ export class SimulatedPlayer implements Player {
 
   async giveUpAudio() {
     this.pause();
+    await new Promise(resolve => setTimeout(resolve, HAND_OVER_MS));
   }
 
   seekTo(toMs: number) {

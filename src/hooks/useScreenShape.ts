@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const TABLET_SHORT_SIDE = 600;
+import { isTabletSize } from '../services/device/isTabletSize';
+
 const TALL_PHONE_HEIGHT = 780;
 
 interface ScreenShape {
@@ -14,7 +15,7 @@ interface ScreenShape {
 export function useScreenShape(): ScreenShape {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    isTablet: Math.min(width, height) >= TABLET_SHORT_SIDE,
+    isTablet: isTabletSize({ width, height }),
     isLandscape: width > height,
     isShort: height / Math.max(1, fontScale) < TALL_PHONE_HEIGHT,
   };

@@ -26,7 +26,7 @@ export interface Tools extends Services {
   lapPlayer: Player;
   practicePlayer: PracticePlayer;
   analyser: Analyser;
-  /** Launch's search for stray files. An import waits for it, or would look like one. */
+  /** Launch's search for stray files. A new file waits for it, or would look like one. */
   sweep: Promise<void>;
 }
 

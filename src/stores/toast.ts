@@ -2,18 +2,20 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Note } from '../domain/note';
 
-export type Toast =
-  | { kind: 'lapCounted'; number: number }
-  | { kind: 'noteDeleted'; note: Note }
-  | {
-      kind:
-        | 'saveFailed'
-        | 'playFailed'
-        | 'takeSilent'
-        | 'takeAtLimit'
-        | 'takeNotSaved'
-        | 'micFailed';
-    };
+interface Toast {
+  kind:
+    | 'lapCounted'
+    | 'noteDeleted'
+    | 'saveFailed'
+    | 'playFailed'
+    | 'takeSilent'
+    | 'takeAtLimit'
+    | 'takeNotSaved'
+    | 'micFailed';
+  lapNumber?: number;
+  /** A deleted note, which the toast offers to bring back. */
+  note?: Note;
+}
 
 export const toastSlice = createSlice({
   name: 'toast',

@@ -21,10 +21,3 @@ export function tryWriting(
   return (dispatch, _, { repository }) =>
     dispatch(trySaving(() => repository.write(change)));
 }
-
-/** For files that no row refers to. If this fails, the next launch sweeps them up. */
-export function tidyAway(paths: string[]): AsyncThunk {
-  return async (_, __, { files }) => {
-    await Promise.allSettled(paths.map(path => files.remove(path)));
-  };
-}

@@ -1,4 +1,4 @@
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one after another. A job that fails does not stop the next. */
 export function createQueue(): Queue {

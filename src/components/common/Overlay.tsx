@@ -7,7 +7,12 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, KeyboardAvoidingView, Pressable } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+} from 'react-native';
 
 import { AlwaysDark, themedStyles } from '../../theme/useTheme';
 import { required } from '../../utils/required';
@@ -57,6 +62,8 @@ export function Overlay({ onClose, children }: Props): null {
     );
   });
 
+  // Before the layer mounts, so that a field of its own can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
 
   useEffect(() => {

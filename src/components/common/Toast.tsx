@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { usePageInsets } from '../../hooks/usePageInsets';
-import { saveNote } from '../../stores/openFilm/notes';
+import { restoreNote } from '../../stores/openFilm/notes';
 import { toastHidden } from '../../stores/toast';
 import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
@@ -23,21 +23,20 @@ export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const message =
-    toast?.kind === 'lapCounted'
-      ? t('common.toast.lapCounted', { number: toast.number })
-      : toast && t(`common.toast.${toast.kind}`);
+    toast && t(`common.toast.${toast.kind}`, { number: toast.lapNumber });
 
   useEffect(() => {
     if (!message) return;
     AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       () => dispatch(toastHidden()),
-      toast?.kind === 'noteDeleted' ? UNDO_MS : READING_MS,
+      toast?.note ? UNDO_MS : READING_MS,
     );
     return () => clearTimeout(timer);
   }, [dispatch, toast, message]);
 
   if (!toast) return null;
+  const { note } = toast;
 
   return (
     <View style={[layout.cover, layout.seeThrough, insets]}>
@@ -49,14 +48,11 @@ export function Toast(): ReactElement | null {
         <Text type="bodyStrong" colour="page" style={styles.message}>
           {message}
         </Text>
-        {toast.kind === 'noteDeleted' && (
+        {note && (
           <Chip
             isGold
             label={t('common.undo')}
-            onPress={() => {
-              dispatch(toastHidden());
-              void dispatch(saveNote(toast.note));
-            }}
+            onPress={() => void dispatch(restoreNote(note))}
           />
         )}
       </Arriving>

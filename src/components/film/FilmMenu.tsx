@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { changeFilm } from '../../stores/library/changeFilm';
 import {
   countFilmWork,
   removeFilm,
@@ -13,7 +12,7 @@ import { Dialog } from '../common/Dialog';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Divider } from '../ui/Divider';
-import { TitleField } from './TitleField';
+import { RenameDialog } from './RenameDialog';
 
 interface Props {
   filmId: string;
@@ -28,30 +27,13 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
   const { film, laps } = useAppSelector(state => selectEntry(state, filmId));
   const [isRenaming, setIsRenaming] = useState(false);
   const [atStake, setAtStake] = useState<FilmWork | null>(null);
-  const [title, setTitle] = useState(film.title);
-
-  async function rename(): Promise<void> {
-    if (await dispatch(changeFilm(filmId, { title: title.trim() }))) onClose();
-  }
 
   async function remove(): Promise<void> {
     onClose();
     if (await dispatch(removeFilm(filmId))) onDeleted?.();
   }
 
-  if (isRenaming) {
-    return (
-      <Dialog
-        title={t('film.rename')}
-        confirmLabel={t('common.save')}
-        canConfirm={title.trim() !== ''}
-        onConfirm={rename}
-        onClose={onClose}
-      >
-        <TitleField autoFocus value={title} onChange={setTitle} />
-      </Dialog>
-    );
-  }
+  if (isRenaming) return <RenameDialog film={film} onClose={onClose} />;
 
   if (atStake) {
     return (

@@ -75,5 +75,5 @@ function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch', marginBottom: 4 },
   tile: { flex: 1 },
-  face: { minHeight: 76, gap: 4, padding: 10 },
+  face: { flexGrow: 1, minHeight: 76, gap: 4, padding: 10 },
 });

@@ -22,8 +22,9 @@ export function GridCard(): ReactElement {
       <View style={styles.grid}>
         <LapGrid
           laps={laps}
-          openStage={status === 'active' ? openStage : undefined}
-          openPercent={percent}
+          status={status}
+          stage={openStage}
+          percent={percent}
         />
       </View>
       <View style={styles.legend}>

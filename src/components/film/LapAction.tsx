@@ -5,7 +5,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { restartFilm } from '../../stores/library/changeFilm';
 import { selectFilmId } from '../../stores/openFilm/selectors';
 import { Button } from '../ui/Button';
-import { MinutesLeftNotice, SkipNotice } from './LapNotices';
+import { MinutesLeftNotice } from './MinutesLeftNotice';
+import { SkipNotice } from './SkipNotice';
 import { useLapSummary } from './useLapSummary';
 
 interface Props {

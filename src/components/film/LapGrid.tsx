@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { LAP_GOAL } from '../../domain/laps/session';
+import { LAP_GOAL, type LapSession } from '../../domain/laps/session';
 import { STAGES, type Stage } from '../../domain/laps/stages';
 import { STAGE_COLOURS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
@@ -15,17 +15,19 @@ const RIM = 0.8;
 
 interface Props {
   laps: Stage[];
-  /** The lap under way fills its square from the bottom. */
-  openStage?: Stage;
-  openPercent?: number;
+  /** While its session is active, the lap under way fills its square from the bottom. */
+  status?: LapSession['status'];
+  stage?: Stage;
+  percent?: number;
   landsLastLap?: boolean;
 }
 
 /** Fills the width that it is given. */
 export const LapGrid = memo(function LapGrid({
   laps,
-  openStage,
-  openPercent = 0,
+  status,
+  stage: openStage,
+  percent = 0,
   landsLastLap = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -52,10 +54,10 @@ export const LapGrid = memo(function LapGrid({
             fill={palette[STAGE_COLOURS[stage]]}
           />
         ))}
-        {openStage && laps.length < LAP_GOAL && (
+        {status === 'active' && openStage && laps.length < LAP_GOAL && (
           <OpenSquare
             index={laps.length}
-            percent={openPercent}
+            percent={percent}
             colour={palette[STAGE_COLOURS[openStage]]}
           />
         )}

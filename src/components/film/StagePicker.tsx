@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
-import { subtitlesAtHand } from '../../domain/films/film';
 import { missingForStage, STAGES, type Stage } from '../../domain/laps/stages';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { restartFilm } from '../../stores/library/changeFilm';
-import { selectFilm, selectFilmId } from '../../stores/openFilm/selectors';
+import {
+  selectFilmId,
+  selectSubtitlesAtHand,
+} from '../../stores/openFilm/selectors';
 import { Dialog } from '../common/Dialog';
 import { Remark } from '../common/Remark';
 import { Segmented } from '../ui/Segmented';
@@ -19,10 +20,7 @@ export function StagePicker(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const filmId = useAppSelector(selectFilmId);
-  const atHand = useAppSelector(
-    state => subtitlesAtHand(selectFilm(state)),
-    shallowEqual,
-  );
+  const atHand = useAppSelector(selectSubtitlesAtHand);
   const lap = useLapSummary();
   const [askedStage, setAskedStage] = useState<Stage | null>(null);
 

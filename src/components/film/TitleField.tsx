@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../domain/films/title';
 import { Card } from '../ui/Card';
@@ -8,22 +8,15 @@ import { Field } from '../ui/Field';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-interface Props {
-  /** Null until there is a title to show, which is no error yet. */
-  value: string | null;
+interface Props extends TextInputProps {
+  /** What is in the field. Null until there is a title to show, which is no error yet. */
+  title: string | null;
   step?: number;
-  autoFocus?: boolean;
-  onChange(title: string): void;
 }
 
-export function TitleField({
-  value,
-  step,
-  autoFocus,
-  onChange,
-}: Props): ReactElement {
+export function TitleField({ title, step, ...field }: Props): ReactElement {
   const { t } = useTranslation();
-  const isBlank = value?.trim() === '';
+  const isBlank = title?.trim() === '';
 
   return (
     <Card outline={isBlank ? 'error' : 'hairline'} style={styles.card}>
@@ -33,19 +26,17 @@ export function TitleField({
           {t('import.titleField')}
         </Text>
         <Text type="figure" colour="quiet">
-          {value?.length ?? 0} / {MAX_TITLE_LENGTH}
+          {title?.length ?? 0} / {MAX_TITLE_LENGTH}
         </Text>
       </Row>
       <Field
         type="subheading"
         label={t('import.titleField')}
         placeholder={t('import.titlePlaceholder')}
-        value={value ?? ''}
         maxLength={MAX_TITLE_LENGTH}
-        autoFocus={autoFocus}
         autoCapitalize="words"
         returnKeyType="done"
-        onChangeText={onChange}
+        {...field}
       />
       {isBlank && (
         <Text type="small" colour="error" role="alert" style={styles.error}>

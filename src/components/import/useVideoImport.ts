@@ -7,7 +7,7 @@ import {
   type ImportedVideo,
   type ImportProblem,
 } from '../../stores/library/importVideo';
-import { tidyAway } from '../../stores/trySaving';
+import { tidyAway } from '../../stores/tidyAway';
 
 type Outcome = ImportedVideo | ImportProblem;
 type Copying = {
@@ -40,12 +40,15 @@ export function useVideoImport(filmId: string): VideoImport {
       if (outcome?.kind !== 'imported') return;
       return dispatch(tidyAway([outcome.video.videoPath]));
     });
+    unkept.current = null;
   }, [dispatch]);
 
   useEffect(() => removeUnkept, [removeUnkept]);
 
   async function choose(): Promise<ImportedVideo | null> {
-    const file = await files.pick();
+    const file = await files
+      .pick()
+      .catch(() => setStatus({ kind: 'copyFailed', name: '' }));
     if (!file) return null;
 
     const { name, sizeBytes } = file;
@@ -57,6 +60,8 @@ export function useVideoImport(filmId: string): VideoImport {
     const copying = dispatch(importVideo(file, filmId, showProgress));
     unkept.current = copying;
     const outcome = await copying;
+    const isAbandoned = unkept.current !== copying;
+    if (isAbandoned) return null;
     setStatus({ ...outcome, name });
     return outcome.kind === 'imported' ? outcome : null;
   }

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lineTest, type LineFilter } from '../../domain/lines/filter';
+import { matcherOf, type LineFilter } from '../../domain/lines/filter';
 import { hasEnglish, type Line } from '../../domain/lines/lines';
 import { lastStartedIndex } from '../../domain/lines/timeline';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -41,7 +41,7 @@ export const SentenceList = memo(function SentenceList({
     selectLinesById(state).get(selectFilm(state).lastLineId ?? ''),
   );
   const shown = useMemo(
-    () => lines.filter(lineTest(filter, masteries)),
+    () => lines.filter(matcherOf(filter, masteries)),
     [lines, filter, masteries],
   );
   // By time, since the line itself may have just left the filter.

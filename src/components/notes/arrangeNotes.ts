@@ -1,7 +1,7 @@
 import type { Line } from '../../domain/lines/lines';
 import type { Note } from '../../domain/note';
 
-export type NoteItem =
+type NoteItem =
   | { id: 'ofFilm' | 'ofLines'; note?: undefined }
   | { id: string; note: Note; line: Line | undefined };
 

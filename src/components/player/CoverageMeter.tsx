@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { coveragePercent } from '../../domain/laps/progress';
 import { wouldVoid } from '../../domain/laps/session';
 import { useAppSelector } from '../../hooks/store';
-import { selectShown } from '../../stores/playback/selectors';
+import { selectShownViewing } from '../../stores/playback/selectors';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -21,7 +21,7 @@ export function CoverageMeter({
   draggedMs: number | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { session, playhead, durationMs } = useAppSelector(selectShown);
+  const { session, playhead, durationMs } = useAppSelector(selectShownViewing);
   const isAtRisk =
     draggedMs !== null &&
     wouldVoid(session, [playhead.positionMs, draggedMs], durationMs);

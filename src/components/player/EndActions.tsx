@@ -5,8 +5,8 @@ import { earnsLap } from '../../domain/laps/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { undoSkip, watchMissed } from '../../stores/playback/controls';
 import { startNextLap } from '../../stores/playback/lapPlayer';
-import { selectShown } from '../../stores/playback/selectors';
-import { SkipNotice } from '../film/LapNotices';
+import { selectShownViewing } from '../../stores/playback/selectors';
+import { SkipNotice } from '../film/SkipNotice';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TroubleNotice } from './TroubleNotice';
@@ -15,7 +15,7 @@ import { useAudioTracks } from './useAudioTracks';
 export function EndActions(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { session, speed, durationMs } = useAppSelector(selectShown);
+  const { session, speed, durationMs } = useAppSelector(selectShownViewing);
   const track = useAudioTracks().current?.label;
   const isOpen = session.status === 'active';
 

@@ -11,7 +11,7 @@ import { LAP_GOAL } from '../../domain/laps/session';
 import { useAppSelector } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
-import { selectShown } from '../../stores/playback/selectors';
+import { selectShownViewing } from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { Scroll } from '../common/Scroll';
@@ -24,7 +24,7 @@ import { EndActions } from './EndActions';
 export function EndCard(): ReactElement {
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
-  const { session, durationMs } = useAppSelector(selectShown);
+  const { session, durationMs } = useAppSelector(selectShownViewing);
   const { isShort } = useScreenShape();
   const isCounted = session.status === 'counted';
 
@@ -40,10 +40,9 @@ export function EndCard(): ReactElement {
               <LapGrid
                 laps={laps}
                 landsLastLap={isCounted}
-                openStage={
-                  session.status === 'active' ? session.stage : undefined
-                }
-                openPercent={coveragePercent(session, durationMs)}
+                status={session.status}
+                stage={session.stage}
+                percent={coveragePercent(session, durationMs)}
               />
             </View>
             <Reason />
@@ -57,7 +56,7 @@ export function EndCard(): ReactElement {
 function Verdict(): ReactElement {
   const { t } = useTranslation();
   const count = useAppSelector(selectLaps).length;
-  const { status } = useAppSelector(selectShown).session;
+  const { status } = useAppSelector(selectShownViewing).session;
 
   return (
     <>
@@ -78,7 +77,7 @@ function Verdict(): ReactElement {
 
 function Reason(): ReactElement {
   const { t } = useTranslation();
-  const { session, durationMs } = useAppSelector(selectShown);
+  const { session, durationMs } = useAppSelector(selectShownViewing);
 
   return (
     <Text colour="quiet" isCentred>

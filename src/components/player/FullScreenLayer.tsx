@@ -17,7 +17,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
-import { Transport } from './Transport';
+import { PlayButtons } from './PlayButtons';
 import type { FullScreen } from './useFullScreen';
 
 const FADE_AFTER_MS = 4000;
@@ -32,16 +32,16 @@ export function FullScreenLayer({
   const insets = usePageInsets();
   const { isTablet } = useScreenShape();
   const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
-  const [isAwake, setIsAwake] = useState(true);
+  const [isCalledUp, setIsCalledUp] = useState(true);
   const [isTouched, setIsTouched] = useState(false);
   const [controls, onControlsLayout] = useSize();
-  const showsControls = isAwake || !isPlaying;
+  const showsControls = isCalledUp || !isPlaying;
 
   useEffect(() => {
-    if (!isAwake || !isPlaying || isTouched) return;
-    const timer = setTimeout(() => setIsAwake(false), FADE_AFTER_MS);
+    if (!isCalledUp || !isPlaying || isTouched) return;
+    const timer = setTimeout(() => setIsCalledUp(false), FADE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [isAwake, isPlaying, isTouched]);
+  }, [isCalledUp, isPlaying, isTouched]);
 
   return (
     <View
@@ -53,8 +53,10 @@ export function FullScreenLayer({
       <Fading isShown={showsControls} style={[layout.cover, styles.scrim]} />
       <Pressable
         role="button"
-        aria-label={t(isAwake ? 'player.hideControls' : 'player.showControls')}
-        onPress={() => setIsAwake(!isAwake)}
+        aria-label={t(
+          isCalledUp ? 'player.hideControls' : 'player.showControls',
+        )}
+        onPress={() => setIsCalledUp(!isCalledUp)}
         style={layout.cover}
       />
       <View style={[layout.seeThrough, styles.page]}>
@@ -80,7 +82,7 @@ export function FullScreenLayer({
         >
           <ScrubBar />
           <Row isSpread>
-            <Transport />
+            <PlayButtons />
             <ChipRow>
               <PlayerOptions />
             </ChipRow>

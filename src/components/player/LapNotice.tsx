@@ -6,16 +6,18 @@ import { MAX_LAP_SPEED } from '../../domain/laps/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { undoSkip, watchMissed } from '../../stores/playback/controls';
 import { startNextLap } from '../../stores/playback/lapPlayer';
-import { selectShown } from '../../stores/playback/selectors';
+import { selectShownViewing } from '../../stores/playback/selectors';
 import { Notice } from '../common/Notice';
-import { MinutesLeftNotice, SkipNotice } from '../film/LapNotices';
+import { MinutesLeftNotice } from '../film/MinutesLeftNotice';
+import { SkipNotice } from '../film/SkipNotice';
 import { Chip } from '../ui/Chip';
 
 /** Whatever stands between this viewing and a square. */
 export function LapNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { session, playhead, speed, durationMs } = useAppSelector(selectShown);
+  const { session, playhead, speed, durationMs } =
+    useAppSelector(selectShownViewing);
   const nextLap = (
     <Chip
       label={t('film.startNextLap')}

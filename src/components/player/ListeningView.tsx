@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/store';
 import { selectLaps, selectLines } from '../../stores/openFilm/selectors';
 import {
   selectCurrentLineIndex,
-  selectShown,
+  selectShownViewing,
 } from '../../stores/playback/selectors';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
@@ -21,7 +21,7 @@ export function ListeningView(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const laps = useAppSelector(selectLaps);
-  const { session, durationMs } = useAppSelector(selectShown);
+  const { session, durationMs } = useAppSelector(selectShownViewing);
   const line = useAppSelector(
     state => selectLines(state)[selectCurrentLineIndex(state)],
   );
@@ -32,8 +32,9 @@ export function ListeningView(): ReactElement {
       <View style={styles.grid}>
         <LapGrid
           laps={laps}
-          openStage={session.status === 'active' ? session.stage : undefined}
-          openPercent={percent}
+          status={session.status}
+          stage={session.stage}
+          percent={percent}
         />
       </View>
       <View style={styles.words}>

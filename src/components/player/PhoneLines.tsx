@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import { selectLines } from '../../stores/openFilm/selectors';
-import { selectPlayback, selectShown } from '../../stores/playback/selectors';
+import {
+  selectPlayback,
+  selectShownViewing,
+} from '../../stores/playback/selectors';
 import { Scroll } from '../common/Scroll';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
@@ -18,7 +21,9 @@ export function PhoneLines(): ReactElement {
   const hasSubtitlesOn = useAppSelector(
     state => selectPlayback(state).subtitleMode !== 'none',
   );
-  const stage = useAppSelector(state => selectShown(state).session.stage);
+  const stage = useAppSelector(
+    state => selectShownViewing(state).session.stage,
+  );
   const [isUnfolded, setIsUnfolded] = useState(false);
   const toggle = hasLines && !hasSubtitlesOn && (
     <View style={layout.centre}>

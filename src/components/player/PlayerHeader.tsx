@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { selectFilm } from '../../stores/openFilm/selectors';
-import { selectLapNumber, selectShown } from '../../stores/playback/selectors';
+import {
+  selectLapNumber,
+  selectShownViewing,
+} from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { IconButton } from '../ui/IconButton';
 import type { FullScreen } from './useFullScreen';
@@ -17,7 +20,9 @@ export function PlayerHeader({
   const { t } = useTranslation();
   const { isTablet } = useScreenShape();
   const title = useAppSelector(state => selectFilm(state).title);
-  const stage = useAppSelector(state => selectShown(state).session.stage);
+  const stage = useAppSelector(
+    state => selectShownViewing(state).session.stage,
+  );
   const lap = t('player.lap', { number: useAppSelector(selectLapNumber) });
 
   return (

@@ -28,7 +28,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
-import { Transport } from './Transport';
+import { PlayButtons } from './PlayButtons';
 import { useFullScreen } from './useFullScreen';
 
 /** Every shape of screen is this one tree, so the picture never remounts when the device turns. */
@@ -90,7 +90,7 @@ export function PlayerLayout(): ReactElement {
               {!isTablet && <PhoneLines />}
               <View style={styles.controls}>
                 <ScrubBar />
-                <Transport />
+                <PlayButtons />
                 <ChipStrip isCentred>
                   <PlayerOptions />
                 </ChipStrip>
@@ -113,7 +113,12 @@ const useStyles = themedStyles(palette => ({
   beside: { flex: 1.85 },
   above: {},
   margins: { paddingHorizontal: PAGE_MARGIN },
-  picture: { width: '100%', aspectRatio: 16 / 9, flexShrink: 1 },
+  picture: {
+    width: '100%',
+    alignSelf: 'center',
+    aspectRatio: 16 / 9,
+    flexShrink: 1,
+  },
   phonePicture: { maxHeight: '32%' },
   below: { flexGrow: 1, gap: 8, paddingTop: 12 },
   controls: { gap: 7, marginTop: 'auto' },

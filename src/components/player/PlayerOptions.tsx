@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SPEEDS } from '../../domain/films/film';
 import { missingForMode, SUBTITLE_MODES } from '../../domain/laps/stages';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectTracks } from '../../stores/openFilm/selectors';
+import { selectSubtitlesAtHand } from '../../stores/openFilm/selectors';
 import {
   setAudioOnly,
   setAudioTrack,
@@ -27,8 +27,7 @@ export function PlayerOptions(): ReactElement {
   const isAudioOnly = useAppSelector(
     state => selectPlayback(state).isAudioOnly,
   );
-  const { english, native } = useAppSelector(selectTracks);
-  const atHand = { english: english !== null, native: native !== null };
+  const atHand = useAppSelector(selectSubtitlesAtHand);
 
   return (
     <>

@@ -7,7 +7,7 @@ import type { Interval } from '../../domain/laps/intervals';
 import { ENDING_MARK } from '../../domain/laps/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { seekLap, skipSeconds } from '../../stores/playback/controls';
-import { selectShown } from '../../stores/playback/selectors';
+import { selectShownViewing } from '../../stores/playback/selectors';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/useTheme';
 import { clockTime } from '../../utils/clockTime';
@@ -25,7 +25,7 @@ export function ScrubBar(): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const dispatch = useAppDispatch();
-  const { session, playhead, durationMs } = useAppSelector(selectShown);
+  const { session, playhead, durationMs } = useAppSelector(selectShownViewing);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = draggedMs ?? playhead.positionMs;
 

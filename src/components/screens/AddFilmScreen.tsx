@@ -81,7 +81,12 @@ export function AddFilmScreen({
         <VideoStep status={status} onChoose={importing.choose} />
         <SubtitleStep step={2} slot="english" {...subtitleStep} />
         <SubtitleStep step={3} slot="native" {...subtitleStep} />
-        <TitleField step={4} value={title} onChange={setTypedTitle} />
+        <TitleField
+          step={4}
+          title={title}
+          value={title ?? ''}
+          onChangeText={setTypedTitle}
+        />
       </Scroll>
       <LeaveGuard
         isOn={(hasFile || Boolean(typedTitle)) && phase === 'editing'}

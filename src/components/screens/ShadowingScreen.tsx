@@ -3,7 +3,7 @@ import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../core/routes';
-import { lineTest, NO_FILTER } from '../../domain/lines/filter';
+import { matcherOf, NO_FILTER } from '../../domain/lines/filter';
 import { nearestBeside } from '../../domain/lines/timeline';
 import { canPlay } from '../../domain/takes/audioOwner';
 import { useTools } from '../../hooks/services';
@@ -38,7 +38,7 @@ export function ShadowingScreen({
   const { practicePlayer } = useTools();
   const dispatch = useAppDispatch();
   const sentences = useAppSelector(selectSentences);
-  const passesFilter = lineTest(filter, useAppSelector(selectMasteries));
+  const passesFilter = matcherOf(filter, useAppSelector(selectMasteries));
   const canMoveOn = useAppSelector(state => canPlay(state.shadowing.audio));
 
   const index = sentences.findIndex(({ id }) => id === lineId);

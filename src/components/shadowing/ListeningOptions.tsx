@@ -17,7 +17,7 @@ import { ChipStrip } from '../ui/ChipRow';
 import { Divider } from '../ui/Divider';
 import { TrimSheet } from './TrimSheet';
 
-const SPEEDS = [0.5, 0.75, 0.9, 1];
+const SLOWER_SPEEDS = [0.5, 0.75, 0.9, 1];
 
 export function ListeningOptions({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function ListeningOptions({ line }: { line: Line }): ReactElement {
         onPress={() => dispatch(changeOptions({ isLooping: !isLooping }))}
       />
       <SpeedChip
-        speeds={SPEEDS}
+        speeds={SLOWER_SPEEDS}
         speed={speed}
         onChoose={to => dispatch(changeOptions({ speed: to }))}
       >

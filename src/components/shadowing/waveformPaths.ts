@@ -1,5 +1,6 @@
 import { MARGIN_MS, type Trace } from '../../domain/takes/trace';
 import { clamp } from '../../utils/clamp';
+import { mean } from '../../utils/statistics';
 import type { Canvas } from './axis';
 
 export const BAR_WIDTH = 2.6;
@@ -66,7 +67,7 @@ function melodyPoints({ melody, frameMs }: Trace): Point[] {
     if (voiced.length === 0) continue;
     points.push({
       timeMs: (first + frames / 2) * frameMs,
-      semitones: voiced.reduce((sum, pitch) => sum + pitch) / voiced.length,
+      semitones: mean(voiced),
     });
   }
   return points;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SubtitlePlan } from '../../stores/openFilm/changeSubtitles';
+import type { SubtitlePlan } from '../../stores/openFilm/planSubtitles';
 import { Dialog } from '../common/Dialog';
 import { Remark } from '../common/Remark';
 

@@ -56,6 +56,7 @@ export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
+    alignSelf: 'center',
     maxHeight: '32%',
     aspectRatio: 16 / 9,
     marginBottom: 12,

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { otherSlot, type Drafts } from '../../domain/lines/drafts';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { applySubtitles } from '../../stores/openFilm/applySubtitles';
 import {
-  applySubtitles,
   dropsWork,
   planSubtitles,
   type SubtitlePlan,
-} from '../../stores/openFilm/changeSubtitles';
+} from '../../stores/openFilm/planSubtitles';
 import { selectTracks } from '../../stores/openFilm/selectors';
 import { useSubtitlePicker, type Refusals } from './useSubtitlePicker';
 

@@ -59,6 +59,6 @@ export function Raised({
 const styles = StyleSheet.create({
   slot: { paddingBottom: EDGE },
   edge: { position: 'absolute', top: EDGE, right: 0, bottom: 0, left: 0 },
-  face: { flexGrow: 1, borderWidth: 1 },
+  face: { borderWidth: 1 },
   sunk: { transform: [{ translateY: SINK }] },
 });

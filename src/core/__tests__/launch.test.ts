@@ -8,8 +8,11 @@ import {
   openFilmHome,
   openPlayer,
   phone,
+  recordTake,
+  slowDown,
   takePhone,
   tap,
+  wait,
 } from '../../../test/learner';
 
 afterEach(() => jest.restoreAllMocks());
@@ -29,6 +32,22 @@ it('sweeps up after an import or a delete that was cut off', async () => {
   await openApp();
 
   expect(phone.files.paths()).toEqual(paths);
+});
+
+it('does not sweep up a take that is made while it is still looking', async () => {
+  await takePhone();
+  await storeFilm(phone);
+  slowDown('list', 1500);
+  await openApp();
+  for (const button of [/^Low Tide/, 'Sentences', /^Is the bridge/])
+    await tap(button);
+
+  await recordTake();
+  await wait(6000);
+
+  expect(phone.files.paths()).toContainEqual(
+    expect.stringContaining('/takes/'),
+  );
 });
 
 it('offers Retry, and erases nothing, when the database does not open', async () => {

@@ -48,15 +48,16 @@ it('a change of line redraws two rows', async () => {
   expect(rowProps().filter(props => !before.includes(props))).toHaveLength(2);
 });
 
-it("Shadowing's playhead moves with no commit", async () => {
+it('Shadowing loops with no commit', async () => {
   await openShadowing();
   await wait(1000);
   await wait(1000);
 
   expect(await commitsOver(3000, 20)).toBe(0);
+  expect(phone.practicePlayer.isPlaying).toBe(true);
 });
 
-it('the Library takes the same queries for 50 films as for one, and none on cues', async () => {
+describe('the Library', () => {
   async function queriesFor(filmCount: number) {
     await takePhone();
     for (let id = 0; id < filmCount; id++)
@@ -67,10 +68,13 @@ it('the Library takes the same queries for 50 films as for one, and none on cues
     return phone.database.statements;
   }
 
-  const queries = await queriesFor(50);
+  it('takes the same queries for 50 films as for one', async () => {
+    expect(await queriesFor(50)).toEqual(await queriesFor(1));
+  });
 
-  expect(queries).toEqual(await queriesFor(1));
-  expect(queries.join()).not.toMatch(/"cues"/);
+  it('reads no cues', async () => {
+    expect((await queriesFor(1)).join()).not.toMatch(/"cues"/);
+  });
 });
 
 it('Sentences mounts only the rows in view, of 16,000', async () => {

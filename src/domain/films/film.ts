@@ -1,4 +1,4 @@
-import type { Stage, SubtitlesAtHand } from '../laps/stages';
+import type { Stage } from '../laps/stages';
 import type { SoundTrack } from './video';
 
 export const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
@@ -46,13 +46,6 @@ export function newFilm(
     audioTrackId: null,
     lockScreenButtons: 'seconds',
     updatedAt: start.createdAt,
-  };
-}
-
-export function subtitlesAtHand(film: Film): SubtitlesAtHand {
-  return {
-    english: film.englishSubtitleId !== null,
-    native: film.nativeSubtitleId !== null,
   };
 }
 

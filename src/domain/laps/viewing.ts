@@ -10,6 +10,7 @@ import {
 } from './playhead';
 import { isAtStart } from './progress';
 import {
+  earnsLap,
   ENDING_MARK,
   recordJump,
   recordPlay,
@@ -98,14 +99,21 @@ export function isAtEnd(viewing: Viewing): boolean {
   return viewing.playhead.positionMs >= viewing.durationMs;
 }
 
-/** Going back to the start of a counted or void session opens the next lap. */
+/** Going back to the start of a session that has nothing left to earn opens the next lap. */
 export function opensNextLap(before: Viewing, after: Viewing): boolean {
-  const { positionMs } = after.playhead;
+  const { session, playhead, durationMs } = after;
   return (
-    after.session.status !== 'active' &&
-    positionMs < before.playhead.positionMs &&
-    isAtStart(positionMs, after.durationMs)
+    (session.status !== 'active' || earnsLap(session, durationMs)) &&
+    playhead.positionMs < before.playhead.positionMs &&
+    isAtStart(playhead.positionMs, durationMs)
   );
+}
+
+/** Whether the playhead is back on the near side of the jump that voided the session. */
+export function isBackFromSkip({ session, playhead }: Viewing): boolean {
+  if (!session.voidingJump) return false;
+  const [fromMs, toMs] = session.voidingJump;
+  return playhead.positionMs < (fromMs + toMs) / 2;
 }
 
 export function sessionToSave({ session, playhead }: Viewing): LapSession {

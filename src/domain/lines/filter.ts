@@ -2,7 +2,7 @@ import { hasEnglish, type Line } from './lines';
 import { MASTERIES, masteryOf, type Masteries } from './mastery';
 
 export const MASTERY_FILTERS = ['all', 'notLearned', ...MASTERIES] as const;
-export type MasteryFilter = (typeof MASTERY_FILTERS)[number];
+type MasteryFilter = (typeof MASTERY_FILTERS)[number];
 
 export interface LineFilter {
   mastery: MasteryFilter;
@@ -14,7 +14,7 @@ export const NO_FILTER: LineFilter = { mastery: 'all', query: '' };
 // Folding every line again at each keystroke would fall behind the typing.
 const searchTexts = new WeakMap<Line, string>();
 
-export function lineTest(
+export function matcherOf(
   filter: LineFilter,
   masteries: Masteries,
 ): (line: Line) => boolean {

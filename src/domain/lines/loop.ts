@@ -5,8 +5,9 @@ export const LOOP_TICK_MS = 20;
 const RETURN_WINDOW_MS = 50;
 /** Covers the film's clock running a little ahead of ours. */
 const CLOCK_SLACK_MS = 30;
-/** This long after a pass should have ended, any tick past its end is believed. */
+/** How long a seek may take to land. After that, a tick is believed wherever it is. */
 const PATIENCE_MS = 500;
+const FAR_MS = 1000;
 
 export interface Loop extends Span {
   speed: number;
@@ -29,10 +30,25 @@ export function isPassOver(
   positionMs: number,
   nowMs: number,
 ): boolean {
-  const playedMs = (nowMs - loop.passStartedAtMs) * loop.speed;
-  const reachableMs = loop.startMs + playedMs + CLOCK_SLACK_MS;
   return (
     positionMs >= loop.endMs - RETURN_WINDOW_MS &&
-    reachableMs >= Math.min(positionMs, loop.endMs + PATIENCE_MS)
+    reachableMs(loop, nowMs) >= Math.min(positionMs, loop.endMs + PATIENCE_MS)
   );
+}
+
+/** Which way the film has been thrown far from the loop, once the pass's own seek has landed. */
+export function jumpOutOf(
+  loop: Loop,
+  positionMs: number,
+  nowMs: number,
+): 1 | -1 | null {
+  if (nowMs - loop.passStartedAtMs < PATIENCE_MS) return null;
+  if (positionMs < loop.startMs - FAR_MS) return -1;
+  const furthestMs = Math.max(loop.endMs, reachableMs(loop, nowMs));
+  return positionMs > furthestMs + FAR_MS ? 1 : null;
+}
+
+function reachableMs(loop: Loop, nowMs: number): number {
+  const playedMs = (nowMs - loop.passStartedAtMs) * loop.speed;
+  return loop.startMs + playedMs + CLOCK_SLACK_MS;
 }

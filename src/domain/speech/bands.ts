@@ -11,7 +11,7 @@ const RUMBLE_HZ = 100;
 const BASS_HZ = 500;
 const TREBLE_HZ = 1800;
 
-export interface Bands {
+interface Bands {
   /** The loudness of each frame. */
   wholeDb: number[];
   trebleDb: number[];

@@ -2,7 +2,7 @@ import { pairedShares } from './alignCues';
 import type { Cue } from './cue';
 import { wordsOf } from './wordsOf';
 
-export interface BilingualTracks {
+interface BilingualTracks {
   english: Cue[];
   native: Cue[];
   language: 'zh' | 'ja' | 'ko';

@@ -11,18 +11,18 @@ function formatIn(lng: string) {
 }
 
 it.each([
-  [0, '0 MB'],
-  [2000, '0.1 MB'],
-  [37_400_000, '38 MB'],
-  [4_300_000_000, '4.3 GB'],
+  [0, '0\u00a0MB'],
+  [2000, '0.1\u00a0MB'],
+  [37_400_000, '38\u00a0MB'],
+  [4_300_000_000, '4.3\u00a0GB'],
 ])('writes %d bytes as %s', (bytes, text) => {
   expect(formatIn('en').size(bytes)).toBe(text);
 });
 
 it.each([
-  [20_000, '20 s'],
-  [6_180_000, '1 h 43 min'],
-  [7_190_000, '2 h 0 min'],
+  [20_000, '20\u00a0s'],
+  [6_180_000, '1\u00a0h 43\u00a0min'],
+  [7_190_000, '2\u00a0h 0\u00a0min'],
 ])('writes a length of %d ms as %s', (ms, text) => {
   expect(formatIn('en').length(ms)).toBe(text);
 });

@@ -1,16 +1,10 @@
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 
-import type { Successors } from '../../domain/lines/changeTracks';
-import type { Masteries, Mastery } from '../../domain/lines/mastery';
+import type { LineWork, Successors } from '../../domain/lines/successors';
+import type { Mastery } from '../../domain/lines/mastery';
 import type { Trim } from '../../domain/lines/trim';
 import type { Db } from './repository';
 import { lines, notes, takes } from './schema';
-
-export interface LineWork {
-  masteries: Masteries;
-  /** By line id. */
-  trims: Record<string, Trim>;
-}
 
 export async function readLineWork(db: Db, filmId: string): Promise<LineWork> {
   const isTouched = or(ne(lines.mastery, 'new'), isNotNull(lines.trim));
@@ -35,11 +29,11 @@ export async function updateLine(
   await db.update(lines).set(changes).where(eq(lines.id, id));
 }
 
-/** Hands takes and notes on to each line's successor, and sets the successors' mastery. */
+/** Hands takes and notes on to each line's successor, and sets the successors' mastery and trims. */
 export async function handOnLineWork(
   db: Db,
   successors: Successors,
-  masteries: Masteries,
+  { masteries, trims }: LineWork,
 ): Promise<void> {
   const moves = JSON.stringify(Object.fromEntries(successors));
 
@@ -52,4 +46,7 @@ export async function handOnLineWork(
   await db.run(sql`
     update ${lines} set mastery = carried.value
     from json_each(${JSON.stringify(masteries)}) as carried where ${lines.id} = carried.key`);
+  await db.run(sql`
+    update ${lines} set trim = carried.value
+    from json_each(${JSON.stringify(trims)}) as carried where ${lines.id} = carried.key`);
 }

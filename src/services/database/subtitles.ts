@@ -9,7 +9,6 @@ import {
   type Tracks,
 } from '../../domain/lines/tracks';
 import { required } from '../../utils/required';
-import { updateFilm } from './films';
 import type { Db } from './repository';
 import { cues, lines, subtitleFiles } from './schema';
 
@@ -21,20 +20,15 @@ export async function readTracks(db: Db, film: Film): Promise<Tracks> {
   };
 }
 
-/** Stores the tracks that the film did not have before, and points the film at them. */
+/** Stores the tracks that the film did not have before. */
 export async function insertTracks(
   db: Db,
-  filmId: string,
   { before, after }: { before: Tracks; after: Tracks },
 ): Promise<void> {
   for (const track of tracksOnlyIn(after, before)) {
     await insertTrack(db, track);
     if (track === after.english) await insertLines(db, track);
   }
-  await updateFilm(db, filmId, {
-    englishSubtitleId: after.english?.id ?? null,
-    nativeSubtitleId: after.native?.id ?? null,
-  });
 }
 
 export async function updateSubtitleFile(

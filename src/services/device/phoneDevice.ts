@@ -6,8 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AppState, Dimensions, Linking, Platform } from 'react-native';
 
 import type { Device, Orientation } from './Device';
-
-const TABLET_MIN_SIDE_PT = 600;
+import { isTabletSize } from './isTabletSize';
 
 const PHONE_LOCKS: Record<Orientation, OrientationLock> = {
   upright: OrientationLock.PORTRAIT_UP,
@@ -28,7 +27,8 @@ export const phoneDevice: Device = {
   },
 
   setOrientation(orientation) {
-    if (!isTablet()) {
+    // By the screen, since split view makes a tablet's window narrow.
+    if (!isTabletSize(Dimensions.get('screen'))) {
       ignoreRefusal(lockAsync(PHONE_LOCKS[orientation]));
     } else if (Platform.OS === 'android') {
       // A folding phone may have been locked while it was shut. An iPad is
@@ -60,12 +60,6 @@ export const phoneDevice: Device = {
     return () => subscription.remove();
   },
 };
-
-/** Goes by the screen, since split view makes a tablet's window narrow. */
-function isTablet(): boolean {
-  const { width, height } = Dimensions.get('screen');
-  return Math.min(width, height) >= TABLET_MIN_SIDE_PT;
-}
 
 /** Android refuses these while the app has no activity, and nothing is lost. */
 function ignoreRefusal(request: Promise<void>): void {

@@ -1,7 +1,7 @@
 export const FILMS_FOLDER = 'films';
 
 export const FILM_PARTS = ['video', 'subtitles', 'takes'] as const;
-export type FilmPart = (typeof FILM_PARTS)[number];
+type FilmPart = (typeof FILM_PARTS)[number];
 
 export function filmFolder(filmId: string): string {
   return `${FILMS_FOLDER}/${filmId}`;

@@ -7,14 +7,19 @@ import type { FileStore } from './FileStore';
 
 const PROGRESS_INTERVAL_MS = 200;
 
+let isPicking = false;
+
 export const phoneFiles: FileStore = {
   async pick() {
+    // Both platforms throw at a second picker, as after a double tap.
+    if (isPicking) return null;
+    isPicking = true;
     const { assets } = await getDocumentAsync({
       // Subtitle files have no dependable MIME type.
       type: '*/*',
       // The picker's own copy would block the main thread for a whole film.
       copyToCacheDirectory: false,
-    });
+    }).finally(() => (isPicking = false));
     const picked = assets?.[0];
     if (!picked) return null;
 

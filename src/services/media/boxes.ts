@@ -17,7 +17,7 @@ const SHORT_MOVIE_HEADER = { timescale: 12, duration: 16 };
 const LONG_MOVIE_HEADER = { timescale: 20, duration: 24 };
 
 /** `start` and `end` are the offsets of its contents in the file. */
-export interface Box {
+interface Box {
   type: string;
   start: number;
   end: number;

@@ -42,7 +42,7 @@ export function startRun(
     player.play();
   }
 
-  function followTick(positionMs: number): void {
+  function onTick(positionMs: number): void {
     if (!pass) return;
     if (isPassOver(pass, positionMs, nowMs())) return endPass();
     if (positionMs > span.startMs && positionMs < span.endMs) {
@@ -60,7 +60,7 @@ export function startRun(
   }
 
   // A pause reported before this pass has moved is the echo of an earlier one.
-  function followPause(): void {
+  function onPause(): void {
     const isAtFilmEnd = player.readPositionMs() > filmEndMs - END_SLACK_MS;
     if (pass && hasMoved && !isAtFilmEnd) onFinish();
   }
@@ -70,9 +70,9 @@ export function startRun(
 
   return {
     follow(event) {
-      if (event.type === 'tick') followTick(event.positionMs);
+      if (event.type === 'tick') onTick(event.positionMs);
       if (event.type === 'ended' && pass) endPass();
-      if (event.type === 'motion' && event.motion === 'paused') followPause();
+      if (event.type === 'motion' && event.motion === 'paused') onPause();
     },
     abandon: () => clearTimeout(pauseTimer),
   };

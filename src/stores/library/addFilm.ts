@@ -1,17 +1,18 @@
 import { newFilm, type FilmVideo } from '../../domain/films/film';
-import { withTracks } from '../../domain/lines/changeTracks';
+import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import type { Drafts, Match } from '../../domain/lines/drafts';
 import { NO_TRACKS, tracksOnlyIn } from '../../domain/lines/tracks';
-import { insertFilm } from '../../services/database/films';
+import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
 import { insertTracks } from '../../services/database/subtitles';
 import type { AsyncThunk } from '../store';
-import { tidyAway, trySaving } from '../trySaving';
+import { tidyAway } from '../tidyAway';
+import { trySaving } from '../trySaving';
 import { freshSession } from './changeFilm';
 import { tracksFromDrafts, writeDrafts } from './draftTracks';
 import { filmAdded } from './slice';
 
-export interface FilmDraft {
+interface FilmDraft {
   id: string;
   title: string;
   video: FilmVideo;
@@ -34,14 +35,17 @@ export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
         await repository.write(async db => {
           await insertFilm(db, film);
           await insertSession(db, session);
-          await insertTracks(db, id, { before: NO_TRACKS, after: tracks });
+          await insertTracks(db, { before: NO_TRACKS, after: tracks });
+          await updateFilm(db, id, subtitleIdsOf(tracks));
         });
       }),
     );
 
     if (isSaved) {
       const entry = { session, laps: [], isVideoMissing: false };
-      dispatch(filmAdded({ ...entry, film: withTracks(film, tracks) }));
+      dispatch(
+        filmAdded({ ...entry, film: { ...film, ...subtitleIdsOf(tracks) } }),
+      );
     } else {
       const written = tracksOnlyIn(tracks, NO_TRACKS);
       await dispatch(tidyAway(written.map(track => track.path)));

@@ -1,13 +1,21 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { Film } from '../../domain/films/film';
-import { newSession, type LapSession } from '../../domain/laps/session';
+import {
+  earnsLap,
+  newSession,
+  type LapSession,
+} from '../../domain/laps/session';
 import { updateFilm } from '../../services/database/films';
-import { insertSession } from '../../services/database/laps';
+import { insertLap, insertSession } from '../../services/database/laps';
+import type { Db } from '../../services/database/repository';
 import type { AsyncThunk } from '../store';
 import { tryWriting } from '../trySaving';
 import { selectEntry } from './selectors';
-import { filmChanged } from './slice';
+import { filmChanged, lapCounted } from './slice';
+
+/** Further rows that must change in the same transaction. */
+type AlsoWrite = (db: Db) => Promise<void>;
 
 export function freshSession(film: Film): LapSession {
   return newSession({
@@ -21,33 +29,44 @@ export function freshSession(film: Film): LapSession {
 export function changeFilm(
   filmId: string,
   changes: Partial<Film>,
+  alsoWrite?: AlsoWrite,
 ): AsyncThunk<boolean> {
   return async dispatch => {
     const isSaved = await dispatch(
-      tryWriting(db => updateFilm(db, filmId, changes)),
+      tryWriting(async db => {
+        await alsoWrite?.(db);
+        await updateFilm(db, filmId, changes);
+      }),
     );
     if (isSaved) dispatch(filmChanged({ filmId, changes }));
     return isSaved;
   };
 }
 
-/** Ends the film's session and opens a new one at the film's beginning. */
+/** Ends the film's session, counting any lap that it still owes, and opens one at the beginning. */
 export function restartFilm(
   filmId: string,
   otherChanges: Partial<Film> = {},
+  alsoWrite?: AlsoWrite,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const changes = { ...otherChanges, lastPositionMs: 0 };
-    const { film } = selectEntry(getState(), filmId);
+    const { film, session: ending } = selectEntry(getState(), filmId);
+    const owesLap = earnsLap(ending, film.durationMs);
     const session = freshSession({ ...film, ...changes });
 
     const isSaved = await dispatch(
       tryWriting(async db => {
-        await updateFilm(db, filmId, changes);
+        await alsoWrite?.(db);
+        if (owesLap) await insertLap(db, ending, session.startedAt);
         await insertSession(db, session);
+        await updateFilm(db, filmId, changes);
       }),
     );
-    if (isSaved) dispatch(filmChanged({ filmId, changes, session }));
-    return isSaved;
+    if (!isSaved) return false;
+
+    if (owesLap) dispatch(lapCounted({ ...ending, status: 'counted' }));
+    dispatch(filmChanged({ filmId, changes, session }));
+    return true;
   };
 }

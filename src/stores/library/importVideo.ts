@@ -12,7 +12,7 @@ import { filePath } from '../../services/files/paths';
 import { inspectVideo } from '../../services/media/inspectVideo';
 import { required } from '../../utils/required';
 import type { AsyncThunk, Tools } from '../store';
-import { tidyAway } from '../trySaving';
+import { tidyAway } from '../tidyAway';
 
 /** Room for laps and takes, once the video is in. */
 const HEADROOM_BYTES = 50_000_000;

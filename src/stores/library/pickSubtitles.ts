@@ -20,7 +20,8 @@ export function pickSubtitles(): AsyncThunk<
     const picking = files.pick();
     // The picker is the system's own screen, and stays smooth while this runs.
     warmUpDecoding();
-    const file = await picking;
+    const file = await picking.catch(() => 'failed' as const);
+    if (file === 'failed') return { name: '', problem: 'unreadable' };
     if (!file) return null;
 
     const { name, sizeBytes } = file;

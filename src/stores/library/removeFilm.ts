@@ -5,7 +5,8 @@ import { filmFolder, FILMS_FOLDER } from '../../services/files/paths';
 import { loadSettings, settingsLoaded } from '../settings';
 import type { AsyncThunk } from '../store';
 import { toastHidden } from '../toast';
-import { tidyAway, trySaving, tryWriting } from '../trySaving';
+import { tidyAway } from '../tidyAway';
+import { trySaving, tryWriting } from '../trySaving';
 import { filmDeleted } from './slice';
 
 export interface FilmWork {

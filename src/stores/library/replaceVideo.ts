@@ -1,7 +1,8 @@
 import { isSameLength, type FilmVideo } from '../../domain/films/film';
+import type { Db } from '../../services/database/repository';
 import { deleteSounds } from '../../services/database/sounds';
 import type { AsyncThunk } from '../store';
-import { tidyAway, tryWriting } from '../trySaving';
+import { tidyAway } from '../tidyAway';
 import { changeFilm, restartFilm } from './changeFilm';
 import { selectEntry } from './selectors';
 import { videoChecked } from './slice';
@@ -13,13 +14,16 @@ export function replaceVideo(
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const { film } = selectEntry(getState(), filmId);
-    const save = isSameLength(film, video)
-      ? changeFilm(filmId, { ...video, durationMs: film.durationMs })
-      : restartFilm(filmId, video);
-
-    const isSaved =
-      (await dispatch(tryWriting(db => deleteSounds(db, filmId)))) &&
-      (await dispatch(save));
+    const forgetSounds = (db: Db): Promise<void> => deleteSounds(db, filmId);
+    const isSaved = await dispatch(
+      isSameLength(film, video)
+        ? changeFilm(
+            filmId,
+            { ...video, durationMs: film.durationMs },
+            forgetSounds,
+          )
+        : restartFilm(filmId, video, forgetSounds),
+    );
     if (isSaved) {
       dispatch(videoChecked({ filmId, isMissing: false }));
       await dispatch(tidyAway([film.videoPath]));

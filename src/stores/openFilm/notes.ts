@@ -1,7 +1,7 @@
 import type { Note } from '../../domain/note';
 import { deleteNote, upsertNote } from '../../services/database/notes';
 import type { AsyncThunk } from '../store';
-import { toastShown } from '../toast';
+import { toastHidden, toastShown } from '../toast';
 import { tryWriting } from '../trySaving';
 import { noteDeleted, noteSaved } from './slice';
 
@@ -24,5 +24,15 @@ export function removeNote(note: Note): AsyncThunk<boolean> {
       dispatch(toastShown({ kind: 'noteDeleted', note }));
     }
     return isDeleted;
+  };
+}
+
+/** The toast holds the only copy, so after a failure it offers Undo again. */
+export function restoreNote(note: Note): AsyncThunk {
+  return async dispatch => {
+    const isSaved = await dispatch(saveNote(note));
+    dispatch(
+      isSaved ? toastHidden() : toastShown({ kind: 'saveFailed', note }),
+    );
   };
 }

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Film } from '../../domain/films/film';
-import type { Stage } from '../../domain/laps/stages';
+import type { Stage, SubtitlesAtHand } from '../../domain/laps/stages';
 import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
 import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
@@ -28,6 +28,12 @@ export const selectLaps = (state: State): Stage[] =>
 
 export const selectDurationMs = (state: State): number =>
   selectFilm(state).durationMs;
+
+export const selectSubtitlesAtHand = createSelector(
+  (state: State) => selectFilm(state).englishSubtitleId !== null,
+  (state: State) => selectFilm(state).nativeSubtitleId !== null,
+  (english, native): SubtitlesAtHand => ({ english, native }),
+);
 
 export const selectTracks = (state: State): Tracks => state.openFilm.tracks;
 

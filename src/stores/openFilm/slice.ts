@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Mastery } from '../../domain/lines/mastery';
+import type { LineWork } from '../../domain/lines/successors';
 import {
   NO_TRACKS,
   type SubtitleSlot,
@@ -9,7 +10,6 @@ import {
 } from '../../domain/lines/tracks';
 import type { Trim } from '../../domain/lines/trim';
 import type { Note } from '../../domain/note';
-import type { LineWork } from '../../services/database/lines';
 import { filmDeleted } from '../library/slice';
 
 interface FilmContents extends LineWork {

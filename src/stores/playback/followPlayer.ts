@@ -2,11 +2,16 @@ import type { Middleware } from '@reduxjs/toolkit';
 
 import type { AudioTrack } from '../../domain/films/audioTracks';
 import { isAudible } from '../../domain/films/trackToPlay';
-import { afterEnd, opensNextLap } from '../../domain/laps/viewing';
+import {
+  afterEnd,
+  isBackFromSkip,
+  opensNextLap,
+} from '../../domain/laps/viewing';
+import { jumpOutOf, type Loop } from '../../domain/lines/loop';
 import type { PlayerEvent, PlayerMotion } from '../../services/player/Player';
 import { selectFilm } from '../openFilm/selectors';
 import type { Dispatch, State, Thunk } from '../store';
-import { stepLine } from './controls';
+import { skipSeconds, stepLine, undoSkip } from './controls';
 import { playerReported, startNextLap } from './lapPlayer';
 import { followLoop } from './loop';
 import { saveProgress } from './saving';
@@ -28,23 +33,23 @@ export const followPlayer: Middleware<object, State, Dispatch> =
   next =>
   action =>
     playerReported.match(action)
-      ? dispatch(followEvent(action.payload))
+      ? dispatch(onEvent(action.payload))
       : next(action);
 
-function followEvent(event: PlayerEvent): Thunk {
+function onEvent(event: PlayerEvent): Thunk {
   return (dispatch, getState) => {
-    if (event.type === 'loaded') return dispatch(begin(event.audioTracks));
-    if (event.type === 'failed') return dispatch(fail());
+    if (event.type === 'loaded') return dispatch(onLoad(event.audioTracks));
+    if (event.type === 'failed') return dispatch(onFailure());
     if (selectPlayback(getState()).status !== 'ready') return;
 
-    if (event.type === 'tick') dispatch(followTick(event.positionMs));
-    if (event.type === 'motion') dispatch(followMotion(event.motion));
-    if (event.type === 'ended') dispatch(followEnd());
+    if (event.type === 'tick') dispatch(onTick(event.positionMs));
+    if (event.type === 'motion') dispatch(onMotion(event.motion));
+    if (event.type === 'ended') dispatch(onEnd());
     if (event.type === 'lineButton') dispatch(stepLine(event.direction));
   };
 }
 
-function begin(tracks: AudioTrack[]): Thunk {
+function onLoad(tracks: AudioTrack[]): Thunk {
   return (dispatch, getState, { device, lapPlayer }) => {
     const film = selectFilm(getState());
     const audioTracks = tracks.filter(track =>
@@ -59,26 +64,39 @@ function begin(tracks: AudioTrack[]): Thunk {
   };
 }
 
-function fail(): Thunk {
+function onFailure(): Thunk {
   return dispatch => {
     dispatch(playbackChanged({ status: 'failed' }));
     dispatch(pause());
   };
 }
 
-function followTick(positionMs: number): Thunk {
+function onTick(positionMs: number): Thunk {
   return (dispatch, getState) => {
     const { loop, viewing: before } = selectPlayback(getState());
-    if (loop) return dispatch(followLoop(positionMs));
+    if (loop) return dispatch(onLoopTick(loop, positionMs));
 
     dispatch(followLap(positionMs));
-    if (opensNextLap(before, selectViewing(getState()))) {
-      void dispatch(startNextLap());
-    }
+    const after = selectViewing(getState());
+    // The lock screen has no Undo, so going back there stands for it.
+    if (isBackFromSkip(after)) dispatch(undoSkip());
+    else if (opensNextLap(before, after)) void dispatch(startNextLap());
   };
 }
 
-function followMotion(motion: PlayerMotion): Thunk {
+// The lock screen's ±10 s belong to the lap. A second reading rules out a stale tick.
+function onLoopTick(loop: Loop, positionMs: number): Thunk {
+  return (dispatch, getState, { device, lapPlayer }) => {
+    const nowMs = device.nowMs();
+    const direction =
+      selectPlayback(getState()).isAudioOnly &&
+      jumpOutOf(loop, positionMs, nowMs) &&
+      jumpOutOf(loop, lapPlayer.readPositionMs(), nowMs);
+    dispatch(direction ? skipSeconds(direction) : followLoop(positionMs));
+  };
+}
+
+function onMotion(motion: PlayerMotion): Thunk {
   return (dispatch, getState) => {
     const wasPlaying = selectPlayback(getState()).isPlaying;
     const isPlaying = motion !== 'paused';
@@ -89,7 +107,7 @@ function followMotion(motion: PlayerMotion): Thunk {
   };
 }
 
-function followEnd(): Thunk {
+function onEnd(): Thunk {
   return (dispatch, getState) => {
     const { loop } = selectPlayback(getState());
     if (loop) {

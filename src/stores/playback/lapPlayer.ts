@@ -1,15 +1,18 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { earnsLap } from '../../domain/laps/session';
 import { MODE_OF_STAGE } from '../../domain/laps/stages';
 import { isAtEnd, resumeViewing } from '../../domain/laps/viewing';
 import { i18n } from '../../i18n';
 import type { PlayerEvent } from '../../services/player/Player';
 import { restartFilm } from '../library/changeFilm';
-import { selectFilm, selectOpenEntry } from '../openFilm/selectors';
+import {
+  selectFilm,
+  selectFilmId,
+  selectOpenEntry,
+} from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
 import { saveWhatIsDue } from './saving';
-import { selectLapNumber, selectViewing } from './selectors';
+import { selectLapNumber, selectPlayback } from './selectors';
 import { playbackChanged, playerClosed, playerOpened } from './slice';
 import { catchUp, pause, play, showViewing } from './transport';
 
@@ -50,18 +53,19 @@ export function retryPlaying(): AsyncThunk {
 
 export function startNextLap(): AsyncThunk {
   return async (dispatch, getState) => {
-    const { session, durationMs } = selectViewing(getState());
-    if (earnsLap(session, durationMs)) return;
-
-    // Until the film has loaded again, nothing that the player says is about the new lap.
-    dispatch(playbackChanged({ status: 'loading', loop: null }));
-    const isRestarted = await dispatch(restartFilm(session.filmId));
+    if (selectPlayback(getState()).status === 'restarting') return;
+    dispatch(
+      playbackChanged({ status: 'restarting', isPlaying: true, loop: null }),
+    );
+    const isRestarted = await dispatch(restartFilm(selectFilmId(getState())));
     if (!getState().playback) return;
 
     if (isRestarted) {
-      const entry = selectOpenEntry(getState());
-      dispatch(showViewing(resumeViewing(entry.film, entry.session)));
-      dispatch(play());
+      const { film, session } = selectOpenEntry(getState());
+      dispatch(showViewing(resumeViewing(film, session)));
+      dispatch(playbackChanged({ saving: 'fine' }));
+    } else {
+      dispatch(playbackChanged({ isPlaying: false }));
     }
     await dispatch(loadFilm());
   };

@@ -1,7 +1,8 @@
 import { earnsLap, type LapSession } from '../../domain/laps/session';
-import { sessionToSave, type Viewing } from '../../domain/laps/viewing';
+import { sessionToSave } from '../../domain/laps/viewing';
 import { updateFilm } from '../../services/database/films';
 import { insertLap, updateSession } from '../../services/database/laps';
+import type { Db } from '../../services/database/repository';
 import { filmChanged, lapCounted } from '../library/slice';
 import type { AsyncThunk, Thunk } from '../store';
 import { toastShown } from '../toast';
@@ -23,49 +24,56 @@ export function saveWhatIsDue(): Thunk {
 }
 
 export function saveProgress(): AsyncThunk {
-  return async (dispatch, getState, { device, repository }) => {
-    const viewing = selectViewing(getState());
-    const session = sessionToSave(viewing);
-    const changes = placeInFilm(viewing);
-    dispatch(playbackChanged({ savedAtMs: device.nowMs() }));
-    // Kept in the store even if the write fails, so that a later one can succeed.
-    dispatch(filmChanged({ filmId: session.filmId, changes, session }));
+  return async (dispatch, getState) => {
+    // It would land after the restart, and give the new lap the old one's place.
+    if (selectPlayback(getState()).status === 'restarting') return;
 
-    let saving: Playback['saving'] = 'fine';
-    try {
-      await repository.write(async db => {
-        await updateSession(db, session);
-        await updateFilm(db, session.filmId, changes);
-      });
-    } catch {
-      saving = 'progressFailed';
-    }
+    const saved = await dispatch(saveViewing(updateSession));
     if (!isAboutLap(getState().playback?.saving)) {
-      dispatch(playbackChanged({ saving }));
+      dispatch(playbackChanged({ saving: saved ? 'fine' : 'progressFailed' }));
     }
   };
 }
 
 export function countLap(): AsyncThunk {
-  return async (dispatch, getState, { device, repository }) => {
-    const { viewing, saving } = selectPlayback(getState());
-    if (saving === 'countingLap') return;
-    const session = sessionToSave(viewing);
-    const changes = placeInFilm(viewing);
-    dispatch(
-      playbackChanged({ saving: 'countingLap', savedAtMs: device.nowMs() }),
+  return async (dispatch, getState) => {
+    if (selectPlayback(getState()).saving === 'countingLap') return;
+    dispatch(playbackChanged({ saving: 'countingLap' }));
+
+    const now = new Date().toISOString();
+    const saved = await dispatch(
+      saveViewing((db, session) => insertLap(db, session, now)),
     );
+    if (saved) dispatch(showCounted({ ...saved, status: 'counted' }));
+    else dispatch(playbackChanged({ saving: 'lapFailed' }));
+  };
+}
+
+/** Writes the session and the place in the film together. Resolves to null if that fails. */
+function saveViewing(
+  writeSession: (db: Db, session: LapSession) => Promise<void>,
+): AsyncThunk<LapSession | null> {
+  return async (dispatch, getState, { device, repository }) => {
+    const viewing = selectViewing(getState());
+    const session = sessionToSave(viewing);
+    const changes = {
+      lastPositionMs: viewing.playhead.positionMs,
+      speed: viewing.speed,
+      updatedAt: new Date().toISOString(),
+    };
+    dispatch(playbackChanged({ savedAtMs: device.nowMs() }));
+    // Kept in the store even if the write fails, so that a later one can succeed.
+    dispatch(filmChanged({ filmId: session.filmId, changes, session }));
 
     try {
       await repository.write(async db => {
-        await insertLap(db, session, changes.updatedAt);
+        await writeSession(db, session);
         await updateFilm(db, session.filmId, changes);
       });
+      return session;
     } catch {
-      dispatch(playbackChanged({ saving: 'lapFailed' }));
-      return;
+      return null;
     }
-    dispatch(showCounted({ ...session, status: 'counted' }));
   };
 }
 
@@ -77,23 +85,11 @@ function showCounted(session: LapSession): Thunk {
 
     const viewing = { ...playback.viewing, session };
     dispatch(playbackChanged({ viewing, shown: viewing, saving: 'fine' }));
-    const number = library[session.filmId]?.laps.length ?? 0;
-    dispatch(toastShown({ kind: 'lapCounted', number }));
+    const lapNumber = library[session.filmId]?.laps.length;
+    dispatch(toastShown({ kind: 'lapCounted', lapNumber }));
   };
 }
 
 function isAboutLap(saving: Playback['saving'] | undefined): boolean {
   return saving === 'countingLap' || saving === 'lapFailed';
-}
-
-function placeInFilm(viewing: Viewing): {
-  lastPositionMs: number;
-  speed: number;
-  updatedAt: string;
-} {
-  return {
-    lastPositionMs: viewing.playhead.positionMs,
-    speed: viewing.speed,
-    updatedAt: new Date().toISOString(),
-  };
 }

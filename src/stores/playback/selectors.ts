@@ -19,7 +19,7 @@ export const selectPlayback = (state: State): Playback =>
 export const selectViewing = (state: State): Viewing =>
   selectPlayback(state).viewing;
 
-export const selectShown = (state: State): Viewing =>
+export const selectShownViewing = (state: State): Viewing =>
   selectPlayback(state).shown;
 
 export function selectLapNumber(state: State): number {

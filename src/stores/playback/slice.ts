@@ -7,7 +7,8 @@ import type { Line } from '../../domain/lines/lines';
 import type { Loop } from '../../domain/lines/loop';
 
 export interface Playback {
-  status: 'loading' | 'ready' | 'failed';
+  /** `restarting` lasts while the next lap's session is being written. */
+  status: 'loading' | 'ready' | 'restarting' | 'failed';
   /** What the learner asked for. It stays true through a seek's brief halt. */
   isPlaying: boolean;
   /** What the player is really doing. */

@@ -50,15 +50,19 @@ export function stopRecording(): AsyncThunk {
 }
 
 function openMic(): AsyncThunk<boolean> {
-  return async (dispatch, _, { practicePlayer, recorder, takePlayer }) => {
+  return async (
+    dispatch,
+    getState,
+    { practicePlayer, recorder, takePlayer },
+  ) => {
     takePlayer.stop();
-    const [isAllowed] = await Promise.all([
-      recorder.requestPermission(),
-      practicePlayer.giveUpAudio(),
-    ]);
+    const audioFreed = practicePlayer.giveUpAudio();
+    const isAllowed = await recorder.requestPermission();
     dispatch(micAnswered(isAllowed));
     if (!isAllowed || !dispatch(handAudioTo('openingMic'))) return false;
 
+    await audioFreed;
+    if (getState().shadowing.audio !== 'openingMic') return false;
     await recorder.start({
       onPeak: peak => dispatch(followPeak(peak)),
       onInterrupted: () => void dispatch(stopRecording()),

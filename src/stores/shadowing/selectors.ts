@@ -8,7 +8,7 @@ import type { FilmClip } from '../../services/practice/analyser';
 import { selectOpenEntry } from '../openFilm/selectors';
 import type { State } from '../store';
 
-export type NoClip = 'videoMissing' | 'noSound' | 'undecodable' | 'tooLong';
+type NoClip = 'videoMissing' | 'noSound' | 'undecodable' | 'tooLong';
 export type Sound = Speech | NoClip | 'loading' | 'failed';
 
 export function clipKey({ trackIndex, startMs, endMs }: FilmClip): string {

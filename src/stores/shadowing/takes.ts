@@ -14,7 +14,8 @@ import { setMastery } from '../openFilm/lineWork';
 import { selectMasteries } from '../openFilm/selectors';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
-import { tidyAway, tryWriting } from '../trySaving';
+import { tidyAway } from '../tidyAway';
+import { tryWriting } from '../trySaving';
 import { stopPlaying } from './listening';
 import {
   takeAdded,
@@ -38,7 +39,7 @@ export function loadTakes(lineId: string): AsyncThunk {
 }
 
 export function keepTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
-  return async (dispatch, getState, { files, repository }) => {
+  return async (dispatch, getState, { files, repository, sweep }) => {
     const id = nanoid();
     const path = filePath(filmId, 'takes', { id, name: file.name });
     const createdAt = new Date().toISOString();
@@ -48,6 +49,7 @@ export function keepTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
       masteryOf(selectMasteries(getState()), take.lineId) === 'new';
 
     try {
+      await sweep;
       await files.bringIn(file, path);
       await repository.write(db => insertTake(db, take));
     } catch {

@@ -6,6 +6,7 @@ import {
   openEmptyLibrary,
   phone,
   pick,
+  slowDown,
   tap,
   type,
   wait,
@@ -22,7 +23,7 @@ async function openAddFilm(options?: Parameters<typeof openEmptyLibrary>[0]) {
 }
 
 describe('the video', () => {
-  it('is described, and gives the film a tidy title', async () => {
+  it('is described', async () => {
     await openAddFilm();
 
     await pickVideo();
@@ -30,6 +31,13 @@ describe('the video', () => {
     expect(
       screen.getByText('2 min · H.264 · 1 audio track · 0.1 MB'),
     ).toBeOnTheScreen();
+  });
+
+  it('gives the film a tidy title', async () => {
+    await openAddFilm();
+
+    await pickVideo();
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Low Tide');
   });
 
@@ -121,11 +129,7 @@ describe('the video', () => {
 
   it('is removed when the learner leaves in the middle of its copy', async () => {
     await openAddFilm();
-    const { bringIn } = phone.files;
-    phone.files.bringIn = async (...copy) => {
-      await bringIn(...copy);
-      await new Promise(resolve => setTimeout(resolve, 5000));
-    };
+    slowDown('bringIn', 5000);
     await pickVideo();
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
@@ -140,13 +144,18 @@ describe('the video', () => {
 describe('subtitles', () => {
   beforeEach(() => openAddFilm());
 
-  it('that fail show their cause, and can be skipped', async () => {
+  it('that fail show their cause', async () => {
     await pick(
       'Choose English subtitles',
       'film.srt',
       bytesOf('<!DOCTYPE html><html></html>'),
     );
+
     expect(screen.getByText(/This is a web page/)).toBeOnTheScreen();
+  });
+
+  it('that fail can be skipped', async () => {
+    await pick('Choose English subtitles', 'film.srt', bytesOf('Hello'));
 
     await tap('Skip');
 

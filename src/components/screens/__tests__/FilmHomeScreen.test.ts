@@ -8,6 +8,7 @@ import {
   phone,
   pick,
   restartApp,
+  slowDown,
   tap,
   type,
   wait,
@@ -28,17 +29,24 @@ it('changes the stage at once when there is nothing to lose', async () => {
   expect(control(/^Stage 3/)).toBeChecked();
 });
 
-it('asks before a change of stage ends the lap, and names what is lost', async () => {
+it('names what a change of stage would lose', async () => {
   await leaveLapAt(30_000);
 
   await tap(/^Stage 3/);
+
   expect(screen.getByText(/its 30% coverage is lost/)).toBeOnTheScreen();
+});
+
+it('keeps the lap when the change of stage is cancelled', async () => {
+  await leaveLapAt(30_000);
+  await tap(/^Stage 3/);
+
   await tap('Cancel');
 
   expect(control('Continue lap · 30%')).toBeOnTheScreen();
 });
 
-it('starts from the beginning after a change of stage, and counts the lap for that stage', async () => {
+it('counts the lap after a change of stage for the new stage', async () => {
   await leaveLapAt(30_000);
   await tap(/^Stage 3/);
   await tap('Change stage');
@@ -113,7 +121,7 @@ describe('with the video missing', () => {
     expect(phone.player.isPlaying).toBe(true);
   });
 
-  it('asks about a video of another length, and leaves nothing if refused', async () => {
+  it('asks about a video of another length', async () => {
     await pick(
       'Re-import video',
       'cut.mp4',
@@ -122,6 +130,26 @@ describe('with the video missing', () => {
     expect(
       screen.getByText(/It runs 1:20, and the old one ran 1:40/),
     ).toBeOnTheScreen();
+  });
+
+  it('is still missing it after leaving in the middle of the copy', async () => {
+    slowDown('bringIn', 5000);
+    await pick('Re-import video', 'again.mp4', await makeVideo());
+
+    await tap('Back');
+    await wait(6000);
+
+    expect(
+      screen.getByText('File missing — re-import video.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves no copy of a video that the learner turns down', async () => {
+    await pick(
+      'Re-import video',
+      'cut.mp4',
+      await makeVideo({ durationMs: 80_000 }),
+    );
 
     await tap('Cancel');
 

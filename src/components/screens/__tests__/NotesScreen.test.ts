@@ -41,6 +41,16 @@ describe('on the film', () => {
     expect(screen.getByText('Mind the vowels.')).toBeOnTheScreen();
   });
 
+  it('Undo is offered again if it fails', async () => {
+    await tap('Delete note');
+    phone.database.failNext(/^insert into "notes"/);
+    await tap('Undo');
+
+    await tap('Undo');
+
+    expect(screen.getByText('Mind the vowels.')).toBeOnTheScreen();
+  });
+
   it.each([
     [0, false],
     [5000, true],

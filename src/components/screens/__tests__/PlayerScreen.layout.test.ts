@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   choose,
@@ -70,12 +71,25 @@ it('lights up the line that is being said', async () => {
   );
 });
 
-it('offers a way back to the current line once the learner scrolls', async () => {
-  await openPlayer();
-  await tap('Show lines');
+describe('once the learner scrolls, the list', () => {
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 
-  fireEvent(screen.getByTestId('lines'), 'scrollBeginDrag');
-  await tap('Current line');
+  beforeEach(async () => {
+    await openPlayer();
+    await tap('Show lines');
+    await wait(1000);
+    fireEvent(screen.getByTestId('lines'), 'scrollBeginDrag');
+    scrollTo.mockClear();
+    await wait(13_000);
+  });
 
-  expect(screen.queryByText('Current line')).toBeNull();
+  it('stops following the film', () => {
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+
+  it('offers a way back to the current line', async () => {
+    await tap('Current line');
+
+    expect(scrollTo).toHaveBeenCalled();
+  });
 });

@@ -22,11 +22,18 @@ it("starts in the phone's language", async () => {
   expect(control('設定')).toBeOnTheScreen();
 });
 
-it('changes language at once, and for good', async () => {
+it('changes language at once', async () => {
   await openSettings();
 
   await choose('Interface', 'Deutsch');
+
   expect(screen.getByText('Einstellungen')).toBeOnTheScreen();
+});
+
+it('keeps the chosen language across a restart', async () => {
+  await openSettings();
+  await choose('Interface', 'Deutsch');
+
   await restartApp();
 
   expect(control('Einstellungen')).toBeOnTheScreen();

@@ -69,6 +69,7 @@ it('keeps a held take going through silence, until the finger lifts', async () =
 
 it('does not keep a stray tap', async () => {
   await tap('Record');
+  await wait(250);
   await tap('Stop');
 
   expect(screen.getByText(/^No voice was heard/)).toBeOnTheScreen();

@@ -74,6 +74,24 @@ describe('timing', () => {
   });
 });
 
+it('keeps a trim when the English file is replaced by a corrected copy', async () => {
+  await openShadowing();
+  await tap('Trim');
+  await tap('Start: earlier');
+  for (const button of ['Done', 'Back', 'Back', 'Manage subtitles'])
+    await tap(button);
+  await pick(
+    'Replace English subtitles',
+    'new.srt',
+    srt([[2, 4, 'Is the bridge open yet?']]),
+  );
+  await openSentencesAfresh();
+
+  await tap(/^Is the bridge open yet/);
+
+  expect(phone.practicePlayer.seeks.at(-1).toMs).toBe(1950);
+});
+
 describe('after work on the first line', () => {
   const SAME_WORDS = srt([
     [1, 2, 'A new opening.'],

@@ -61,6 +61,17 @@ describe('picking', () => {
     });
   });
 
+  it('opens once for a double tap', async () => {
+    jest
+      .mocked(getDocumentAsync)
+      .mockClear()
+      .mockResolvedValue({ canceled: true, assets: null });
+
+    await Promise.all([phoneFiles.pick(), phoneFiles.pick()]);
+
+    expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('gives null when the learner cancels', async () => {
     jest
       .mocked(getDocumentAsync)

@@ -55,6 +55,57 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
     expect([session().status, phone.player.isPlaying]).toEqual(['void', false]);
   });
 
+  it('takes Play after a slip to the end as Undo', async () => {
+    const { watch, lockScreen, lapCount } = await startListening();
+    await watch(77_000);
+    lockScreen.skip(FILM_MS);
+    await watch(1000);
+
+    lockScreen.play();
+    await watch(21_000);
+
+    expect(lapCount()).toBe(1);
+  });
+
+  it('takes going back over a voiding jump as Undo', async () => {
+    const { watch, lockScreen, session } = await startListening();
+    lockScreen.skip(50_000);
+    await watch(1000);
+
+    lockScreen.skip(-45_000);
+    await watch(1000);
+
+    expect(session()).toMatchObject({ status: 'active', forwardJumps: [] });
+  });
+
+  it('does not let one failed write cost that lap or the next', async () => {
+    const { watch, lockScreen, lapCount, phone } = await startListening();
+    phone.database.failNext(/^insert into "laps"/);
+    await watch(FILM_MS);
+
+    lockScreen.play();
+    await watch(FILM_MS + 1000);
+
+    expect(lapCount()).toBe(2);
+  });
+
+  it.each([-10_000, 10_000])(
+    'leaves a loop to skip %d ms in the lap',
+    async byMs => {
+      const { watch, loop, lockScreen, playback, phone } =
+        await startListening();
+      await watch(17_000);
+      loop(3);
+      await watch(1000);
+
+      lockScreen.skip(byMs);
+      await watch(100);
+
+      expect(playback().loop).toBeNull();
+      expect(phone.player.seeks.at(-1).toMs).toBe(20_000 + byMs);
+    },
+  );
+
   it('records a jump to the next line like any other', async () => {
     const { watch, lockScreen, session } = await startListening();
 

@@ -1,5 +1,6 @@
 import { FILM_MS } from '../../../../test/films';
 import { totalMs } from '../../../domain/laps/intervals';
+import { restartFilm } from '../../library/changeFilm';
 import { seekLap, togglePlay, undoSkip } from '../controls';
 import { startNextLap } from '../lapPlayer';
 import { setSpeed } from '../options';
@@ -66,15 +67,42 @@ describe.each(WRITES_OF_A_LAP)('at %s', statement => {
   });
 });
 
-it('does not start the next lap over one that is earned and unwritten', async () => {
+it.each([
+  ['the next lap', startNextLap()],
+  ['a change of stage', restartFilm('film', { currentStage: 3 })],
+])('counts a lap that is earned and unwritten before %s', async (_, moveOn) => {
   const viewer = await watchToJustBeforeTheMark();
-  const { id } = viewer.session();
   viewer.phone.database.failNext(/^insert into "laps"/);
   await viewer.watch(4000);
 
-  await viewer.do(startNextLap());
+  await viewer.do(moveOn);
 
-  expect(viewer.session().id).toBe(id);
+  expect(viewer.lapCount()).toBe(1);
+});
+
+describe('leaving the app just after "Start next lap"', () => {
+  async function startAndLeave() {
+    const viewer = await startViewing();
+    await viewer.watch(98_500);
+    viewer.do(startNextLap());
+    viewer.phone.leaveApp();
+    await viewer.watch(1000);
+    return viewer;
+  }
+
+  it('does not start the film', async () => {
+    const { phone } = await startAndLeave();
+
+    expect(phone.player.isPlaying).toBe(false);
+  });
+
+  it("does not give the new lap the old one's place", async () => {
+    const viewer = await startAndLeave();
+
+    await viewer.restart();
+
+    expect(viewer.phone.player.seeks).toMatchObject([{ toMs: 0 }]);
+  });
 });
 
 it('reopens at most 5 s short after a kill', async () => {

@@ -62,18 +62,14 @@ function afterAnyHappenings(
 it('never gives the audio to two at once', () =>
   afterAnyHappenings(async ({ phone }) => {
     await phone.pass(100);
-    const { mic, playingTakeUri } = phone.state;
 
-    expect(
-      [mic, playingTakeUri, phone.practicePlayer.isPlaying].filter(Boolean)
-        .length,
-    ).toBeLessThan(2);
+    expect(phone.state.mostAudioUsers).toBeLessThan(2);
   }));
 
 it('leaves the microphone off, and no stray file, on leaving', () =>
   afterAnyHappenings(async ({ phone, dispatch }) => {
     dispatch(leaveLine());
-    await phone.pass(200);
+    await phone.pass(400);
 
     expect([phone.state.mic, phone.files.temporaryCount()]).toEqual([null, 0]);
     expect(await phone.files.list('films/film/takes')).toHaveLength(
@@ -84,7 +80,7 @@ it('leaves the microphone off, and no stray file, on leaving', () =>
 it('never leaves the film silent', () =>
   afterAnyHappenings(async ({ phone, dispatch }) => {
     dispatch(stopRecording());
-    await phone.pass(200);
+    await phone.pass(400);
     dispatch(playOriginal());
     await phone.pass(3000);
 
@@ -100,4 +96,31 @@ it('stops a take at 60 s, and keeps it', async () => {
 
   expect(getState().shadowing.takes).toMatchObject([{ durationMs: 60_000 }]);
   expect(getState().toast).toEqual({ kind: 'takeAtLimit' });
+});
+
+it.each(['leaveApp', 'coverApp'] as const)(
+  'does not open the microphone after %s, just after Record',
+  async leave => {
+    const { phone, dispatch } = await enterFirstLine();
+    dispatch(startRecording());
+    await phone.pass(50);
+
+    phone[leave]();
+    await phone.pass(1000);
+
+    expect(phone.state.mic).toBeNull();
+  },
+);
+
+it("records once the system's own prompt has been answered", async () => {
+  const { phone, dispatch } = await enterFirstLine();
+  phone.services.recorder.requestPermission = async () => {
+    phone.leaveApp();
+    return true;
+  };
+
+  dispatch(startRecording());
+  await phone.pass(1000);
+
+  expect(phone.state.mic).not.toBeNull();
 });

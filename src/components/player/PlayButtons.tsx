@@ -17,7 +17,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-export function Transport(): ReactElement {
+export function PlayButtons(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);

@@ -21,14 +21,3 @@ export function SkipNotice({
     </Notice>
   );
 }
-
-export function MinutesLeftNotice({
-  minutes,
-}: {
-  minutes: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  const message = t('player.minutesLeft', { count: minutes });
-
-  return <Notice icon="flag-outline" colour="teal" message={message} />;
-}

@@ -1,0 +1,76 @@
+import type { Film } from '../../domain/films/film';
+import { subtitleIdsOf } from '../../domain/lines/changeTracks';
+import { carryLineWork, type LineWork } from '../../domain/lines/successors';
+import { tracksOnlyIn, type Tracks } from '../../domain/lines/tracks';
+import { handOnLineWork } from '../../services/database/lines';
+import type { Db } from '../../services/database/repository';
+import {
+  deleteSubtitleFile,
+  insertTracks,
+  updateSubtitleFile,
+} from '../../services/database/subtitles';
+import { changeFilm, restartFilm } from '../library/changeFilm';
+import { writeDrafts } from '../library/draftTracks';
+import type { AsyncThunk } from '../store';
+import { tidyAway } from '../tidyAway';
+import { trySaving } from '../trySaving';
+import { loadContents } from './openFilm';
+import type { SubtitlePlan } from './planSubtitles';
+import { selectFilm } from './selectors';
+
+/** Carries the plan out whole, or changes nothing. */
+export function applySubtitles(plan: SubtitlePlan): AsyncThunk<boolean> {
+  return async (dispatch, _, { files, sweep }) => {
+    const { drafts, before, after, droppedTakePaths } = plan;
+    await sweep;
+    const isSaved =
+      (await dispatch(trySaving(() => writeDrafts(files, drafts, after)))) &&
+      (await dispatch(saveRows(plan)));
+
+    if (isSaved) {
+      await dispatch(loadContents());
+      await dispatch(
+        tidyAway([...pathsOnlyIn(before, after), ...droppedTakePaths]),
+      );
+    } else {
+      await dispatch(tidyAway(pathsOnlyIn(after, before)));
+    }
+    return isSaved;
+  };
+}
+
+function saveRows(plan: SubtitlePlan): AsyncThunk<boolean> {
+  return (dispatch, getState) => {
+    const { id, lastLineId } = selectFilm(getState());
+    const work = carryLineWork(getState().openFilm, plan.successors);
+    const swap = (db: Db): Promise<void> => swapTracks(db, plan, work);
+    const changes: Partial<Film> = {
+      ...subtitleIdsOf(plan.after),
+      lastLineId: plan.successors.get(lastLineId ?? '')?.id ?? lastLineId,
+    };
+
+    return dispatch(
+      plan.resetsStage
+        ? restartFilm(id, { ...changes, currentStage: 1 }, swap)
+        : changeFilm(id, changes, swap),
+    );
+  };
+}
+
+async function swapTracks(
+  db: Db,
+  plan: SubtitlePlan,
+  work: LineWork,
+): Promise<void> {
+  const { before, after, successors } = plan;
+  await insertTracks(db, plan);
+  await handOnLineWork(db, successors, work);
+  if (after.native) await updateSubtitleFile(db, after.native);
+  for (const { id } of tracksOnlyIn(before, after)) {
+    await deleteSubtitleFile(db, id);
+  }
+}
+
+function pathsOnlyIn(these: Tracks, those: Tracks): string[] {
+  return tracksOnlyIn(these, those).map(track => track.path);
+}
