@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import {
   addNote,
-  control,
   openFilmHome,
   openShadowing,
   phone,
