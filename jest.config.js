@@ -26,5 +26,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${PACKAGES_SHIPPED_UNCOMPILED.join('|')})`,
   ],
-  testTimeout: 60_000,
+  // A first run compiles React Native inside whichever test comes first.
+  testTimeout: 300_000,
 };
