@@ -101,6 +101,14 @@ describe("after the app's own seek", () => {
     expect(kindsOf(sought, [[90_000, 5000]])).toEqual(['none']);
   });
 
+  it('does not let time from before it pay for a stale tick', () => {
+    const withTimeInHand = followTick(playing(), 1000, 30_000).playhead;
+
+    expect(
+      kindsOf(followSeek(withTimeInHand, 0, 30_000), [[20_000, 30_020]]),
+    ).toEqual(['none']);
+  });
+
   it('believes a position that is still reported after 2 s', () => {
     expect(
       kindsOf(sought, [

@@ -158,3 +158,16 @@ it('gives an honest viewing exactly one lap, whatever interrupts it', async () =
     }),
   );
 });
+
+it('does not credit film that played at 2x with no ticks, once the speed drops', async () => {
+  const viewer = await startViewing();
+  viewer.do(setSpeed(2));
+  viewer.phone.player.isSilent = true;
+  await viewer.watch(20_000);
+
+  viewer.do(setSpeed(1));
+  viewer.phone.player.isSilent = false;
+  await viewer.watch(1000);
+
+  expect(viewer.session().coveredIntervals).toEqual([[40_000, 41_000]]);
+});

@@ -96,3 +96,16 @@ it("skips 10 s from the lap's place, not the loop's", async () => {
   expect(viewer.playback().loop).toBeNull();
   expect(viewer.phone.player.seeks.at(-1).toMs).toBe(20_000);
 });
+
+it('wins no slack back for the lap', async () => {
+  const viewer = await startViewing();
+  const creditMs = () => viewer.playback().viewing.playhead.creditMs;
+  await viewer.watch(5000);
+  viewer.phone.player.lockScreen.skip(900);
+  viewer.loop(0);
+
+  await viewer.watch(5000);
+  viewer.do(backToLap());
+
+  expect(creditMs()).toBeLessThanOrEqual(-900);
+});
