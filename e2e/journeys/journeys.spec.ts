@@ -105,3 +105,18 @@ test('a desktop window frames the app as a phone, or as a tablet', async ({
 
   await expect(app.getByText('Sentences · 13')).toBeVisible();
 });
+
+test('a double tap does not answer the question that it opens', async ({
+  page,
+}) => {
+  // At this size, "Delete everything" appears under the finger.
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.goto('/preview.html');
+  await tap(page, 'Settings');
+
+  await control(page, 'Delete all data').dblclick({
+    position: { x: 250, y: 15 },
+  });
+
+  await expect(shown(page, 'Delete all data?')).toBeVisible();
+});

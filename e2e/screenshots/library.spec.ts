@@ -29,7 +29,7 @@ test('adding and looking after a film', async ({ page, t, shoot }) => {
   );
   await shoot('add-filled');
 
-  await tap(page, t('common.remove'));
+  await tap(page, t('subtitles.english.remove'));
   await page.getByRole('textbox').fill(LONG_TITLE);
   await tap(page, t('common.save'));
   await page.getByText(t('film.stageNeeds.english')).waitFor();

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { useSettled } from '../../hooks/useSettled';
 import { layout } from '../ui/layout';
 
 type SetLayer = (id: string, layer: ReactElement | null) => void;
@@ -20,6 +21,9 @@ export const OverlayContext = createContext<SetLayer | null>(null);
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactElement>());
+  // The second half of a double tap must not land on whatever has just appeared.
+  const layerIds = [...layers.keys()].join();
+  const hasJustChanged = useSettled(layerIds) !== layerIds;
 
   const setLayer = useCallback<SetLayer>((id, layer) => {
     setLayers(before => {
@@ -42,6 +46,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       {[...layers].map(([id, layer]) => (
         <Fragment key={id}>{layer}</Fragment>
       ))}
+      {hasJustChanged && <View collapsable={false} style={layout.cover} />}
     </OverlayContext>
   );
 }

@@ -43,7 +43,7 @@ export function Toast(): ReactElement | null {
       <Arriving
         key={message}
         fromY={-12}
-        style={[styles.toast, layout.seeThrough]}
+        style={[styles.toast, !note && layout.untouchable]}
       >
         <Text type="bodyStrong" colour="page" style={styles.message}>
           {message}

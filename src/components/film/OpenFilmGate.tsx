@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { openFilm } from '../../stores/openFilm/openFilm';
-import { usePalette } from '../../theme/useTheme';
 import { Failure } from '../common/Failure';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { layout } from '../ui/layout';
+import { Spinner } from '../ui/Spinner';
 
 interface Props {
   needsContents: boolean;
@@ -20,8 +17,6 @@ export function OpenFilmGate({
   needsContents,
   children,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const palette = usePalette();
   const dispatch = useAppDispatch();
   const filmId = useAppSelector(state => state.openFilm.filmId);
   const status = useAppSelector(state => state.openFilm.status);
@@ -38,11 +33,7 @@ export function OpenFilmGate({
     />
   ) : (
     <Page header={<Header />}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={palette.gold}
-        style={layout.fill}
-      />
+      <Spinner />
     </Page>
   );
 }

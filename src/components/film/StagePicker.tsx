@@ -65,7 +65,7 @@ export function StagePicker(): ReactElement {
       {askedStage && (
         <Dialog
           title={t('film.changeStage.title', { stage: askedStage })}
-          body={t('film.changeStage.body', { percent: lap.percent })}
+          body={t('film.lapEnds', { percent: lap.percent })}
           confirmLabel={t('film.changeStage.confirm')}
           onConfirm={() => changeTo(askedStage)}
           onClose={() => setAskedStage(null)}

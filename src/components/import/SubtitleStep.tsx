@@ -71,7 +71,8 @@ export function SubtitleStep({
         />
         {!isEmpty && (
           <Chip
-            label={t(refusal ? 'import.skip' : 'common.remove')}
+            label={t(refusal ? 'import.skip' : `subtitles.${slot}.remove`)}
+            text={t(refusal ? 'import.skip' : 'common.remove')}
             onPress={() => subtitles.skip(slot)}
           />
         )}

@@ -1,21 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Line } from '../../domain/lines/lines';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/store';
 import { useSize } from '../../hooks/useSize';
 import { selectLines } from '../../stores/openFilm/selectors';
-import { loopLine } from '../../stores/playback/loop';
-import { selectCurrentLineIndex } from '../../stores/playback/selectors';
-import { RADIUS } from '../../theme/tokens';
+import {
+  selectCurrentLineIndex,
+  selectPlayback,
+} from '../../stores/playback/selectors';
 import { LIST_DEFAULTS } from '../common/listDefaults';
-import { LineRow } from '../lines/LineRow';
 import { Chip } from '../ui/Chip';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
+import { LoopableRow } from './LoopableRow';
 
 const OWN_SCROLL_MS = 1000;
 const NEAR_ROWS = 10;
@@ -30,7 +35,13 @@ export function FollowingList(): ReactElement {
   const index = Math.max(0, useAppSelector(selectCurrentLineIndex));
   const [firstIndex] = useState(index);
   const [{ height }, onLayout] = useSize();
-  const [isFollowing, setIsFollowing] = useState(true);
+  // Starting, moving or ending a loop brings the list back to the current line.
+  const watched = useAppSelector(
+    state => selectPlayback(state).loop?.line.id ?? 'lap',
+  );
+  const [scrolledFrom, setScrolledFrom] = useState<string | null>(null);
+  const isFollowing = scrolledFrom !== watched;
+  if (isFollowing && scrolledFrom !== null) setScrolledFrom(null);
   const reducesMotion = useReducedMotion();
 
   useEffect(() => {
@@ -49,7 +60,7 @@ export function FollowingList(): ReactElement {
   function noticeScroll(): void {
     if (!list.current || performance.now() < ownScrollEndsAtMs.current) return;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (index < startIndex || index > endIndex) setIsFollowing(false);
+    if (index < startIndex || index > endIndex) setScrolledFrom(watched);
   }
 
   return (
@@ -62,7 +73,7 @@ export function FollowingList(): ReactElement {
         initialScrollIndex={firstIndex}
         ItemSeparatorComponent={Divider}
         renderItem={renderRow}
-        onScrollBeginDrag={() => setIsFollowing(false)}
+        onScrollBeginDrag={() => setScrolledFrom(watched)}
         onScroll={noticeScroll}
       />
       {!isFollowing && (
@@ -71,7 +82,7 @@ export function FollowingList(): ReactElement {
             isGold
             icon="locate"
             label={t('player.toCurrentLine')}
-            onPress={() => setIsFollowing(true)}
+            onPress={() => setScrolledFrom(null)}
           />
         </View>
       )}
@@ -79,34 +90,10 @@ export function FollowingList(): ReactElement {
   );
 }
 
-interface RowProps {
-  item: Line;
-  index: number;
-}
-
-const renderRow = ({ item, index }: RowProps): ReactElement => (
-  <LoopableRow item={item} index={index} />
+const renderRow: ListRenderItem<Line> = ({ item, index }) => (
+  <LoopableRow line={item} index={index} />
 );
 
-// Each row asks whether it is current, so a change of line redraws two rows.
-function LoopableRow({ item: line, index }: RowProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const isCurrent = useAppSelector(
-    state => selectCurrentLineIndex(state) === index,
-  );
-
-  return (
-    <View style={styles.rounded}>
-      <LineRow
-        line={line}
-        isCurrent={isCurrent}
-        onPress={() => dispatch(loopLine(line))}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  rounded: { overflow: 'hidden', borderRadius: RADIUS.card },
   wayBack: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

@@ -45,6 +45,14 @@ export function ShadowingScreen({
   const line = required(sentences[index], 'line to shadow');
   const previous = nearestBeside(sentences, index, -1, passesFilter);
   const next = nearestBeside(sentences, index, 1, passesFilter);
+  const place = t('shadowing.title', {
+    number: index + 1,
+    total: sentences.length,
+  });
+  const filterName =
+    filter.mastery === 'all'
+      ? filter.query.trim()
+      : t(`lines.mastery.${filter.mastery}`);
   const span = useLineSpan(line);
   const sound = useSound(span);
   const scroll = useScrollToWhatMatters();
@@ -61,10 +69,7 @@ export function ShadowingScreen({
     <Page
       header={
         <Header
-          title={t('shadowing.title', {
-            number: index + 1,
-            total: sentences.length,
-          })}
+          title={filterName ? `${place} · ${filterName}` : place}
           action={
             <IconButton
               icon="document-text-outline"
@@ -82,7 +87,7 @@ export function ShadowingScreen({
         </>
       }
     >
-      <Scroll ref={scroll} gap={10}>
+      <Scroll {...scroll} gap={10}>
         <LineStage
           line={line}
           previous={canMoveOn ? previous : undefined}

@@ -30,7 +30,7 @@ export function LineStage({ line, previous, next, onGo }: Props): ReactElement {
 
   return (
     <View style={styles.stage}>
-      <Row isSpread>
+      <Row isSpread style={isShort && styles.fromTop}>
         <IconButton
           icon="play-skip-back"
           label={t('lines.previous')}
@@ -62,6 +62,8 @@ export function LineStage({ line, previous, next, onGo }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { gap: 10 },
+  // So that the buttons stay under the thumb, however long the line.
+  fromTop: { alignItems: 'flex-start' },
   picture: { flexShrink: 1, aspectRatio: 16 / 9 },
   // Out of sight but mounted, since the system only looks after players that have a view.
   tucked: { position: 'absolute', width: 1, height: 1, opacity: 0 },

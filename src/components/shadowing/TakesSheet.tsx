@@ -64,7 +64,7 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
               <ListRow
                 role="radio"
                 label={t('shadowing.take', numberOf(take))}
-                detail={format.day(take.createdAt)}
+                detail={`${format.seconds(take.durationMs, 1)} · ${format.day(take.createdAt)}`}
                 isOn={take === chosen}
                 endIcon={
                   take === chosen ? 'radio-button-on' : 'radio-button-off'

@@ -14,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useSize } from '../../hooks/useSize';
 import { themedStyles } from '../../theme/useTheme';
 import { DragArea, type Drag } from '../ui/DragArea';
+import { Spinner } from '../ui/Spinner';
 import { placeOnAxis } from './axis';
 import { useSound } from './useSound';
 import { Bars } from './Waveform';
@@ -82,6 +83,7 @@ export function TrimWaveform({
       <View style={place(kept.startMs, kept.endMs)}>
         <View style={styles.handles} />
       </View>
+      {sound === 'loading' && <Spinner />}
     </DragArea>
   );
 }

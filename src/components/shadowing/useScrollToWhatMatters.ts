@@ -3,23 +3,25 @@ import type { ScrollView } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 
-/** Where both do not fit, shows the words while recording and the meters after it. */
-export function useScrollToWhatMatters(): RefObject<ScrollView | null> {
-  const scroll = useRef<ScrollView>(null);
-  const lineId = useAppSelector(state => state.shadowing.lineId);
-  const audio = useAppSelector(state => state.shadowing.audio);
+interface ScrollProps {
+  ref: RefObject<ScrollView | null>;
+  onContentSizeChange(): void;
+}
 
-  useEffect(
-    () => scroll.current?.scrollTo({ y: 0, animated: false }),
-    [lineId],
+/** Where both do not fit, shows the words while recording and the meters after it. */
+export function useScrollToWhatMatters(): ScrollProps {
+  const ref = useRef<ScrollView>(null);
+  const isAfterTake = useAppSelector(
+    ({ shadowing }) =>
+      shadowing.livePeaks.length > 0 && shadowing.audio !== 'recording',
   );
 
-  useEffect(() => {
-    if (audio === 'recording')
-      scroll.current?.scrollTo({ y: 0, animated: false });
-    if (audio === 'closingMic')
-      scroll.current?.scrollToEnd({ animated: false });
-  }, [audio]);
+  function scroll(): void {
+    if (isAfterTake) ref.current?.scrollToEnd({ animated: false });
+    else ref.current?.scrollTo({ y: 0, animated: false });
+  }
 
-  return scroll;
+  useEffect(scroll, [isAfterTake]);
+
+  return { ref, onContentSizeChange: scroll };
 }

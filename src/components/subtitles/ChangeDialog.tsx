@@ -20,6 +20,7 @@ export function ChangeDialog({
   const { t } = useTranslation();
   const { removedSlot, droppedMasteryCount, loosenedNoteCount } = plan;
   const droppedTakeCount = plan.droppedTakePaths.length;
+  const replaceBody = plan.seemsAnotherFilm ? 'otherFilmBody' : 'replaceBody';
 
   return (
     <Dialog
@@ -29,7 +30,7 @@ export function ChangeDialog({
           ? `subtitles.${removedSlot}.removeQuestion`
           : 'subtitles.replaceQuestion',
       )}
-      body={t(removedSlot ? 'subtitles.removeBody' : 'subtitles.replaceBody')}
+      body={t(`subtitles.${removedSlot ? 'removeBody' : replaceBody}`)}
       confirmLabel={t(removedSlot ? 'common.remove' : 'subtitles.replace')}
       onConfirm={() => onConfirm(plan)}
       onClose={onClose}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubtitleDraft } from '../../domain/lines/drafts';
+import { seemsEnglish } from '../../domain/subtitles/seemsEnglish';
 import { Remark } from '../common/Remark';
 
 /** What reading a file did to it. */
@@ -14,6 +15,13 @@ export function DraftRemarks({
 
   return (
     <>
+      {draft.language === 'en' && !seemsEnglish(draft.cues) && (
+        <Remark
+          icon="warning-outline"
+          colour="error"
+          text={t('subtitles.notEnglish')}
+        />
+      )}
       {draft.isHalf && (
         <Remark
           icon="language"

@@ -22,6 +22,7 @@ export function OverrunRemark({
   return (
     <Remark
       icon="information-circle-outline"
+      colour={count > cues.length / 2 ? 'error' : 'quiet'}
       text={t('subtitles.overrun', { count })}
     />
   );

@@ -5,7 +5,7 @@ import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { applySubtitles } from '../../stores/openFilm/applySubtitles';
 import {
-  dropsWork,
+  needsAsking,
   planSubtitles,
   type SubtitlePlan,
 } from '../../stores/openFilm/planSubtitles';
@@ -49,7 +49,7 @@ export function useSubtitleChanges(): SubtitleChanges {
       });
       if (!drafts) return;
       const plan = await dispatch(planSubtitles(drafts));
-      if (dropsWork(plan)) setQuestion(plan);
+      if (needsAsking(plan)) setQuestion(plan);
       else await confirm(plan);
     },
     async remove(slot) {

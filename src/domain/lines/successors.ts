@@ -1,8 +1,11 @@
 import { matchLines } from '../subtitles/matchLines';
+import { wordsOf } from '../subtitles/wordsOf';
 import { buildLines, type Line } from './lines';
 import { furthest, masteryOf, type Masteries } from './mastery';
 import { cueId, cuesInFilmTime, type Tracks } from './tracks';
 import type { Trim } from './trim';
+
+const LEAST_SAME_SHARE = 0.2;
 
 export interface LineWork {
   masteries: Masteries;
@@ -11,6 +14,7 @@ export interface LineWork {
 }
 
 interface Successor extends Pick<Line, 'id' | 'english'> {
+  hasSameWords: boolean;
   hasSameEdges: boolean;
 }
 
@@ -40,10 +44,17 @@ export function findSuccessors(
     successors.set(cueId(oldTrack, index), {
       id: line.id,
       english: line.english,
+      hasSameWords: wordsOf(line.english) === wordsOf(cue.text),
       hasSameEdges: line.startMs === cue.startMs && line.endMs === cue.endMs,
     });
   });
   return successors;
+}
+
+/** Lines that match only by time are more likely another film's than a new wording. */
+export function seemsAnotherFilm(successors: Successors): boolean {
+  const same = [...successors.values()].filter(line => line.hasSameWords);
+  return same.length < successors.size * LEAST_SAME_SHARE;
 }
 
 /** A trim corrects a cue's edges, so it passes only to a line with the same ones. */

@@ -1,7 +1,11 @@
 import { missingForStage } from '../../domain/laps/stages';
 import { changeTracks } from '../../domain/lines/changeTracks';
 import type { Drafts } from '../../domain/lines/drafts';
-import { findSuccessors, type Successors } from '../../domain/lines/successors';
+import {
+  findSuccessors,
+  seemsAnotherFilm,
+  type Successors,
+} from '../../domain/lines/successors';
 import type { SubtitleSlot, Tracks } from '../../domain/lines/tracks';
 import { listTakesOfFilm } from '../../services/database/takes';
 import { tracksFromDrafts } from '../library/draftTracks';
@@ -16,6 +20,7 @@ export interface SubtitlePlan {
   after: Tracks;
   successors: Successors;
   resetsStage: boolean;
+  seemsAnotherFilm: boolean;
   droppedMasteryCount: number;
   droppedTakePaths: string[];
   /** Notes that lose their line and become film notes. */
@@ -52,6 +57,7 @@ export function planSubtitles(
       after,
       successors,
       resetsStage: missingForStage(film.currentStage, atHand) !== undefined,
+      seemsAnotherFilm: seemsAnotherFilm(successors),
       droppedMasteryCount: Object.entries(masteries).filter(
         ([lineId, mastery]) => mastery !== 'new' && isDropped(lineId),
       ).length,
@@ -63,6 +69,10 @@ export function planSubtitles(
   };
 }
 
-export function dropsWork(plan: SubtitlePlan): boolean {
-  return plan.droppedMasteryCount > 0 || plan.droppedTakePaths.length > 0;
+export function needsAsking(plan: SubtitlePlan): boolean {
+  return (
+    plan.seemsAnotherFilm ||
+    plan.droppedMasteryCount > 0 ||
+    plan.droppedTakePaths.length > 0
+  );
 }

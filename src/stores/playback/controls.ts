@@ -1,4 +1,5 @@
 import { missedPositionMs } from '../../domain/laps/progress';
+import { MAX_LAP_SPEED } from '../../domain/laps/session';
 import {
   afterSeek,
   afterUndo,
@@ -10,6 +11,7 @@ import { selectLines } from '../openFilm/selectors';
 import type { Thunk } from '../store';
 import { startNextLap } from './lapPlayer';
 import { backToLap, loopLine } from './loop';
+import { setSpeed } from './options';
 import { saveProgress } from './saving';
 import { selectPlayback, selectViewing } from './selectors';
 import { catchUp, cuePlayer, pause, play, showViewing } from './transport';
@@ -72,7 +74,8 @@ export function undoSkip(): Thunk {
 
 export function watchMissed(): Thunk {
   return (dispatch, getState) => {
-    const { session, durationMs } = selectViewing(getState());
+    const { session, speed, durationMs } = selectViewing(getState());
+    if (speed > MAX_LAP_SPEED) dispatch(setSpeed(MAX_LAP_SPEED));
     dispatch(seekLap(() => missedPositionMs(session, durationMs)));
     dispatch(play());
   };

@@ -162,6 +162,24 @@ describe('subtitles', () => {
     expect(screen.queryByText('film.srt')).toBeNull();
   });
 
+  it.each([
+    ['Frase', true],
+    ['The', false],
+  ])(
+    'that say "%s" in the English slot are called out: %s',
+    async (word, isCalledOut) => {
+      await pick(
+        'Choose English subtitles',
+        'film.srt',
+        srt(chatter(30, { word })),
+      );
+
+      expect(screen.queryByText(/doesn't seem to be in English/) !== null).toBe(
+        isCalledOut,
+      );
+    },
+  );
+
   it('over the size limit are refused with that limit', async () => {
     phone.files.offer('film.srt', srt(ENGLISH), { sizeBytes: 30e6 });
 

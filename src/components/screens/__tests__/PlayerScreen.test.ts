@@ -46,6 +46,14 @@ describe('subtitles', () => {
     expect(screen.getByText('Looping · 3')).toBeOnTheScreen();
   });
 
+  it('in English alone keep the translation out of the list', async () => {
+    await openPlayer();
+
+    await choose('Subtitles', 'English');
+
+    expect(control('Then we walk. New')).toBeOnTheScreen();
+  });
+
   it('when off, leave the list folded behind "Show lines"', async () => {
     await openPlayer();
     expect(screen.queryByText('Then we walk.')).toBeNull();
@@ -80,6 +88,17 @@ describe('skipping', () => {
 
     expect(screen.getByText('0:20')).toBeOnTheScreen();
     expect(screen.getByText('Valid coverage 20%')).toBeOnTheScreen();
+  });
+
+  it('still has coverage that a change of stage asks about', async () => {
+    await openPlayer();
+    await wait(20_000);
+    await drag('scrub-bar', 0.2, 0.8);
+    await tap('Back');
+
+    await tap(/^Stage 3/);
+
+    expect(screen.getByText(/its 20% coverage is lost/)).toBeOnTheScreen();
   });
 
   it('can be undone from Film home after a restart', async () => {
@@ -127,6 +146,28 @@ describe('the ending', () => {
     await wait(6000);
 
     expect(screen.getByText('1 of 100')).toBeOnTheScreen();
+  });
+
+  describe('reached at 2x, with 85% covered', () => {
+    beforeEach(async () => {
+      await openPlayer();
+      await wait(85_000);
+      await choose('Speed', '2×');
+      await wait(8000);
+    });
+
+    it('asks before the next lap throws that away', async () => {
+      await tap('Start next lap');
+
+      expect(screen.getByText(/its 85% coverage is lost/)).toBeOnTheScreen();
+    });
+
+    it('plays what was missed at a speed that counts', async () => {
+      await tap('Watch what you missed');
+      await wait(4000);
+
+      expect(screen.getByText('Lap 1 counted')).toBeOnTheScreen();
+    });
   });
 
   it('offers Retry when the lap could not be written', async () => {

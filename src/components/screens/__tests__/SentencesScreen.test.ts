@@ -55,7 +55,7 @@ it('has Next in Shadowing follow the filter', async () => {
 
   await tap('Next line');
 
-  expect(screen.getByText('Line 3 of 4')).toBeOnTheScreen();
+  expect(screen.getByText('Line 3 of 4 · Not learned')).toBeOnTheScreen();
 });
 
 it.each([

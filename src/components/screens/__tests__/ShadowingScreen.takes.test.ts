@@ -133,7 +133,7 @@ it('compares an earlier take when it is chosen', async () => {
   await recordTake();
   await tap('Takes of this line');
 
-  await tap('Take 1, Today');
+  await tap(/^Take 1, /);
 
   expect(screen.getByText('Mine · Take 1')).toBeOnTheScreen();
 });

@@ -83,11 +83,11 @@ it('keeps a trim when the English file is replaced by a corrected copy', async (
   await pick(
     'Replace English subtitles',
     'new.srt',
-    srt([[2, 4, 'Is the bridge open yet?']]),
+    srt([[2, 4, 'Is the Bridge open?!']]),
   );
   await openSentencesAfresh();
 
-  await tap(/^Is the bridge open yet/);
+  await tap(/^Is the Bridge open/);
 
   expect(phone.practicePlayer.seeks.at(-1).toMs).toBe(1950);
 });
@@ -128,6 +128,16 @@ describe('after work on the first line', () => {
     ).toBeOnTheScreen();
     expect(screen.getByText('1 take will be deleted.')).toBeOnTheScreen();
     expect(phone.database.count('takes')).toBe(1);
+  });
+
+  it('a file that matches only by time is asked about', async () => {
+    await pick(
+      'Replace English subtitles',
+      'new.srt',
+      srt([[2, 4, 'Nothing like it.']]),
+    );
+
+    expect(screen.getByText(/it may be for another film/)).toBeOnTheScreen();
   });
 
   it('a replacement that fails at its last step changes nothing', async () => {

@@ -68,3 +68,9 @@ it('carries the native track along with the English timing', () => {
     { startMs: 17_000, endMs: 20_000, native: 'Ahora.' },
   ]);
 });
+
+it("leaves out a subtitler's 9 ms credit", () => {
+  expect(linesOf(trackOf('en', [[0, 0.009, 'Subtitles by the crew']]))).toEqual(
+    [],
+  );
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { usePalette } from '../../theme/useTheme';
+import { layout } from './layout';
+
+/** Sits in the middle of its parent. */
+export function Spinner(): ReactElement {
+  const { t } = useTranslation();
+  const { gold } = usePalette();
+
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={gold}
+      style={layout.cover}
+    />
+  );
+}
