@@ -1,5 +1,5 @@
-import type { Moment } from './delivery';
 import { standardised } from '../../utils/statistics';
+import type { Moment } from './delivery';
 
 /** Longer lines are thinned to this, so that the work has a ceiling. */
 const MAX_POINTS = 150;
@@ -20,6 +20,7 @@ interface Point {
   treble: number;
 }
 
+/** The cheapest way to reach a pair from the start of both lines. */
 interface Path extends Pair {
   cost: number;
   before: Path | undefined;
@@ -42,16 +43,14 @@ export function align(original: Moment[], take: Moment[]): Pair[] {
       const j = from + offset;
       const inStep = lastRow[j - 1];
       const stretched = cheaperOf(lastRow[j], row[j - 1]);
-      const costSoFar = Math.min(
-        costOf(inStep),
-        costOf(stretched) + STRETCH_COST,
-      );
-      const before = costSoFar === costOf(inStep) ? inStep : stretched;
+      const stretchedCost = costOf(stretched) + STRETCH_COST;
+      const isStretched = stretchedCost < costOf(inStep);
+      const costSoFar = isStretched ? stretchedCost : (inStep?.cost ?? 0);
       row[j] = {
         original: point.moment,
         take: takePoint.moment,
-        cost: (before ? costSoFar : 0) + distance(point, takePoint),
-        before,
+        cost: costSoFar + distance(point, takePoint),
+        before: isStretched ? stretched : inStep,
       };
     });
     lastRow = row;

@@ -1,9 +1,9 @@
+import { quantile } from '../../utils/statistics';
 import { splitIntoBands } from './bands';
 import { loudnessOf } from './loudness';
 import { trackPitch } from './pitch';
 import { within } from './runs';
 import { FRAME_MS, type Speech } from './speech';
-import { quantile } from '../../utils/statistics';
 import { findVoice } from './voice';
 
 export { ANALYSIS_RATE } from './speech';
@@ -25,12 +25,12 @@ export function analyseSpeech(samples: Float32Array): Speech {
 export function* analyseSpeechInSteps(
   samples: Float32Array,
 ): Generator<void, Speech> {
-  const { wholeDb, trebleDb, bass } = yield* splitIntoBands(samples);
+  const { wholeDb, speechDb, trebleDb, bass } = yield* splitIntoBands(samples);
   const loudness = loudnessOf(wholeDb);
   yield;
   const pitchHz = yield* trackPitch(bass, loudness);
   yield;
-  const voice = findVoice(loudness, pitchHz);
+  const voice = findVoice(loudnessOf(speechDb), pitchHz);
   yield;
   const fullDb = voice
     ? Math.max(...within(voice, wholeDb))
@@ -40,6 +40,7 @@ export function* analyseSpeechInSteps(
   );
   yield;
 
+  // Rounded, because every line's and take's result is stored.
   return {
     frameMs: FRAME_MS,
     levels: wholeDb.map(db => levelOf(db - fullDb)),

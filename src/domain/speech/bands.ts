@@ -8,12 +8,15 @@ export const BASS_RATE = 4000;
 const FRAME_SAMPLES = (ANALYSIS_RATE * FRAME_MS) / 1000;
 const BASS_STRIDE = ANALYSIS_RATE / BASS_RATE;
 const RUMBLE_HZ = 100;
+/** Drums and bass notes lie mostly below this, and syllables mostly above. */
+const SPEECH_HZ = 200;
 const BASS_HZ = 500;
 const TREBLE_HZ = 1800;
 
 interface Bands {
-  /** The loudness of each frame. */
+  /** The loudness of each frame: above the rumble, above the drums, and in the treble. */
   wholeDb: number[];
+  speechDb: number[];
   trebleDb: number[];
   /** The part of the sound that carries the pitch, as samples at BASS_RATE. */
   bass: Float32Array;
@@ -21,9 +24,11 @@ interface Bands {
 
 export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
   const cutRumble = createFilter('highPass', RUMBLE_HZ);
+  const keepSpeech = createFilter('highPass', SPEECH_HZ);
   const keepBass = createFilter('lowPass', BASS_HZ);
   const keepTreble = createFilter('highPass', TREBLE_HZ);
   const wholeDb: number[] = [];
+  const speechDb: number[] = [];
   const trebleDb: number[] = [];
   const bass = new Float32Array(Math.ceil(samples.length / BASS_STRIDE));
 
@@ -33,6 +38,7 @@ export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
       samples.subarray(start, centre + FRAME_SAMPLES / 2),
     );
     wholeDb.push(decibelsOf(frame));
+    speechDb.push(decibelsOf(keepSpeech(frame)));
     trebleDb.push(decibelsOf(keepTreble(frame)));
     bass.set(
       keepBass(frame).filter((_, i) => i % BASS_STRIDE === 0),
@@ -40,7 +46,7 @@ export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
     );
     yield;
   }
-  return { wholeDb, trebleDb, bass };
+  return { wholeDb, speechDb, trebleDb, bass };
 }
 
 function decibelsOf(frame: Float32Array): number {

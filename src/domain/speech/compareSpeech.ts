@@ -1,24 +1,17 @@
-import { align, type Pair } from './align';
-import { type Delivery, deliveryOf } from './delivery';
-import { isFlatter, melodyLikeness, missedEnding } from './intonation';
-import { hesitates, rhythmLikeness } from './rhythm';
+import { align } from './align';
+import { deliveryOf } from './delivery';
+import { type Depth, depthDbOf } from './loudness';
+import {
+  type Hint,
+  type Reading,
+  readMelody,
+  readPace,
+  readRhythm,
+  type Step,
+} from './readings';
 import type { Speech } from './speech';
 
-export type Step = 1 | 2 | 3;
-
-/** The one thing most worth changing. */
-export type Hint =
-  | 'speakFaster'
-  | 'speakSlower'
-  | 'fewerPauses'
-  | 'followBeats'
-  | 'flatMelody'
-  | 'fallAtEnd'
-  | 'riseAtEnd'
-  | 'followMelody'
-  | 'close'
-  | 'noVoiceInTake'
-  | 'noVoiceInOriginal';
+export type { Hint, Step };
 
 /** A meter is null where music, a whisper, silence or noise hides the answer. */
 export interface Comparison {
@@ -28,28 +21,11 @@ export interface Comparison {
   hint: Hint;
 }
 
-/** A meter's step, and what would raise it. */
-interface Reading {
-  step: Step;
-  hint: Hint;
-}
-
-/** The least likeness that earns each step. */
-interface Scale {
-  two: number;
-  three: number;
-}
-
-const PACE_SCALE: Scale = { two: 0.73, three: 0.84 };
-const RHYTHM_SCALE: Scale = { two: 0.54, three: 0.7 };
-const MELODY_SCALE: Scale = { two: 0.55, three: 0.78 };
-
-/** Words that take less than this share of the actor's time are audibly quicker. */
-const RUSHED_SHARE = 0.92;
+const COMPARED_DEPTH: Depth = { share: 0.8, minDb: 10, maxDb: 30 };
 /** With less, music or noise passes for syllables. */
-const CLEAR_HEADROOM_DB = 15;
-const MAX_DEPTH_DB = 30;
-const DEPTH_SHARE = 0.8;
+const CLEAR_HEADROOM_DB = 18;
+/** With less, its notes pass for the voice's. */
+const TUNEFUL_HEADROOM_DB = 13;
 
 export function compareSpeech(original: Speech, take: Speech): Comparison {
   if (!original.voice) return unmeasured('noVoiceInOriginal');
@@ -57,81 +33,48 @@ export function compareSpeech(original: Speech, take: Speech): Comparison {
 
   // Both are heard only as far down as the noisier one allows.
   const headroomDb = Math.min(original.headroomDb, take.headroomDb);
-  const depthDb = Math.min(MAX_DEPTH_DB, DEPTH_SHARE * headroomDb);
+  const depthDb = depthDbOf(COMPARED_DEPTH, headroomDb);
   const actor = deliveryOf(original, original.voice, depthDb);
   const learner = deliveryOf(take, take.voice, depthDb);
   const pairs = align(actor.moments, learner.moments);
 
-  // Loud music can spoil a match but seldom fakes one, so there only a match is believed.
-  const beatLikeness = rhythmLikeness(pairs);
-  if (headroomDb < CLEAR_HEADROOM_DB && beatLikeness < RHYTHM_SCALE.three) {
-    return unmeasured(
-      take.headroomDb < original.headroomDb
-        ? 'noVoiceInTake'
-        : 'noVoiceInOriginal',
-    );
-  }
-
   const pace = readPace(actor, learner);
-  const rhythm = readRhythm(actor, learner, beatLikeness);
+  const rhythm = readRhythm(actor, learner, pairs);
   const melody = readMelody(actor, learner, pairs);
+  if (headroomDb >= CLEAR_HEADROOM_DB)
+    return measured([pace, rhythm, melody], 'close');
+
+  // Loud music can spoil a match but seldom fakes one, so a matching rhythm
+  // shows that the voice was found. A middle step may still be the music's doing.
+  const unclear =
+    take.headroomDb < original.headroomDb
+      ? 'noVoiceInTake'
+      : 'noVoiceInOriginal';
+  if (rhythm.step < 3) return unmeasured(unclear);
+  const isPaceSure = pace.step !== 2;
+  const isMelodySure =
+    melody?.step === 3 ||
+    (melody?.step === 1 && headroomDb >= TUNEFUL_HEADROOM_DB);
+  return measured(
+    [isPaceSure ? pace : null, rhythm, isMelodySure ? melody : null],
+    isPaceSure && isMelodySure ? 'close' : unclear,
+  );
+}
+
+/** The hint comes from the lowest meter, or is `otherwise` when none is below 3. */
+function measured(
+  readings: [pace: Reading | null, rhythm: Reading, melody: Reading | null],
+  otherwise: Hint,
+): Comparison {
+  const [pace, rhythm, melody] = readings;
   const firstAt = (step: Step) =>
-    [pace, rhythm, melody].find(reading => reading?.step === step);
+    readings.find(reading => reading?.step === step);
   return {
-    pace: pace.step,
+    pace: pace?.step ?? null,
     rhythm: rhythm.step,
     melody: melody?.step ?? null,
-    hint: (firstAt(1) ?? firstAt(2))?.hint ?? 'close',
+    hint: (firstAt(1) ?? firstAt(2))?.hint ?? otherwise,
   };
-}
-
-function readPace(actor: Delivery, learner: Delivery): Reading {
-  const ratio = learner.totalMs / actor.totalMs;
-  const step = stepOn(PACE_SCALE, Math.min(ratio, 1 / ratio));
-  if (ratio > 1) {
-    const pausesAreWhy =
-      hesitates(actor, learner) || learner.spokenMs <= actor.spokenMs;
-    return { step, hint: pausesAreWhy ? 'fewerPauses' : 'speakFaster' };
-  }
-  // A take is also short when it skips the actor's pauses.
-  const isRushed = learner.spokenMs < RUSHED_SHARE * actor.spokenMs;
-  return { step, hint: isRushed ? 'speakSlower' : 'followBeats' };
-}
-
-function readRhythm(
-  actor: Delivery,
-  learner: Delivery,
-  likeness: number,
-): Reading {
-  const step = stepOn(RHYTHM_SCALE, likeness);
-  return hesitates(actor, learner)
-    ? { step: belowTop(step), hint: 'fewerPauses' }
-    : { step, hint: 'followBeats' };
-}
-
-function readMelody(
-  actor: Delivery,
-  learner: Delivery,
-  pairs: Pair[],
-): Reading | null {
-  const likeness = melodyLikeness(pairs);
-  if (likeness === null) return null;
-  const step = stepOn(MELODY_SCALE, likeness);
-  const ending = missedEnding(actor, learner, pairs);
-  if (ending) return { step: belowTop(step), hint: ending };
-  return {
-    step,
-    hint: isFlatter(actor, learner) ? 'flatMelody' : 'followMelody',
-  };
-}
-
-function stepOn(scale: Scale, likeness: number): Step {
-  if (likeness >= scale.three) return 3;
-  return likeness >= scale.two ? 2 : 1;
-}
-
-function belowTop(step: Step): Step {
-  return step === 3 ? 2 : step;
 }
 
 function unmeasured(hint: Hint): Comparison {

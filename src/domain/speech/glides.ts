@@ -1,6 +1,6 @@
+import { median } from '../../utils/statistics';
 import { semitonesBetween } from './melody';
 import { gapMs, durationMs, type Run, runsOf, within } from './runs';
-import { median } from '../../utils/statistics';
 
 const FAINT_CLARITY = 0.6;
 const SURE_CLARITY = 0.8;

@@ -1,19 +1,19 @@
 import { clamp } from '../../utils/clamp';
-import type { Pair } from './align';
-import type { Delivery, Moment } from './delivery';
 import {
   covariance,
   deviation,
   median,
   quantile,
 } from '../../utils/statistics';
+import type { Pair } from './align';
+import type { Delivery, Moment } from './delivery';
 
 const MIN_VOICED_PAIRS = 6;
 const MIN_VOICED_SHARE = 0.2;
 /** In square semitones. Without it, two level voices would be judged on their tremor. */
 const UNHEARD_VARIANCE = 0.15;
 const MISHEARD_SHARE = 0.1;
-const OUTLIER_SHARE = 0.1;
+const OUTLIER_SHARE = 0.15;
 const MAX_FLAT_RANGE_SHARE = 0.5;
 const ENDING_MS = 300;
 const MIN_ENDING_FRAMES = 5;
@@ -22,8 +22,9 @@ const MIN_TURN_SEMITONES = 1.5;
 type Ending = 'fallAtEnd' | 'riseAtEnd';
 
 /**
- * 1 when both voices rise and fall together and as far, 0 when one stays flat,
- * and -1 when they mirror each other. Null when too little of them has a pitch.
+ * The concordance correlation: 1 when both voices rise and fall together and as
+ * far, 0 when one stays flat, and -1 when they mirror each other. Null when too
+ * little of them has a pitch.
  */
 export function melodyLikeness(pairs: Pair[]): number | null {
   const voiced = pairs.filter(areBothVoiced);
@@ -74,7 +75,9 @@ function withoutWorst(voiced: Pair[]): Pair[] {
 
 function endingOf(moments: Moment[]): Ending | null {
   const endMs = moments.findLast(isVoiced)?.atMs ?? 0;
-  const tune = tuneOf(moments.filter(({ atMs }) => atMs > endMs - ENDING_MS));
+  const tune = semitonesOf(
+    moments.filter(({ atMs }) => atMs > endMs - ENDING_MS),
+  );
   if (tune.length < MIN_ENDING_FRAMES) return null;
 
   const third = Math.ceil(tune.length / 3);
@@ -83,12 +86,16 @@ function endingOf(moments: Moment[]): Ending | null {
   return turn > 0 ? 'riseAtEnd' : 'fallAtEnd';
 }
 
-/** The voiced moments in semitones, reined in so that a creak cannot outweigh the rest. */
+/** The voiced moments in semitones, reined in so that a creak or a stray note cannot outweigh the rest. */
 function tuneOf(moments: Moment[]): number[] {
-  const tune = moments.flatMap(moment => moment.semitones ?? []);
+  const tune = semitonesOf(moments);
   const lowest = quantile(tune, OUTLIER_SHARE);
   const highest = quantile(tune, 1 - OUTLIER_SHARE);
   return tune.map(semitones => clamp(semitones, lowest, highest));
+}
+
+function semitonesOf(moments: Moment[]): number[] {
+  return moments.flatMap(moment => moment.semitones ?? []);
 }
 
 function isVoiced(moment: Moment): boolean {

@@ -1,6 +1,7 @@
+import { clamp } from '../../utils/clamp';
+import { quantile } from '../../utils/statistics';
 import { SILENCE_DB } from './bands';
 import { type Run, within } from './runs';
-import { quantile } from '../../utils/statistics';
 
 const FLOOR_QUANTILE = 0.1;
 
@@ -29,4 +30,15 @@ export function loudnessOf(framesDb: number[]): Loudness {
     quantile(within(recorded, framesDb), FLOOR_QUANTILE),
   );
   return { framesDb, heldDb, recorded, peakDb, floorDb };
+}
+
+/** How far below the peak to listen: a share of the way down to the floor, within bounds. */
+export interface Depth {
+  share: number;
+  minDb: number;
+  maxDb: number;
+}
+
+export function depthDbOf(depth: Depth, headroomDb: number): number {
+  return clamp(depth.share * headroomDb, depth.minDb, depth.maxDb);
 }

@@ -1,5 +1,5 @@
-import type { Speech } from './speech';
 import { median } from '../../utils/statistics';
+import type { Speech } from './speech';
 
 const SEMITONES_PER_OCTAVE = 12;
 

@@ -1,12 +1,12 @@
 import { PitchDetector } from 'pitchy';
 
 import { clamp } from '../../utils/clamp';
+import { median } from '../../utils/statistics';
 import { BASS_RATE } from './bands';
 import { findGlides, type Guess, withoutStrays } from './glides';
 import type { Loudness } from './loudness';
 import { semitonesBetween } from './melody';
 import { FRAME_MS } from './speech';
-import { median } from '../../utils/statistics';
 
 /** 32 ms: two periods of a deep voice. One sample more would double pitchy's FFT. */
 const WINDOW_SAMPLES = 128;
@@ -17,6 +17,7 @@ const STRICT_THRESHOLD = 0.9;
 const LENIENT_THRESHOLD = 0.7;
 const DOUBTFUL_SEMITONES = -6;
 
+// A frame is listened to if it clears the floor, within these bounds below the peak.
 const GATE_OVER_FLOOR_DB = 4;
 const LOWEST_GATE_DB = -27;
 const HIGHEST_GATE_DB = -10;

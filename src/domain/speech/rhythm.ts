@@ -1,6 +1,6 @@
+import { correlation, mean, sum } from '../../utils/statistics';
 import type { Pair } from './align';
 import type { Delivery } from './delivery';
-import { correlation, mean, sum } from '../../utils/statistics';
 
 /** About a syllable. */
 const BEAT_PAIRS = 10;

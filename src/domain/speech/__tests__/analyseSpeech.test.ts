@@ -122,6 +122,19 @@ describe('the voice', () => {
     expect(analyseSpeech(mix(line, thump)).voice).toEqual(about(300, 2000));
   });
 
+  it('leaves out a bass note of 100 Hz after the last word', () => {
+    const scene = join(line, chord(400, 0.06, [100]), room(300));
+
+    expect(analyseSpeech(scene).voice).toEqual(about(300, 2000));
+  });
+
+  it('takes in only 300 ms of a cymbal that rings on from the last word', () => {
+    const cymbal = join(silence(1900), noise(1100, 0.05));
+    const scene = mix(join(line, room(1500)), cymbal);
+
+    expect(analyseSpeech(scene).voice).toEqual(about(300, 2300));
+  });
+
   it('carries on through a beginner’s pause of 3 s', () => {
     const take = say([{ ...AH, gapMs: 3000 }, AH]);
 

@@ -90,6 +90,12 @@ describe('pace', () => {
     });
   });
 
+  it('blames slow words when they cost more than an added pause', () => {
+    const take = say(changed(2, { gapMs: 500 }), { stretch: 1.8 });
+
+    expect(compare(line, take).hint).toBe('speakFaster');
+  });
+
   it('does not ask for slower words when the actor’s pause was skipped', () => {
     expect(compare(say(changed(2, { gapMs: 1000 })), line)).toMatchObject({
       pace: 1,
@@ -196,6 +202,30 @@ describe('what cannot be heard', () => {
     expect(compare(overMusic(0.04), line)).toMatchObject({
       pace: 3,
       rhythm: 3,
+    });
+  });
+
+  it.each([
+    [1.3, null],
+    [1.6, 1],
+  ])(
+    'under loud music, reads %f times the length as pace %s',
+    (stretch, pace) => {
+      expect(compare(overMusic(0.02), say(LINE, { stretch }))).toMatchObject({
+        pace,
+        rhythm: 3,
+      });
+    },
+  );
+
+  it('hears a wrong melody over loud music, and gives no praise once that hides it', () => {
+    const upsideDown = say(withMelodyTimes(-1));
+
+    expect(compare(overMusic(0.02), upsideDown).melody).toBe(1);
+    expect(compare(overMusic(0.03), upsideDown)).toEqual({
+      ...FULL_MARKS,
+      melody: null,
+      hint: 'noVoiceInOriginal',
     });
   });
 
