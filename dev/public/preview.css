@@ -24,6 +24,12 @@ body,
   outline: none;
 }
 
+/* A phone keeps a covered screen laid out. Without that, its list's rows would measure 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 main {
   --short-side: 390px;
   --long-side: 844px;

@@ -7,6 +7,9 @@ import type {
 
 type Entry = FileSystemFileHandle | FileSystemDirectoryHandle;
 
+/** Fetching a `blob:` address back would copy the whole film. */
+export const filesByUri = new Map<string, File>();
+
 /** Keeps each library in its own folder of the browser's private file system. */
 export function createPreviewFiles(library: string): FileStore {
   const namesIn = (path: string) => [
@@ -84,7 +87,12 @@ export function createPreviewFiles(library: string): FileStore {
         close() {},
       };
     },
-    uriOf: async path => URL.createObjectURL(await fileAt(path)),
+    async uriOf(path) {
+      const file = await fileAt(path);
+      const uri = URL.createObjectURL(file);
+      filesByUri.set(uri, file);
+      return uri;
+    },
     exists: async path => (await entryAt(path)) !== undefined,
     async list(folder) {
       const children = await childrenOf(await entryAt(folder));

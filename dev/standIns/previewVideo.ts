@@ -8,7 +8,9 @@ import { BlobSource, Input, MP4, QTFF } from 'mediabunny';
 
 import { createPhonePlayer } from '../../src/services/player/createPhonePlayer';
 import type { VideoService } from '../../src/services/player/Player';
+import { required } from '../../src/utils/required';
 import { createVideoElement } from './createVideoElement';
+import { filesByUri } from './previewFiles';
 
 /** Safari has `audioTracks`. Chromium needs `--enable-blink-features=AudioVideoTracks`. */
 type Video = HTMLVideoElement & {
@@ -77,8 +79,7 @@ function close(video: Video): void {
 }
 
 async function readAudioTracks(uri: string): Promise<AudioTrack[]> {
-  const response = await fetch(uri);
-  const source = new BlobSource(await response.blob());
+  const source = new BlobSource(required(filesByUri.get(uri), 'such video'));
   const input = new Input({ source, formats: [MP4, QTFF] });
 
   try {

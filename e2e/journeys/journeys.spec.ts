@@ -120,3 +120,21 @@ test('a double tap does not answer the question that it opens', async ({
 
   await expect(shown(page, 'Delete all data?')).toBeVisible();
 });
+
+test('Sentences keeps the last line practised in view', async ({ page }) => {
+  const lastLine = page
+    .locator('[aria-selected=true]')
+    .filter({ hasText: /^0:/ });
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openSample(page);
+  await tap(page, 'Sentences');
+  await tap(page, /^Not quite/);
+  for (let step = 0; step < 9; step++) await tap(page, 'Next line');
+
+  await tap(page, 'Back');
+  await expect(lastLine).toBeInViewport();
+
+  await tap(page, 'Mastered');
+  await tap(page, 'All');
+  await expect(lastLine).toBeInViewport();
+});

@@ -8,6 +8,7 @@ import { themedStyles } from '../../theme/useTheme';
 import { Arriving } from '../ui/Arriving';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Overlay } from './Overlay';
 import { Scroll } from './Scroll';
@@ -19,6 +20,8 @@ interface Props {
   cancelLabel?: string;
   isDestructive?: boolean;
   canConfirm?: boolean;
+  /** The answer is being carried out, and can no longer be changed. */
+  isBusy?: boolean;
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -32,6 +35,7 @@ export function Dialog({
   cancelLabel,
   isDestructive = false,
   canConfirm = true,
+  isBusy = false,
   onConfirm,
   onClose,
   children,
@@ -41,7 +45,7 @@ export function Dialog({
   const insets = usePageInsets();
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={() => isBusy || onClose()}>
       <View style={[layout.fill, layout.centre, layout.seeThrough, insets]}>
         <Arriving fromY={12} role="dialog" aria-modal style={styles.dialog}>
           <Scroll gap={8}>
@@ -56,6 +60,7 @@ export function Dialog({
               <Button
                 tone="card"
                 label={cancelLabel ?? t('common.cancel')}
+                isDisabled={isBusy}
                 onPress={onClose}
               />
             </View>
@@ -63,10 +68,11 @@ export function Dialog({
               <Button
                 tone={isDestructive ? 'record' : 'gold'}
                 label={confirmLabel}
-                isDisabled={!canConfirm}
+                isDisabled={!canConfirm || isBusy}
                 onPress={onConfirm}
               />
             </View>
+            {isBusy && <Spinner />}
           </View>
         </Arriving>
       </View>

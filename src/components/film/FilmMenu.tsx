@@ -26,11 +26,13 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { film, laps } = useAppSelector(state => selectEntry(state, filmId));
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const [atStake, setAtStake] = useState<FilmWork | null>(null);
 
   async function remove(): Promise<void> {
-    onClose();
+    setIsDeleting(true);
     if (await dispatch(removeFilm(filmId))) onDeleted?.();
+    onClose();
   }
 
   if (isRenaming) return <RenameDialog film={film} onClose={onClose} />;
@@ -46,6 +48,7 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
           notes: t('notes.count', { count: atStake.noteCount }),
         })}
         confirmLabel={t('common.delete')}
+        isBusy={isDeleting}
         onConfirm={remove}
         onClose={onClose}
       />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import {
 } from '../../stores/openFilm/selectors';
 import { prepareSound } from '../../stores/shadowing/sounds';
 import { EmptyState } from '../common/EmptyState';
-import { LIST_DEFAULTS } from '../common/listDefaults';
+import { isInView, LIST_DEFAULTS } from '../common/lists';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
@@ -33,6 +34,7 @@ export const SentenceList = memo(function SentenceList({
   onOpenNotes,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Line>>(null);
   const lines = useAppSelector(selectLines);
@@ -47,10 +49,21 @@ export const SentenceList = memo(function SentenceList({
   // By time, since the line itself may have just left the filter.
   const placeMs = filter.query === '' ? (lastLine?.startMs ?? 0) : 0;
   const topIndex = Math.max(0, lastStartedIndex(shown, placeMs) - 1);
+  const lastIndex = lastLine ? shown.indexOf(lastLine) : -1;
+
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        if (!list.current || lastIndex < 0 || isInView(list.current, lastIndex))
+          return;
+        void list.current.scrollToIndex({ index: topIndex });
+      }),
+    [navigation, lastIndex, topIndex],
+  );
 
   useEffect(() => {
-    void list.current?.scrollToIndex({ index: topIndex });
-  }, [filter, topIndex]);
+    if (filter.query !== '') list.current?.scrollToTop();
+  }, [filter.query]);
 
   const [first] = shown;
   if (!first) {
@@ -66,6 +79,8 @@ export const SentenceList = memo(function SentenceList({
   return (
     <Card isFlush style={layout.fill}>
       <FlashList
+        // Scrolling far after a change of filter would go by the old rows' heights.
+        key={`${filter.mastery} ${filter.query === ''}`}
         {...LIST_DEFAULTS}
         ref={list}
         data={shown}

@@ -16,7 +16,7 @@ import {
   selectCurrentLineIndex,
   selectPlayback,
 } from '../../stores/playback/selectors';
-import { LIST_DEFAULTS } from '../common/listDefaults';
+import { isInView, LIST_DEFAULTS } from '../common/lists';
 import { Chip } from '../ui/Chip';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
@@ -59,8 +59,7 @@ export function FollowingList(): ReactElement {
   // A screen reader or a wheel scrolls with no drag.
   function noticeScroll(): void {
     if (!list.current || performance.now() < ownScrollEndsAtMs.current) return;
-    const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (index < startIndex || index > endIndex) setScrolledFrom(watched);
+    if (!isInView(list.current, index)) setScrolledFrom(watched);
   }
 
   return (

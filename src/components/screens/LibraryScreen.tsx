@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectFilmSummaries } from '../../stores/library/selectors';
 import { openFilm } from '../../stores/openFilm/openFilm';
 import { EmptyState } from '../common/EmptyState';
-import { LIST_DEFAULTS } from '../common/listDefaults';
+import { LIST_DEFAULTS } from '../common/lists';
 import { Page } from '../common/Page';
 import { FilmMenu } from '../film/FilmMenu';
 import { FilmCard } from '../library/FilmCard';
@@ -24,6 +24,7 @@ export function LibraryScreen({
   const dispatch = useAppDispatch();
   const films = useAppSelector(selectFilmSummaries);
   const [menuFilmId, setMenuFilmId] = useState<string | null>(null);
+  const menuFilm = films.find(film => film.id === menuFilmId);
 
   function open(filmId: string): void {
     void dispatch(openFilm(filmId));
@@ -75,8 +76,8 @@ export function LibraryScreen({
           )}
         />
       )}
-      {menuFilmId !== null && (
-        <FilmMenu filmId={menuFilmId} onClose={() => setMenuFilmId(null)} />
+      {menuFilm && (
+        <FilmMenu filmId={menuFilm.id} onClose={() => setMenuFilmId(null)} />
       )}
     </Page>
   );

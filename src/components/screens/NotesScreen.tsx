@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/store';
 import { selectLinesById } from '../../stores/openFilm/selectors';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
-import { LIST_DEFAULTS } from '../common/listDefaults';
+import { LIST_DEFAULTS } from '../common/lists';
 import { Page } from '../common/Page';
 import { SectionHeading } from '../common/SectionHeading';
 import { arrangeNotes } from '../notes/arrangeNotes';

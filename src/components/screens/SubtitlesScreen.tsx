@@ -14,6 +14,7 @@ import { ChangeDialog } from '../subtitles/ChangeDialog';
 import { TimingPreview } from '../subtitles/TimingPreview';
 import { TrackCard } from '../subtitles/TrackCard';
 import { useSubtitleChanges } from '../subtitles/useSubtitleChanges';
+import { Spinner } from '../ui/Spinner';
 
 export function SubtitlesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function SubtitlesScreen(): ReactElement {
         <TrackCard slot="english" changes={changes} />
         <TrackCard slot="native" changes={changes} />
       </Scroll>
+      {changes.isBusy && <Spinner />}
       {changes.question && (
         <ChangeDialog
           plan={changes.question}

@@ -17,15 +17,16 @@ export function StorageGroup({ onErased }: { onErased(): void }): ReactElement {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const [used, setUsed] = useState<StorageUse | null>(null);
-  const [isAsking, setIsAsking] = useState(false);
+  const [erasing, setErasing] = useState<'asking' | 'busy' | null>(null);
 
   useEffect(() => {
     void dispatch(measureStorage()).then(setUsed);
   }, [dispatch]);
 
   async function erase(): Promise<void> {
-    setIsAsking(false);
+    setErasing('busy');
     if (await dispatch(removeEverything())) onErased();
+    setErasing(null);
   }
 
   return (
@@ -45,17 +46,18 @@ export function StorageGroup({ onErased }: { onErased(): void }): ReactElement {
           isDestructive
           icon="trash-outline"
           label={t('settings.deleteAll')}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setErasing('asking')}
         />
       </SettingsGroup>
-      {isAsking && (
+      {erasing && (
         <Dialog
           isDestructive
           title={t('settings.deleteAllQuestion')}
           body={t('settings.deleteAllBody')}
           confirmLabel={t('settings.deleteAllConfirm')}
+          isBusy={erasing === 'busy'}
           onConfirm={erase}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setErasing(null)}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import {
   moveEdge,
   NO_TRIM,
   TRIM_STEP_MS,
+  type Edge,
   type Trim,
 } from '../../domain/lines/trim';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -32,6 +33,11 @@ export function TrimSheet({ line, onClose }: Props): ReactElement {
   const durationMs = useAppSelector(selectDurationMs);
   const trim = useAppSelector(state => selectTrim(state, line));
   const change = (to: Trim): void => void dispatch(trimLine(line.id, to));
+
+  function trimAfter(edge: Edge, steps: number): Trim {
+    const toMs = trim[edge] + steps * TRIM_STEP_MS;
+    return moveEdge(line, trim, { edge, toMs }, durationMs);
+  }
 
   return (
     <Sheet
@@ -59,11 +65,8 @@ export function TrimSheet({ line, onClose }: Props): ReactElement {
                 ? 'shadowing.trim.start'
                 : 'shadowing.trim.end',
             )}
-            value={format.shift(trim[edge], 2)}
-            onStep={steps => {
-              const toMs = trim[edge] + steps * TRIM_STEP_MS;
-              change(moveEdge(line, trim, { edge, toMs }, durationMs));
-            }}
+            valueAfter={steps => format.shift(trimAfter(edge, steps)[edge], 2)}
+            onStep={steps => change(trimAfter(edge, steps))}
           />
         ))}
         <Button label={t('common.done')} onPress={onClose} />

@@ -35,6 +35,9 @@ export function TimingControls({ slot, timing }: Props): ReactElement {
     })),
   ];
 
+  const offsetAfter = (steps: number): number =>
+    timing.offsetMs + steps * STEP_MS;
+
   function change(changes: Partial<Timing>): void {
     const byHand = { timing: { ...timing, ...changes }, isMatched: false };
     void dispatch(adjustTrack(slot, byHand));
@@ -45,10 +48,8 @@ export function TimingControls({ slot, timing }: Props): ReactElement {
       <Stepper
         label={t('subtitles.timing')}
         name={t(`subtitles.${slot}.name`)}
-        value={format.shift(timing.offsetMs, 1)}
-        onStep={steps =>
-          change({ offsetMs: timing.offsetMs + steps * STEP_MS })
-        }
+        valueAfter={steps => format.shift(offsetAfter(steps), 1)}
+        onStep={steps => change({ offsetMs: offsetAfter(steps) })}
       />
       {(slot === 'english' || timing.rate !== AS_WRITTEN.rate) && (
         <Row isSpread>

@@ -18,6 +18,7 @@ export interface SubtitleChanges {
   justSaved: Drafts;
   /** A change that waits for the learner's answer. */
   question: SubtitlePlan | null;
+  isBusy: boolean;
   choose(slot: SubtitleSlot): Promise<void>;
   remove(slot: SubtitleSlot): Promise<void>;
   confirm(plan: SubtitlePlan): Promise<void>;
@@ -30,17 +31,21 @@ export function useSubtitleChanges(): SubtitleChanges {
   const usualLanguage = useAppSelector(state => state.settings.nativeLanguage);
   const picker = useSubtitlePicker();
   const [justSaved, setJustSaved] = useState<Drafts>({});
+  const [isBusy, setIsBusy] = useState(false);
   const [question, setQuestion] = useState<SubtitlePlan | null>(null);
 
   async function confirm(plan: SubtitlePlan): Promise<void> {
     setQuestion(null);
+    setIsBusy(true);
     if (await dispatch(applySubtitles(plan))) setJustSaved(plan.drafts);
+    setIsBusy(false);
   }
 
   return {
     refusals: picker.refusals,
     justSaved,
     question,
+    isBusy,
     async choose(slot) {
       const drafts = await picker.pick({
         slot,
@@ -48,7 +53,10 @@ export function useSubtitleChanges(): SubtitleChanges {
         nativeLanguage: tracks.native?.language ?? usualLanguage,
       });
       if (!drafts) return;
-      const plan = await dispatch(planSubtitles(drafts));
+      setIsBusy(true);
+      const plan = await dispatch(planSubtitles(drafts)).finally(() =>
+        setIsBusy(false),
+      );
       if (needsAsking(plan)) setQuestion(plan);
       else await confirm(plan);
     },

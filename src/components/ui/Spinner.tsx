@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '../../theme/useTheme';
 import { layout } from './layout';
 
-/** Sits in the middle of its parent. */
+/** Covers its parent, and so keeps touches from it. */
 export function Spinner(): ReactElement {
   const { t } = useTranslation();
   const { gold } = usePalette();
@@ -13,6 +13,7 @@ export function Spinner(): ReactElement {
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
+      size="large"
       color={gold}
       style={layout.cover}
     />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,15 +8,16 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 const REPEAT_MS = 100;
-const SLOW_REPEATS = 10;
+const SLOW_STEPS = 10;
 const FAST_STEPS = 5;
 
 interface Props {
   label: string;
   /** What a screen reader calls it, where the label leans on its surroundings. */
   name?: string;
-  value: string;
-  /** A held button repeats, and soon takes several steps at a time. */
+  /** What to show once so many more steps have been taken. */
+  valueAfter(steps: number): string;
+  /** A held button counts up, ever faster, and takes all its steps on release. */
   onStep(steps: number): void;
 }
 
@@ -24,22 +25,28 @@ interface Props {
 export function Stepper({
   label,
   name = label,
-  value,
+  valueAfter,
   onStep,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [heldDirection, setHeldDirection] = useState(0);
-  const step = useEffectEvent(onStep);
+  const [heldSteps, setHeldSteps] = useState(0);
 
   useEffect(() => {
     if (heldDirection === 0) return;
-    let repeats = 0;
-    const timer = setInterval(() => {
-      repeats += 1;
-      step(heldDirection * (repeats > SLOW_REPEATS ? FAST_STEPS : 1));
-    }, REPEAT_MS);
+    const timer = setInterval(
+      () =>
+        setHeldSteps(steps => steps + (steps < SLOW_STEPS ? 1 : FAST_STEPS)),
+      REPEAT_MS,
+    );
     return () => clearInterval(timer);
   }, [heldDirection]);
+
+  function release(): void {
+    if (heldDirection !== 0) onStep(heldDirection * Math.max(1, heldSteps));
+    setHeldDirection(0);
+    setHeldSteps(0);
+  }
 
   const button = (direction: 1 | -1): ReactElement => (
     <IconButton
@@ -47,7 +54,7 @@ export function Stepper({
       label={t(direction === 1 ? 'common.later' : 'common.earlier', { name })}
       onPress={() => onStep(direction)}
       onLongPress={() => setHeldDirection(direction)}
-      onPressOut={() => setHeldDirection(0)}
+      onPressOut={release}
     />
   );
 
@@ -63,7 +70,7 @@ export function Stepper({
         aria-live="polite"
         style={styles.value}
       >
-        {value}
+        {valueAfter(heldDirection * heldSteps)}
       </Text>
       {button(1)}
     </Row>

@@ -29,7 +29,7 @@ export function removeFilm(filmId: string): AsyncThunk<boolean> {
     if (isDeleted) {
       dispatch(filmDeleted(filmId));
       dispatch(toastHidden());
-      await dispatch(tidyAway([filmFolder(filmId)]));
+      void dispatch(tidyAway([filmFolder(filmId)]));
     }
     return isDeleted;
   };
