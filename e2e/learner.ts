@@ -45,7 +45,7 @@ export async function dragAcross(
 ): Promise<void> {
   const { mouse } = area.page();
   const { x, y, width, height } = (await area.boundingBox())!;
-  await mouse.move(x + width * from, y + height / 2);
+  await area.hover({ position: { x: width * from, y: height / 2 } });
   await mouse.down();
   await mouse.move(x + width * to, y + height / 2, { steps: 12 });
 }

@@ -14,7 +14,7 @@ test('a lap', async ({ page, viewport, t, shoot }) => {
   await shoot('player-sheet');
   await tap(page, t('player.modes.both.name'));
   await setSpeed(1.5);
-  await page.waitForTimeout(8000);
+  await page.waitForTimeout(7000);
   await tap(page, t('player.loopThisLine'));
   await page.waitForTimeout(2500);
   await shoot('player-looping');

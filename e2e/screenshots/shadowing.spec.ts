@@ -10,7 +10,12 @@ test('shadowing a line', async ({ page, t, shoot }) => {
     .filter({ hasText: /^0:\d\d/ })
     .first()
     .click();
-  for (const mastery of ['mastered', 'almost'] as const) {
+  for (const mastery of [
+    'mastered',
+    'mastered',
+    'almost',
+    'practising',
+  ] as const) {
     await tap(page, t(`lines.mastery.${mastery}`));
     await tap(page, t('lines.next'));
   }
@@ -20,7 +25,7 @@ test('shadowing a line', async ({ page, t, shoot }) => {
   await tap(page, t('shadowing.record'));
   await page.waitForTimeout(1000);
   await shoot('shadowing-recording');
-  await page.waitForTimeout(500);
+  await page.waitForTimeout(800);
   await tap(page, t('shadowing.stop'));
   await shown(page, t('shadowing.meters.pace')).waitFor();
   await shoot('shadowing-compared');

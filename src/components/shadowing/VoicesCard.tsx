@@ -19,10 +19,10 @@ import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 import { axisTicksMs } from './axis';
 import { Lane } from './Lane';
+import { LiveLane } from './LiveLane';
 import { OriginalLane } from './OriginalLane';
 import { TakeLane } from './TakeLane';
 import { TimeAxis } from './TimeAxis';
-import { Bars } from './Waveform';
 
 interface Props {
   span: Span;
@@ -60,19 +60,7 @@ export function VoicesCard({ span, sound }: Props): ReactElement {
         axisMs={axisMs}
       />
       <Divider />
-      {mine && livePeaks && (
-        <Lane
-          heading={
-            <Text type="label" colour="error">
-              ● {t('shadowing.recording')}
-            </Text>
-          }
-          lengthMs={mine.voiceMs}
-          axisMs={axisMs}
-        >
-          {canvas => <Bars trace={mine} colour="violet" {...canvas} />}
-        </Lane>
-      )}
+      {mine && livePeaks && <LiveLane trace={mine} axisMs={axisMs} />}
       {mine && !livePeaks && take && (
         <TakeLane
           take={take}

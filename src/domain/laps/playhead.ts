@@ -18,7 +18,7 @@ export interface Playhead {
   settledAtMs: number;
 }
 
-export interface Step {
+interface Step {
   kind: 'played' | 'jumped' | 'none';
   playhead: Playhead;
 }

@@ -62,6 +62,7 @@ export const shadowingSlice = createSlice({
       shadowing.phrase = null;
       shadowing.takes = null;
       shadowing.chosenTakeId = null;
+      shadowing.livePeaks = [];
       shadowing.isMicDenied = false;
     },
     optionsChanged(
