@@ -109,11 +109,11 @@ export async function pick(button: Name, fileName: string, bytes: Uint8Array) {
 /** Drags between two shares of an area's width, and lifts the finger. */
 export async function drag(testID: string, from: number, to: number) {
   await layOut(testID);
-  const finger = { x: to * DRAG_WIDTH, translationX: (to - from) * DRAG_WIDTH };
   act(() =>
     fireGestureHandler(getByGestureTestId(`${testID}-drag`), [
-      { state: State.ACTIVE, ...finger },
-      { state: State.END, ...finger },
+      { state: State.BEGAN, x: from * DRAG_WIDTH },
+      { state: State.ACTIVE, x: to * DRAG_WIDTH },
+      { state: State.END, x: to * DRAG_WIDTH },
     ]),
   );
   await wait(FRAME_MS);

@@ -6,6 +6,7 @@ import { restartFilm } from '../../stores/library/changeFilm';
 import { selectFilmId } from '../../stores/openFilm/selectors';
 import { Button } from '../ui/Button';
 import { MinutesLeftNotice } from './MinutesLeftNotice';
+import { NextLapGuard } from './NextLapGuard';
 import { SkipNotice } from './SkipNotice';
 import { useLapSummary } from './useLapSummary';
 
@@ -21,7 +22,7 @@ export function LapAction({ onPlay, onUndoSkip }: Props): ReactElement {
   const filmId = useAppSelector(selectFilmId);
   const { status, hasStarted, percent, minutesLeft } = useLapSummary();
 
-  async function startNextLap(): Promise<void> {
+  async function restartAndPlay(): Promise<void> {
     if (await dispatch(restartFilm(filmId))) onPlay();
   }
 
@@ -38,11 +39,9 @@ export function LapAction({ onPlay, onUndoSkip }: Props): ReactElement {
           onPress={onPlay}
         />
       ) : (
-        <Button
-          icon="play"
-          label={t('film.startNextLap')}
-          onPress={startNextLap}
-        />
+        <NextLapGuard onStart={restartAndPlay}>
+          {button => <Button {...button} icon="play" />}
+        </NextLapGuard>
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { startNextLap } from '../../stores/playback/lapPlayer';
 import { selectShownViewing } from '../../stores/playback/selectors';
 import { Notice } from '../common/Notice';
 import { MinutesLeftNotice } from '../film/MinutesLeftNotice';
+import { NextLapGuard } from '../film/NextLapGuard';
 import { SkipNotice } from '../film/SkipNotice';
 import { Chip } from '../ui/Chip';
 
@@ -19,10 +20,9 @@ export function LapNotice(): ReactElement | null {
   const { session, playhead, speed, durationMs } =
     useAppSelector(selectShownViewing);
   const nextLap = (
-    <Chip
-      label={t('film.startNextLap')}
-      onPress={() => void dispatch(startNextLap())}
-    />
+    <NextLapGuard onStart={() => void dispatch(startNextLap())}>
+      {button => <Chip {...button} />}
+    </NextLapGuard>
   );
 
   if (session.status === 'void') {

@@ -37,7 +37,8 @@ export function ScrubBar(): ReactElement {
       <DragArea
         testID="scrub-bar"
         accessible
-        role="slider"
+        // On iOS, role="slider" would not let VoiceOver adjust it.
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuetext={`${clockTime(positionMs)} / ${clockTime(durationMs)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

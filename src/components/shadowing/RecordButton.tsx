@@ -15,23 +15,22 @@ export function RecordButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(state => isTaking(state.shadowing.audio));
-  const press = useRef<'none' | 'started' | 'held'>('none');
+  const press = useRef<'none' | 'starting' | 'held' | 'stopping'>('none');
 
   function onPressIn(): void {
-    press.current = isOn ? 'none' : 'started';
+    press.current = isOn ? 'stopping' : 'starting';
     if (!isOn) void dispatch(startRecording());
   }
 
-  // A screen reader's press comes with no press-in, so it starts the take here.
   function onPress(): void {
-    if (press.current === 'none') {
-      void dispatch(isOn ? stopRecording() : startRecording());
-    }
+    // A screen reader's press comes with no press-in.
+    if (press.current === 'none') onPressIn();
+    if (press.current === 'stopping') void dispatch(stopRecording());
     press.current = 'none';
   }
 
   function onLongPress(): void {
-    if (press.current === 'none') return onPress();
+    if (press.current !== 'starting') return onPress();
     press.current = 'held';
     dispatch(recordHeld());
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { useSize } from '../../hooks/useSize';
 import { clamp } from '../../utils/clamp';
@@ -28,9 +29,11 @@ export function DragArea({
   ...view
 }: Props): ReactElement {
   const [{ width }, onLayout] = useSize();
+  // A pan's own translation counts only from where it was recognised.
+  const downX = useSharedValue(0);
   const shareOf = (x: number): number => clamp(x / width, 0, 1);
-  const dragOf = (finger: { x: number; translationX: number }): Drag => ({
-    from: shareOf(finger.x - finger.translationX),
+  const dragOf = (finger: { x: number }): Drag => ({
+    from: shareOf(downX.get()),
     to: shareOf(finger.x),
   });
 
@@ -38,6 +41,7 @@ export function DragArea({
     .withTestId(`${view.testID}-drag`)
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(finger => downX.set(finger.x))
     .onUpdate(finger => onDrag(dragOf(finger)))
     .onEnd((finger, isLifted) => isLifted && onDrop(dragOf(finger)))
     .onFinalize(() => onDrag(null));

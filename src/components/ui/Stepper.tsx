@@ -67,7 +67,7 @@ export function Stepper({
       <Text
         type="figureLarge"
         isCentred
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}
       >
         {valueAfter(heldDirection * heldSteps)}

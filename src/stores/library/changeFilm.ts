@@ -7,7 +7,11 @@ import {
   type LapSession,
 } from '../../domain/laps/session';
 import { updateFilm } from '../../services/database/films';
-import { insertLap, insertSession } from '../../services/database/laps';
+import {
+  insertLap,
+  insertSession,
+  listLatestSessions,
+} from '../../services/database/laps';
 import type { Db } from '../../services/database/repository';
 import type { AsyncThunk } from '../store';
 import { tryWriting } from '../trySaving';
@@ -54,16 +58,22 @@ export function restartFilm(
     const { film, session: ending } = selectEntry(getState(), filmId);
     const owesLap = earnsLap(ending, film.durationMs);
     const session = freshSession({ ...film, ...changes });
+    let isOvertaken = false;
 
     const isSaved = await dispatch(
       tryWriting(async db => {
+        // A double tap asks twice before the first restart has been written.
+        const latest = await listLatestSessions(db);
+        isOvertaken = !latest.some(({ id }) => id === ending.id);
+        if (isOvertaken) return;
+
         await alsoWrite?.(db);
         if (owesLap) await insertLap(db, ending, session.startedAt);
         await insertSession(db, session);
         await updateFilm(db, filmId, changes);
       }),
     );
-    if (!isSaved) return false;
+    if (!isSaved || isOvertaken) return false;
 
     if (owesLap) dispatch(lapCounted({ ...ending, status: 'counted' }));
     dispatch(filmChanged({ filmId, changes, session }));

@@ -4,6 +4,7 @@ import {
   afterSeek,
   afterUndo,
   isAtEnd,
+  isBackFromSkip,
   opensNextLap,
 } from '../../domain/laps/viewing';
 import { spanBeside } from '../../domain/lines/timeline';
@@ -32,8 +33,11 @@ export function seekLap(target: (fromMs: number) => number): Thunk {
     dispatch(backToLap());
     const before = selectViewing(getState());
     const toMs = target(before.playhead.positionMs);
-    const after = afterSeek(before, toMs, device.nowMs());
-    if (opensNextLap(before, after)) return void dispatch(startNextLap());
+    const sought = afterSeek(before, toMs, device.nowMs());
+    if (opensNextLap(before, sought)) return void dispatch(startNextLap());
+    const after = isBackFromSkip(sought)
+      ? afterSeek(afterUndo(before), toMs, device.nowMs())
+      : sought;
 
     dispatch(showViewing(after));
     dispatch(cuePlayer());

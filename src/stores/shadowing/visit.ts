@@ -3,9 +3,9 @@ import { changeFilm } from '../library/changeFilm';
 import { setTrim } from '../openFilm/lineWork';
 import { selectOpenEntry } from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
-import { playOriginal, stopPlaying } from './listening';
+import { changeOptions, playOriginal, stopPlaying } from './listening';
 import { stopRecording } from './recording';
-import { lineEntered, optionsChanged } from './slice';
+import { lineEntered } from './slice';
 import { loadTakes } from './takes';
 
 export function enterLine(lineId: string): Thunk {
@@ -20,9 +20,10 @@ export function enterLine(lineId: string): Thunk {
 
 export function trimLine(lineId: string, trim: Trim): AsyncThunk {
   return async dispatch => {
+    // Started before the write, so that leaving in the meantime stops it for good.
+    void dispatch(playOriginal());
     await dispatch(setTrim(lineId, trim));
-    dispatch(optionsChanged({ phrase: null }));
-    await dispatch(playOriginal());
+    dispatch(changeOptions({ phrase: null }));
   };
 }
 

@@ -72,7 +72,6 @@ describe('skipping', () => {
     act(() =>
       getByGestureTestId('scrub-bar-drag').handlers.onUpdate({
         x: 500,
-        translationX: 500,
       }),
     );
 
@@ -88,6 +87,27 @@ describe('skipping', () => {
 
     expect(screen.getByText('0:20')).toBeOnTheScreen();
     expect(screen.getByText('Valid coverage 20%')).toBeOnTheScreen();
+  });
+
+  it('is undone by dragging back, to wherever the drag ends', async () => {
+    await openPlayer();
+    await wait(40_000);
+    await drag('scrub-bar', 0.4, 0.9);
+
+    await drag('scrub-bar', 0.9, 0.2);
+
+    expect(screen.getByText('0:20')).toBeOnTheScreen();
+    expect(screen.getByText('Valid coverage 40%')).toBeOnTheScreen();
+  });
+
+  it('still has coverage that the next lap asks about', async () => {
+    await openPlayer();
+    await wait(20_000);
+    await drag('scrub-bar', 0.2, 0.8);
+
+    await tap('Start next lap');
+
+    expect(screen.getByText('Give up this lap?')).toBeOnTheScreen();
   });
 
   it('still has coverage that a change of stage asks about', async () => {

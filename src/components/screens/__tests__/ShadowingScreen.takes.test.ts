@@ -67,6 +67,19 @@ it('keeps a held take going through silence, until the finger lifts', async () =
   expect(screen.getByText('Mine · Take 1')).toBeOnTheScreen();
 });
 
+it('does not start again when a take stops itself under a finger on Stop', async () => {
+  await tap('Record');
+  await wait(5500);
+  const button = control('Stop');
+  fireEvent(button, 'pressIn');
+  await wait(1000);
+
+  fireEvent.press(button);
+  await wait(500);
+
+  expect(phone.state.mic).toBeNull();
+});
+
 it('does not keep a stray tap', async () => {
   await tap('Record');
   await wait(250);

@@ -187,3 +187,14 @@ it('undoes a skip after a restart, and the lap can still be earned', async () =>
 
   expect(viewer.lapCount()).toBe(1);
 });
+
+it('opens one session when two restarts overlap', async () => {
+  const viewer = await startViewing();
+
+  await Promise.all([
+    viewer.do(restartFilm('film')),
+    viewer.do(restartFilm('film')),
+  ]);
+
+  expect(viewer.phone.database.count('lap_sessions')).toBe(2);
+});

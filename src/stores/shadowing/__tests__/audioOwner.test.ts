@@ -11,7 +11,7 @@ import {
 } from '../listening';
 import { startRecording, stopRecording } from '../recording';
 import { recordHeld } from '../slice';
-import { enterLine, leaveLine } from '../visit';
+import { enterLine, leaveLine, trimLine } from '../visit';
 
 async function enterFirstLine() {
   const phone = await createPhone();
@@ -123,4 +123,14 @@ it("records once the system's own prompt has been answered", async () => {
   await phone.pass(1000);
 
   expect(phone.state.mic).not.toBeNull();
+});
+
+it('stays silent when the app is left while a trim is being saved', async () => {
+  const { phone, dispatch, getState } = await enterFirstLine();
+  dispatch(trimLine(getState().shadowing.lineId, { startMs: 0, endMs: 50 }));
+
+  phone.leaveApp();
+  await phone.pass(1000);
+
+  expect(phone.practicePlayer.isPlaying).toBe(false);
 });
