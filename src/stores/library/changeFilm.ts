@@ -7,16 +7,12 @@ import {
   type LapSession,
 } from '../../domain/laps/session';
 import { updateFilm } from '../../services/database/films';
-import {
-  insertLap,
-  insertSession,
-  listLatestSessions,
-} from '../../services/database/laps';
+import { insertLap, insertSession } from '../../services/database/laps';
 import type { Db } from '../../services/database/repository';
 import type { AsyncThunk } from '../store';
 import { tryWriting } from '../trySaving';
 import { selectEntry } from './selectors';
-import { filmChanged, lapCounted } from './slice';
+import { filmChanged, lapCounted, restartMarked } from './slice';
 
 /** Further rows that must change in the same transaction. */
 type AlsoWrite = (db: Db) => Promise<void>;
@@ -54,29 +50,31 @@ export function restartFilm(
   alsoWrite?: AlsoWrite,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
+    const {
+      film,
+      session: ending,
+      isRestarting,
+    } = selectEntry(getState(), filmId);
+    if (isRestarting) return false;
+
     const changes = { ...otherChanges, lastPositionMs: 0 };
-    const { film, session: ending } = selectEntry(getState(), filmId);
     const owesLap = earnsLap(ending, film.durationMs);
     const session = freshSession({ ...film, ...changes });
-    let isOvertaken = false;
 
+    dispatch(restartMarked({ filmId, isRestarting: true }));
     const isSaved = await dispatch(
       tryWriting(async db => {
-        // A double tap asks twice before the first restart has been written.
-        const latest = await listLatestSessions(db);
-        isOvertaken = !latest.some(({ id }) => id === ending.id);
-        if (isOvertaken) return;
-
         await alsoWrite?.(db);
         if (owesLap) await insertLap(db, ending, session.startedAt);
         await insertSession(db, session);
         await updateFilm(db, filmId, changes);
       }),
     );
-    if (!isSaved || isOvertaken) return false;
-
-    if (owesLap) dispatch(lapCounted({ ...ending, status: 'counted' }));
-    dispatch(filmChanged({ filmId, changes, session }));
-    return true;
+    if (isSaved) {
+      if (owesLap) dispatch(lapCounted({ ...ending, status: 'counted' }));
+      dispatch(filmChanged({ filmId, changes, session }));
+    }
+    dispatch(restartMarked({ filmId, isRestarting: false }));
+    return isSaved;
   };
 }

@@ -11,6 +11,8 @@ export interface LibraryEntry {
   /** The stage of each lap, in order. */
   laps: Stage[];
   isVideoMissing: boolean;
+  /** A new session is being written, so `session` is about to end. */
+  isRestarting?: boolean;
 }
 
 interface FilmChange {
@@ -44,6 +46,13 @@ export const librarySlice = createSlice({
       entry.laps.push(session.stage);
       entry.session = session;
     },
+    restartMarked(
+      library,
+      { payload }: PayloadAction<{ filmId: string; isRestarting: boolean }>,
+    ) {
+      const entry = library[payload.filmId];
+      if (entry) entry.isRestarting = payload.isRestarting;
+    },
     videoChecked(
       library,
       { payload }: PayloadAction<{ filmId: string; isMissing: boolean }>,
@@ -60,5 +69,6 @@ export const {
   filmChanged,
   filmDeleted,
   lapCounted,
+  restartMarked,
   videoChecked,
 } = librarySlice.actions;

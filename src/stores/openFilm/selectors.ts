@@ -23,6 +23,9 @@ export const selectFilm = (state: State): Film => selectOpenEntry(state).film;
 export const selectIsVideoMissing = (state: State): boolean =>
   selectOpenEntry(state).isVideoMissing;
 
+export const selectIsRestarting = (state: State): boolean =>
+  selectOpenEntry(state).isRestarting === true;
+
 export const selectLaps = (state: State): Stage[] =>
   selectOpenEntry(state).laps;
 

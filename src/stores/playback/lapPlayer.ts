@@ -8,11 +8,12 @@ import { restartFilm } from '../library/changeFilm';
 import {
   selectFilm,
   selectFilmId,
+  selectIsRestarting,
   selectOpenEntry,
 } from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
 import { saveWhatIsDue } from './saving';
-import { selectLapNumber, selectPlayback } from './selectors';
+import { selectLapNumber } from './selectors';
 import { playbackChanged, playerClosed, playerOpened } from './slice';
 import { catchUp, pause, play, showViewing } from './transport';
 
@@ -53,9 +54,9 @@ export function retryPlaying(): AsyncThunk {
 
 export function startNextLap(): AsyncThunk {
   return async (dispatch, getState) => {
-    if (selectPlayback(getState()).status === 'restarting') return;
+    if (selectIsRestarting(getState())) return;
     dispatch(
-      playbackChanged({ status: 'restarting', isPlaying: true, loop: null }),
+      playbackChanged({ status: 'loading', isPlaying: true, loop: null }),
     );
     const isRestarted = await dispatch(restartFilm(selectFilmId(getState())));
     if (!getState().playback) return;

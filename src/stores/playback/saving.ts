@@ -4,6 +4,7 @@ import { updateFilm } from '../../services/database/films';
 import { insertLap, updateSession } from '../../services/database/laps';
 import type { Db } from '../../services/database/repository';
 import { filmChanged, lapCounted } from '../library/slice';
+import { selectIsRestarting } from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
 import { toastShown } from '../toast';
 import { selectPlayback, selectViewing } from './selectors';
@@ -26,7 +27,7 @@ export function saveWhatIsDue(): Thunk {
 export function saveProgress(): AsyncThunk {
   return async (dispatch, getState) => {
     // It would land after the restart, and give the new lap the old one's place.
-    if (selectPlayback(getState()).status === 'restarting') return;
+    if (selectIsRestarting(getState())) return;
 
     const saved = await dispatch(saveViewing(updateSession));
     if (!isAboutLap(getState().playback?.saving)) {

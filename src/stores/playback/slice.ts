@@ -7,8 +7,7 @@ import type { Line } from '../../domain/lines/lines';
 import type { Loop } from '../../domain/lines/loop';
 
 export interface Playback {
-  /** `restarting` lasts while the next lap's session is being written. */
-  status: 'loading' | 'ready' | 'restarting' | 'failed';
+  status: 'loading' | 'ready' | 'failed';
   /** What the learner asked for. It stays true through a seek's brief halt. */
   isPlaying: boolean;
   /** What the player is really doing. */

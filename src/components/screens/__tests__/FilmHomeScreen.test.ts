@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FILM_MS, storeLaps } from '../../../../test/films';
 import {
@@ -27,6 +27,15 @@ it('changes the stage at once when there is nothing to lose', async () => {
   await tap(/^Stage 3/);
 
   expect(control(/^Stage 3/)).toBeChecked();
+});
+
+it('starts the lap at a stage that was chosen only an instant before', async () => {
+  await openFilmHome();
+
+  fireEvent.press(control(/^Stage 3/));
+  await tap('Start lap');
+
+  expect(screen.getByText('Lap 1 · English')).toBeOnTheScreen();
 });
 
 it('names what a change of stage would lose', async () => {
