@@ -25,7 +25,7 @@ export function checkVideos(): AsyncThunk {
   return async (dispatch, getState, { files }) => {
     for (const { film } of Object.values(getState().library)) {
       const isMissing = !(await files.exists(film.videoPath));
-      dispatch(videoChecked({ filmId: film.id, isMissing }));
+      if (isMissing) dispatch(videoChecked({ filmId: film.id, isMissing }));
     }
   };
 }

@@ -14,7 +14,11 @@ import { startNextLap } from './lapPlayer';
 import { backToLap, loopLine } from './loop';
 import { setSpeed } from './options';
 import { saveProgress } from './saving';
-import { selectPlayback, selectViewing } from './selectors';
+import {
+  selectCurrentLineIndex,
+  selectPlayback,
+  selectViewing,
+} from './selectors';
 import { catchUp, cuePlayer, pause, play, showViewing } from './transport';
 
 const SKIP_MS = 10_000;
@@ -58,7 +62,7 @@ export function stepLine(direction: 1 | -1): Thunk {
     const lines = selectLines(getState());
 
     if (loop) {
-      const line = lines[lines.indexOf(loop.line) + direction];
+      const line = lines[selectCurrentLineIndex(getState()) + direction];
       if (line) dispatch(loopLine(line));
     } else {
       const line = spanBeside(lines, viewing.playhead.positionMs, direction);

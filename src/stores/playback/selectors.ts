@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { chooseTrack, type AudioTrack } from '../../domain/films/audioTracks';
 import { SLOTS_OF_MODE } from '../../domain/laps/stages';
 import { isAtEnd, type Viewing } from '../../domain/laps/viewing';
@@ -43,13 +45,19 @@ export function selectAudioTrack(state: State): AudioTrack | undefined {
   return chooseTrack(audioTracks, selectFilm(state).audioTrackId);
 }
 
+// Every row asks at every change of the store, so the search is done once.
+const selectLoopIndex = createSelector(
+  selectLines,
+  (state: State) => selectPlayback(state).loop?.line,
+  (lines, line) => line && lines.indexOf(line),
+);
+
 /** The line that is looping, or else the last one to have started; -1 before the first. */
 export function selectCurrentLineIndex(state: State): number {
-  const { viewing, loop } = selectPlayback(state);
-  const lines = selectLines(state);
-  return loop
-    ? lines.indexOf(loop.line)
-    : lastStartedIndex(lines, viewing.playhead.positionMs);
+  const { positionMs } = selectViewing(state).playhead;
+  return (
+    selectLoopIndex(state) ?? lastStartedIndex(selectLines(state), positionMs)
+  );
 }
 
 /** Null for a track that is off. */
