@@ -23,7 +23,7 @@ export function PairingRemarks({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { cues, isMatched } = native;
-  // Too slow to judge again at each step of a held button.
+  // Too slow to judge again at each of several quick taps.
   const timing = useSettled(native.timing);
   const isPoor = useMemo(
     () => pairsPoorly(english, retime(cues, timing)),

@@ -57,3 +57,7 @@ export function tracksOnlyIn(these: Tracks, those: Tracks): SubtitleTrack[] {
     return track && track.id !== those[slot]?.id ? [track] : [];
   });
 }
+
+export function pathsOnlyIn(these: Tracks, those: Tracks): string[] {
+  return tracksOnlyIn(these, those).map(track => track.path);
+}

@@ -1,7 +1,7 @@
 import { newFilm, type FilmVideo } from '../../domain/films/film';
 import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import type { Drafts, Match } from '../../domain/lines/drafts';
-import { NO_TRACKS, tracksOnlyIn } from '../../domain/lines/tracks';
+import { NO_TRACKS, pathsOnlyIn } from '../../domain/lines/tracks';
 import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
 import { insertTracks } from '../../services/database/subtitles';
@@ -47,8 +47,7 @@ export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
         filmAdded({ ...entry, film: { ...film, ...subtitleIdsOf(tracks) } }),
       );
     } else {
-      const written = tracksOnlyIn(tracks, NO_TRACKS);
-      await dispatch(tidyAway(written.map(track => track.path)));
+      await dispatch(tidyAway(pathsOnlyIn(tracks, NO_TRACKS)));
     }
     return isSaved;
   };

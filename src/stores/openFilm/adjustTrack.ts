@@ -15,7 +15,7 @@ export function adjustTrack(
     const before = required(selectTracks(getState())[slot], 'track to adjust');
     const track = { ...before, ...changes };
 
-    // Shown before it is saved, since a held button takes its next step from here.
+    // Shown before it is saved, since a quick second tap steps on from here.
     dispatch(trackChanged({ slot, track }));
     if (!(await dispatch(tryWriting(db => updateSubtitleFile(db, track))))) {
       await dispatch(loadContents());

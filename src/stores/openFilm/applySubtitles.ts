@@ -1,7 +1,7 @@
 import type { Film } from '../../domain/films/film';
 import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import { carryLineWork, type LineWork } from '../../domain/lines/successors';
-import { tracksOnlyIn, type Tracks } from '../../domain/lines/tracks';
+import { pathsOnlyIn, tracksOnlyIn } from '../../domain/lines/tracks';
 import { handOnLineWork } from '../../services/database/lines';
 import type { Db } from '../../services/database/repository';
 import {
@@ -69,8 +69,4 @@ async function swapTracks(
   for (const { id } of tracksOnlyIn(before, after)) {
     await deleteSubtitleFile(db, id);
   }
-}
-
-function pathsOnlyIn(these: Tracks, those: Tracks): string[] {
-  return tracksOnlyIn(these, those).map(track => track.path);
 }
