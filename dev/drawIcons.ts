@@ -10,7 +10,7 @@ const COLUMN_HEIGHTS = [1, 3, 5, 2, 4];
 // In steps of the mark's grid.
 const SQUARE_SIDE = 0.84;
 const CORNER_RADIUS = 0.23;
-const MARK_SIDE = COLUMN_HEIGHTS.length - 1 + SQUARE_SIDE;
+const LOGO_SIDE = COLUMN_HEIGHTS.length - 1 + SQUARE_SIDE;
 
 const CREAM = '#F4EFE3';
 const LIGHT = ['#35588A', '#7C5CBF', '#D0664A', '#3F8B7B', '#C58B1B'];
@@ -23,14 +23,14 @@ const IOS_SHARE = 0.64;
 const ADAPTIVE_SHARE = 0.42;
 const SPLASH_SHARE = 1;
 
-interface Picture {
+interface IconFile {
   name: string;
   colours: string[];
   share: number;
   ground?: string;
 }
 
-const PICTURES: Picture[] = [
+const ICON_FILES: IconFile[] = [
   { name: 'icon', colours: LIGHT, share: IOS_SHARE, ground: CREAM },
   { name: 'icon-dark', colours: DARK, share: IOS_SHARE },
   { name: 'icon-adaptive', colours: LIGHT, share: ADAPTIVE_SHARE },
@@ -39,7 +39,7 @@ const PICTURES: Picture[] = [
   { name: 'splash-dark', colours: DARK, share: SPLASH_SHARE },
 ];
 
-function drawSvg({ colours, share, ground = 'none' }: Picture): string {
+function drawSvg({ colours, share, ground = 'none' }: IconFile): string {
   const squares = COLUMN_HEIGHTS.flatMap((height, column) =>
     Array.from({ length: height }, (_, row) => {
       const y = row + (COLUMN_HEIGHTS.length - height) / 2;
@@ -47,8 +47,8 @@ function drawSvg({ colours, share, ground = 'none' }: Picture): string {
         width="${SQUARE_SIDE}" height="${SQUARE_SIDE}" fill="${colours[column]}"/>`;
     }),
   );
-  const side = MARK_SIDE / share;
-  const corner = (MARK_SIDE - side) / 2;
+  const side = LOGO_SIDE / share;
+  const corner = (LOGO_SIDE - side) / 2;
 
   return `<svg viewBox="${corner} ${corner} ${side} ${side}"
     style="position: fixed; inset: 0; background: ${ground}">${squares.join('')}</svg>`;
@@ -60,7 +60,7 @@ async function drawIcons(): Promise<void> {
     viewport: { width: SIDE_PX, height: SIDE_PX },
   });
 
-  for (const picture of PICTURES) {
+  for (const picture of ICON_FILES) {
     await page.setContent(drawSvg(picture));
     await page.screenshot({
       path: `assets/${picture.name}.png`,

@@ -39,7 +39,7 @@ export const SPANISH: Script = [
 ];
 
 /** Numbered lines about 3 s apart, as unevenly spaced as real dialogue. */
-export function chatter(
+export function numberedLines(
   count: number,
   { word = 'Line', lateBy = 0 } = {},
 ): Script {

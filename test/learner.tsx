@@ -21,7 +21,7 @@ export let phone: Phone;
 /** Called at each React commit. */
 export const onCommit = jest.fn();
 
-export async function takePhone(options?: Parameters<typeof createPhone>[0]) {
+export async function setUpPhone(options?: Parameters<typeof createPhone>[0]) {
   phone = await createPhone(options);
   resize(390, 844);
 }
@@ -49,14 +49,14 @@ export async function restartApp() {
 export async function openEmptyLibrary(
   options?: Parameters<typeof createPhone>[0],
 ) {
-  await takePhone(options);
+  await setUpPhone(options);
   await openApp();
 }
 
 export async function openFilmHome(
   options: FilmOptions & Parameters<typeof createPhone>[0] = {},
 ) {
-  await takePhone(options);
+  await setUpPhone(options);
   await storeFilm(phone, options);
   await openApp();
   await tap(/^Low Tide/);
@@ -138,7 +138,7 @@ export async function addNote(text: string) {
 }
 
 /** Makes one of the file store's calls answer late, as it does for a large film. */
-export function slowDown(call: 'bringIn' | 'list', ms: number) {
+export function slowDown(call: 'importFile' | 'list', ms: number) {
   const atOnce = phone.files[call] as (...args: unknown[]) => Promise<never>;
   phone.files[call] = async (...args: unknown[]) => {
     await new Promise(resolve => setTimeout(resolve, ms));

@@ -1,7 +1,7 @@
 import type {
   FileStore,
   OpenFile,
-  OutsideFile,
+  ExternalFile,
 } from '../src/services/files/FileStore';
 
 const PLENTY_OF_BYTES = 64e9;
@@ -11,26 +11,26 @@ export interface MemoryFiles extends FileStore {
   offer(
     name: string,
     bytes: Uint8Array,
-    overrides?: Partial<OutsideFile>,
-  ): OutsideFile;
+    overrides?: Partial<ExternalFile>,
+  ): ExternalFile;
   /** Makes a file as the recorder does. */
-  putTemporary(name: string, bytes: Uint8Array): OutsideFile;
+  putTemporary(name: string, bytes: Uint8Array): ExternalFile;
   /** How many temporary files have been neither brought in nor discarded. */
   temporaryCount(): number;
   /** Every file in the app's storage, sorted. */
   paths(): string[];
   /** Writing uses this space up and removing gives it back. */
   setFreeBytes(freeBytes: number): void;
-  /** The next `bringIn` fails halfway. */
+  /** The next `importFile` fails halfway. */
   failNextCopy(): void;
 }
 
 export function createMemoryFiles(): MemoryFiles {
   const stored = new Map<string, Uint8Array>();
-  const outside = new Map<string, Uint8Array>();
+  const externalFiles = new Map<string, Uint8Array>();
   const temporaryUris = new Set<string>();
-  const offered: OutsideFile[] = [];
-  let outsideCount = 0;
+  const offered: ExternalFile[] = [];
+  let externalCount = 0;
   let capacityBytes = PLENTY_OF_BYTES;
   let shouldFailCopy = false;
 
@@ -41,20 +41,20 @@ export function createMemoryFiles(): MemoryFiles {
     pathsAt(path).reduce((sum, other) => sum + find(stored, other).length, 0);
   const freeBytes = () => capacityBytes - sizeOf('');
 
-  function putOutside(
+  function putExternal(
     name: string,
     bytes: Uint8Array,
-    overrides?: Partial<OutsideFile>,
-  ): OutsideFile {
-    outsideCount += 1;
+    overrides?: Partial<ExternalFile>,
+  ): ExternalFile {
+    externalCount += 1;
     const file = {
-      uri: `outside://${outsideCount}/${name}`,
+      uri: `outside://${externalCount}/${name}`,
       name,
       sizeBytes: bytes.length,
       isTemporary: false,
       ...overrides,
     };
-    outside.set(file.uri, bytes);
+    externalFiles.set(file.uri, bytes);
     if (file.isTemporary) temporaryUris.add(file.uri);
     return file;
   }
@@ -65,17 +65,17 @@ export function createMemoryFiles(): MemoryFiles {
     stored.set(path, new Uint8Array(bytes));
   }
 
-  async function discard(file: OutsideFile) {
-    if (temporaryUris.delete(file.uri)) outside.delete(file.uri);
+  async function discard(file: ExternalFile) {
+    if (temporaryUris.delete(file.uri)) externalFiles.delete(file.uri);
   }
 
   return {
     pick: async () => offered.shift() ?? null,
-    readOutside: async (file, maxBytes) =>
-      new Uint8Array(find(outside, file.uri).subarray(0, maxBytes)),
-    async bringIn(file, path, onProgress) {
+    readExternal: async (file, maxBytes) =>
+      new Uint8Array(find(externalFiles, file.uri).subarray(0, maxBytes)),
+    async importFile(file, path, onProgress) {
       stored.delete(path);
-      const bytes = find(outside, file.uri);
+      const bytes = find(externalFiles, file.uri);
       onProgress?.(Math.floor(bytes.length / 2));
       if (shouldFailCopy || bytes.length < (file.sizeBytes ?? 0)) {
         shouldFailCopy = false;
@@ -105,12 +105,12 @@ export function createMemoryFiles(): MemoryFiles {
     freeBytes: async () => freeBytes(),
 
     offer(name, bytes, overrides) {
-      const file = putOutside(name, bytes, overrides);
+      const file = putExternal(name, bytes, overrides);
       offered.push(file);
       return file;
     },
     putTemporary: (name, bytes) =>
-      putOutside(name, bytes, { isTemporary: true }),
+      putExternal(name, bytes, { isTemporary: true }),
     temporaryCount: () => temporaryUris.size,
     paths,
     setFreeBytes(bytes) {

@@ -6,7 +6,7 @@ import type { PhoneSystem } from '../src/domain/films/video';
 import type {
   Player,
   PlayerEvent,
-  PlayerMotion,
+  PlayerState,
   PlayerSource,
 } from '../src/services/player/Player';
 
@@ -28,7 +28,7 @@ export class SimulatedPlayer implements Player {
   positionMs = 0;
   isPlaying = false;
   speed = 1;
-  tickIntervalMs = 250;
+  updateIntervalMs = 250;
   audioTrackId: string | null = null;
   backgroundButtons: LockScreenButtons | null = null;
   /** Each seek that the app asked for, with where the film was then. */
@@ -37,9 +37,9 @@ export class SimulatedPlayer implements Player {
   onPlayed = (_fromMs: number, _toMs: number) => {};
 
   /** Events pile up, as they do behind a busy JS thread. */
-  isHeldUp = false;
+  delaysEvents = false;
   /** The film plays on with no ticks. */
-  isSilent = false;
+  skipsTimeUpdates = false;
   /** The film stands still, and the player does not say so. */
   isStalled = false;
 
@@ -54,7 +54,7 @@ export class SimulatedPlayer implements Player {
     private readMedia: (uri: string) => Promise<Media>,
   ) {}
 
-  Picture = () => <View testID="picture" />;
+  VideoView = () => <View testID="picture" />;
 
   load(source: PlayerSource, listener: (event: PlayerEvent) => void) {
     this.unload();
@@ -92,7 +92,7 @@ export class SimulatedPlayer implements Player {
     this.isPlaying = false;
   }
 
-  async giveUpAudio() {
+  async releaseAudio() {
     this.pause();
     await new Promise(resolve => setTimeout(resolve, HAND_OVER_MS));
   }
@@ -104,7 +104,7 @@ export class SimulatedPlayer implements Player {
 
   readPositionMs = () => Math.round(this.positionMs);
   setSpeed = (speed: number) => void (this.speed = speed);
-  setTickInterval = (ms: number) => void (this.tickIntervalMs = ms);
+  setUpdateInterval = (ms: number) => void (this.updateIntervalMs = ms);
   selectAudioTrack = (id: string) => void (this.audioTrackId = id);
   setBackgroundPlay = (buttons: LockScreenButtons | null) =>
     void (this.backgroundButtons = buttons);
@@ -139,10 +139,10 @@ export class SimulatedPlayer implements Player {
     if (filmMs > 0) this.onPlayed(fromMs, this.positionMs);
 
     this.sinceTickMs += this.system === 'ios' ? filmMs : clockMs;
-    if (this.sinceTickMs >= this.tickIntervalMs) this.tick();
+    if (this.sinceTickMs >= this.updateIntervalMs) this.tick();
     if (this.isAtEnd() && !wasAtEnd) this.end();
 
-    while (!this.isHeldUp && this.events.length > 0) {
+    while (!this.delaysEvents && this.events.length > 0) {
       this.listener(this.events.shift()!);
     }
   }
@@ -162,12 +162,12 @@ export class SimulatedPlayer implements Player {
 
   private tick() {
     this.sinceTickMs = 0;
-    if (this.isSilent) return;
-    this.events.push({ type: 'tick', positionMs: this.readPositionMs() });
+    if (this.skipsTimeUpdates) return;
+    this.events.push({ type: 'timeUpdate', positionMs: this.readPositionMs() });
   }
 
-  private send(...motions: PlayerMotion[]) {
-    motions.forEach(motion => this.events.push({ type: 'motion', motion }));
+  private send(...states: PlayerState[]) {
+    states.forEach(state => this.events.push({ type: 'stateChange', state }));
   }
 
   private isAtEnd() {

@@ -26,7 +26,7 @@ const CURRENT_STAGE: Stage = 4;
 
 /** Imports the sample as the Add film screen would, and gives it some laps. */
 export async function addSampleFilm(services: Services): Promise<void> {
-  const { store, tools, shutDown } = await launch(services);
+  const { store, dependencies, shutDown } = await launch(services);
   const file = {
     uri: Asset.fromModule(video).uri,
     name: 'The.Last.Ferry.mp4',
@@ -56,7 +56,7 @@ export async function addSampleFilm(services: Services): Promise<void> {
     await store.dispatch(restartFilm(FILM_ID, { currentStage }));
     const { session } = selectEntry(store.getState(), FILM_ID);
     const watched = recordPlay(session, [0, durationMs], 1, durationMs);
-    await tools.repository.write(db =>
+    await dependencies.repository.write(db =>
       insertLap(db, watched, session.startedAt),
     );
   }

@@ -2,7 +2,7 @@ import { AudioModule, type AudioRecorder } from 'expo-audio';
 
 import { createExpoRecorder } from '../../src/services/audio/expoRecorder';
 import type { Recorder } from '../../src/services/audio/Recorder';
-import type { OutsideFile } from '../../src/services/files/FileStore';
+import type { ExternalFile } from '../../src/services/files/FileStore';
 
 // expo-audio's web build names its recorder differently, and ships only the phone's types.
 const { AudioRecorderWeb } = AudioModule as unknown as {
@@ -18,7 +18,7 @@ class BrowserAudioRecorder extends AudioRecorderWeb {
 }
 
 /** A take behind a blob address, named after its type, such as `audio/webm;codecs=opus`. */
-export async function describeTakeBlob(uri: string): Promise<OutsideFile> {
+export async function describeTakeBlob(uri: string): Promise<ExternalFile> {
   const { type, size } = await (await fetch(uri)).blob();
   const [, extension] = type.split(/[/;]/);
   return { uri, name: `take.${extension}`, sizeBytes: size, isTemporary: true };

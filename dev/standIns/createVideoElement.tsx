@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 interface VideoElement {
   video: HTMLVideoElement;
-  Picture: ComponentType;
+  VideoView: ComponentType;
   remove(): void;
 }
 
@@ -12,10 +12,10 @@ interface VideoElement {
  */
 export function createVideoElement(): VideoElement {
   // Between screens it waits in the document, since leaving it would pause.
-  const shelf = document.body.appendChild(document.createElement('div'));
-  shelf.hidden = true;
+  const container = document.body.appendChild(document.createElement('div'));
+  container.hidden = true;
 
-  const video = shelf.appendChild(document.createElement('video'));
+  const video = container.appendChild(document.createElement('video'));
   video.playsInline = true;
   Object.assign(video.style, {
     position: 'absolute',
@@ -26,19 +26,19 @@ export function createVideoElement(): VideoElement {
     pointerEvents: 'none',
   });
 
-  function borrow(frame: HTMLDivElement): () => void {
+  function attach(frame: HTMLDivElement): () => void {
     frame.append(video);
     return () => {
-      if (frame.contains(video)) shelf.append(video);
+      if (frame.contains(video)) container.append(video);
     };
   }
 
   return {
     video,
-    Picture: () => <div ref={borrow} style={{ display: 'contents' }} />,
+    VideoView: () => <div ref={attach} style={{ display: 'contents' }} />,
     remove() {
       video.remove();
-      shelf.remove();
+      container.remove();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { PEAK_MS } from '../../src/domain/takes/peaks';
 import type { Recorder } from '../../src/services/audio/Recorder';
-import type { OutsideFile } from '../../src/services/files/FileStore';
+import type { ExternalFile } from '../../src/services/files/FileStore';
 import { FAKE_CLIP_PEAKS } from './fakeClip';
 
 /** A quiet room, at −54 dB. No real microphone reads zero. */
@@ -8,7 +8,7 @@ const ROOM_PEAK = 0.002;
 
 /** Hears the same short sentence on every take, and then a quiet room. */
 export function createFakeRecorder(
-  makeClip: () => OutsideFile | Promise<OutsideFile>,
+  makeClip: () => ExternalFile | Promise<ExternalFile>,
 ): Recorder {
   let timer: ReturnType<typeof setInterval> | undefined;
   let peakCount = 0;

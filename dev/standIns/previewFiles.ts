@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type {
   FileStore,
-  OutsideFile,
+  ExternalFile,
 } from '../../src/services/files/FileStore';
 
 type Entry = FileSystemFileHandle | FileSystemDirectoryHandle;
@@ -65,11 +65,11 @@ export function createPreviewFiles(library: string): FileStore {
       const { uri, name, size } = picked;
       return { uri, name, sizeBytes: size ?? null, isTemporary: false };
     },
-    async readOutside(file, maxBytes) {
+    async readExternal(file, maxBytes) {
       const start = (await streamOf(file)).pipeThrough(stopAt(maxBytes));
       return bytesOf(new Response(start));
     },
-    async bringIn(file, path, onProgress) {
+    async importFile(file, path, onProgress) {
       await remove(path);
       const content = await streamOf(file);
       await replace(path, content.pipeThrough(countBytes(onProgress)));
@@ -108,14 +108,14 @@ export function createPreviewFiles(library: string): FileStore {
 }
 
 async function streamOf(
-  file: OutsideFile,
+  file: ExternalFile,
 ): Promise<ReadableStream<Uint8Array>> {
   const { ok, status, body } = await fetch(file.uri);
   if (!ok || !body) throw new Error(`${file.uri} gave ${status}.`);
   return body;
 }
 
-async function discard(file: OutsideFile): Promise<void> {
+async function discard(file: ExternalFile): Promise<void> {
   if (file.isTemporary) URL.revokeObjectURL(file.uri);
 }
 

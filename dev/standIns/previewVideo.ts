@@ -23,15 +23,15 @@ type WebPlayer = VideoPlayer & { mountVideoView(video: Video): void };
 export const previewVideo: VideoService = {
   createPlayer() {
     const native = createVideoPlayer(null) as WebPlayer;
-    const { video, Picture, remove } = createVideoElement();
+    const { video, VideoView, remove } = createVideoElement();
 
     native.mountVideoView(video);
     native.replaceAsync = source => replace(native, video, source);
     native.release = remove;
-    playAsPhonesDo(native, video);
+    emulatePhoneEvents(native, video);
     switchAudioTracks(native, video);
 
-    return { ...createPhonePlayer(native), Picture };
+    return { ...createPhonePlayer(native), VideoView };
   },
 
   // Chromium opens HEVC with no error, as a film with no width.
@@ -108,7 +108,7 @@ function switchAudioTracks(native: VideoPlayer, video: Video): void {
 }
 
 /** The web build lacks the patch's events, hides stalls and rewinds at the end. */
-function playAsPhonesDo(native: VideoPlayer, video: Video): void {
+function emulatePhoneEvents(native: VideoPlayer, video: Video): void {
   function setPlaying(isPlaying: boolean): void {
     Object.assign(native, { playing: isPlaying });
     native.emit('playingChange', { isPlaying });

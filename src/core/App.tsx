@@ -7,10 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
-import { Failure } from '../components/common/Failure';
-import { OverlayHost } from '../components/common/OverlayHost';
+import { ErrorPage } from '../components/common/ErrorPage';
+import { PortalHost } from '../components/common/PortalHost';
 import { Toast } from '../components/common/Toast';
-import { DeviceContext, ToolsContext } from '../hooks/services';
+import { DeviceContext, DependenciesContext } from '../hooks/services';
 import { i18n } from '../i18n';
 import type { Services } from '../services/Services';
 import type { RunningApp } from '../stores/launch';
@@ -39,7 +39,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
           <DeviceContext value={device}>
             <StatusBar />
             {app === 'failed' ? (
-              <Failure what="library" onRetry={retry} />
+              <ErrorPage what="library" onRetry={retry} />
             ) : (
               <Screens app={app} />
             )}
@@ -53,14 +53,14 @@ export function App({ services }: { services: Services }): ReactElement | null {
 function Screens({ app }: { app: RunningApp }): ReactElement {
   return (
     <Provider store={app.store}>
-      <ToolsContext value={app.tools}>
+      <DependenciesContext value={app.dependencies}>
         <ErrorBoundary>
-          <OverlayHost>
+          <PortalHost>
             <Navigator />
-          </OverlayHost>
+          </PortalHost>
           <Toast />
         </ErrorBoundary>
-      </ToolsContext>
+      </DependenciesContext>
     </Provider>
   );
 }

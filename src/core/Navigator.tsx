@@ -36,11 +36,11 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer theme={{ ...DefaultTheme, colors }}>
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={withErrorBoundary}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="AddFilm" component={AddFilmScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Group screenLayout={guardedForFilm}>
+        <Stack.Group screenLayout={withOpenFilm}>
           <Stack.Screen name="FilmHome" component={FilmHomeScreen} />
           <Stack.Screen name="Player" component={PlayerScreen} />
           <Stack.Screen name="Sentences" component={SentencesScreen} />
@@ -54,7 +54,7 @@ export function Navigator(): ReactElement {
   );
 }
 
-function guarded({ route, children }: LayoutProps): ReactElement {
+function withErrorBoundary({ route, children }: LayoutProps): ReactElement {
   return (
     <ErrorBoundary header={route.name !== 'Library' && <Header />}>
       {children}
@@ -62,7 +62,7 @@ function guarded({ route, children }: LayoutProps): ReactElement {
   );
 }
 
-function guardedForFilm({ route, children }: LayoutProps): ReactElement {
+function withOpenFilm({ route, children }: LayoutProps): ReactElement {
   return (
     <ErrorBoundary header={<Header />}>
       <OpenFilmGate needsContents={route.name !== 'FilmHome'}>

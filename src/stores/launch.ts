@@ -1,6 +1,6 @@
 import { listFilePaths } from '../services/database/films';
 import { openRepository } from '../services/database/repository';
-import { sweepStrayFiles } from '../services/files/sweepStrayFiles';
+import { deleteOrphanedFiles } from '../services/files/deleteOrphanedFiles';
 import { createAnalyser } from '../services/practice/analyser';
 import { createPracticePlayer } from '../services/practice/practicePlayer';
 import type { Services } from '../services/Services';
@@ -10,11 +10,11 @@ import { leaveApp } from './playback/controls';
 import { closePlayer } from './playback/lapPlayer';
 import { loadSettings, settingsLoaded } from './settings';
 import { interruptShadowing } from './shadowing/visit';
-import { createStore, type AppStore, type Tools } from './store';
+import { createStore, type AppStore, type Dependencies } from './store';
 
 export interface RunningApp {
   store: AppStore;
-  tools: Tools;
+  dependencies: Dependencies;
   shutDown(): void;
 }
 
@@ -24,19 +24,19 @@ export async function launch(services: Services): Promise<RunningApp> {
   const repository = await openRepository(await services.openDatabase());
   const library = await repository.read(readLibrary);
 
-  const tools: Tools = {
+  const dependencies: Dependencies = {
     ...services,
     repository,
     lapPlayer: services.video.createPlayer(),
     practicePlayer: createPracticePlayer(services),
     analyser: createAnalyser(services),
-    sweep: repository
+    orphanCleanup: repository
       .read(listFilePaths)
-      .then(paths => sweepStrayFiles(services.files, paths))
+      .then(paths => deleteOrphanedFiles(services.files, paths))
       // A file that will not go is tried again at the next launch.
       .catch(() => {}),
   };
-  const store = createStore(tools);
+  const store = createStore(dependencies);
   store.dispatch(libraryLoaded(library));
   store.dispatch(settingsLoaded(settings));
   void store.dispatch(checkVideos());
@@ -48,13 +48,13 @@ export async function launch(services: Services): Promise<RunningApp> {
 
   return {
     store,
-    tools,
+    dependencies,
     // Swiping the app away on Android unmounts it and would leave the film playing.
     shutDown() {
       stopListening();
       store.dispatch(closePlayer());
-      tools.lapPlayer.release();
-      tools.practicePlayer.release();
+      dependencies.lapPlayer.release();
+      dependencies.practicePlayer.release();
     },
   };
 }

@@ -28,8 +28,8 @@ export async function loadSettings({
 }
 
 export function changeSettings(changes: Partial<Settings>): AsyncThunk {
-  return async (dispatch, _, tools) => {
-    await dispatch(trySaving(() => tools.preferences.save(changes)));
-    dispatch(settingsLoaded(await loadSettings(tools)));
+  return async (dispatch, _, dependencies) => {
+    await dispatch(trySaving(() => dependencies.preferences.save(changes)));
+    dispatch(settingsLoaded(await loadSettings(dependencies)));
   };
 }

@@ -14,20 +14,20 @@ import type { PracticePlayer } from '../services/practice/practicePlayer';
 import type { Services } from '../services/Services';
 import { librarySlice } from './library/slice';
 import { openFilmSlice } from './openFilm/slice';
-import { followPlayer } from './playback/followPlayer';
+import { playerMiddleware } from './playback/followPlayer';
 import { playbackSlice } from './playback/slice';
 import { settingsSlice } from './settings';
 import { shadowingSlice } from './shadowing/slice';
 import { toastSlice } from './toast';
 
 /** What thunks work with: the services, and what launch builds on them. */
-export interface Tools extends Services {
+export interface Dependencies extends Services {
   repository: Repository;
   lapPlayer: Player;
   practicePlayer: PracticePlayer;
   analyser: Analyser;
   /** Launch's search for stray files. A new file waits for it, or would look like one. */
-  sweep: Promise<void>;
+  orphanCleanup: Promise<void>;
 }
 
 const reducer = combineSlices(
@@ -39,21 +39,26 @@ const reducer = combineSlices(
   toastSlice,
 );
 
-export type State = ReturnType<typeof reducer>;
-export type Dispatch = ThunkDispatch<State, Tools, Action>;
-export type Thunk<Result = void> = ThunkAction<Result, State, Tools, Action>;
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, Dependencies, Action>;
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Dependencies,
+  Action
+>;
 export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;
-export type AppStore = Store<State> & { dispatch: Dispatch };
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createStore(tools: Tools): AppStore {
+export function createStore(dependencies: Dependencies): AppStore {
   return configureStore({
     reducer,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: tools },
+        thunk: { extraArgument: dependencies },
         // Both checks would walk every cue of the film at every time update.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(followPlayer),
+      }).concat(playerMiddleware),
   });
 }

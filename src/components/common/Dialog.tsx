@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
-import { Arriving } from '../ui/Arriving';
+import { FadeIn } from '../ui/FadeIn';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Overlay } from './Overlay';
-import { Scroll } from './Scroll';
+import { ScrollArea } from './ScrollArea';
 
 interface Props {
   title: string;
@@ -46,15 +46,15 @@ export function Dialog({
 
   return (
     <Overlay onClose={() => isBusy || onClose()}>
-      <View style={[layout.fill, layout.centre, layout.seeThrough, insets]}>
-        <Arriving fromY={12} role="dialog" aria-modal style={styles.dialog}>
-          <Scroll gap={8}>
+      <View style={[layout.fill, layout.centre, layout.passThrough, insets]}>
+        <FadeIn fromY={12} role="dialog" aria-modal style={styles.dialog}>
+          <ScrollArea gap={8}>
             <Text type="subheading" role="heading">
               {title}
             </Text>
             {body !== undefined && <Text colour="quiet">{body}</Text>}
             {children}
-          </Scroll>
+          </ScrollArea>
           <View style={styles.answers}>
             <View style={styles.answer}>
               <Button
@@ -74,7 +74,7 @@ export function Dialog({
             </View>
             {isBusy && <Spinner />}
           </View>
-        </Arriving>
+        </FadeIn>
       </View>
     </Overlay>
   );

@@ -5,9 +5,9 @@ import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Mark } from '../ui/Mark';
+import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
-import { Scroll } from './Scroll';
+import { ScrollArea } from './ScrollArea';
 
 interface Props {
   /** Without one, the app's mark is shown. */
@@ -26,7 +26,7 @@ export function EmptyState({
   const styles = useStyles();
 
   return (
-    <Scroll>
+    <ScrollArea>
       <View style={[layout.centre, styles.block]}>
         <View style={styles.picture}>
           {icon ? (
@@ -34,7 +34,7 @@ export function EmptyState({
               <Icon name={icon} size={32} colour="goldText" />
             </View>
           ) : (
-            <Mark squareSize={21} />
+            <Logo squareSize={21} />
           )}
         </View>
         <Text type={icon ? 'subheading' : 'heading'} role="heading" isCentred>
@@ -45,7 +45,7 @@ export function EmptyState({
         </Text>
         {children}
       </View>
-    </Scroll>
+    </ScrollArea>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { Failure } from './Failure';
+import { ErrorPage } from './ErrorPage';
 
 interface Props {
   header?: ReactNode;
@@ -18,7 +18,7 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
     if (!this.state.hasFailed) return this.props.children;
 
     return (
-      <Failure
+      <ErrorPage
         what="screen"
         header={this.props.header}
         onRetry={() => this.setState({ hasFailed: false })}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touch, type TouchProps } from '../ui/Touch';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
 
-interface Props extends Omit<TouchProps, 'onPress'> {
+interface Props extends Omit<TouchableProps, 'onPress'> {
   icon?: IconName;
   detail?: string;
   endIcon?: IconName;
@@ -50,9 +50,9 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touch {...touch} label={name} onPress={onPress} style={styles.row}>
+    <Touchable {...touch} label={name} onPress={onPress} style={styles.row}>
       {content}
-    </Touch>
+    </Touchable>
   ) : (
     <View accessible aria-label={name} style={styles.row}>
       {content}

@@ -16,9 +16,9 @@ import {
 
 import { AlwaysDark, themedStyles } from '../../theme/useTheme';
 import { required } from '../../utils/required';
-import { Arriving } from '../ui/Arriving';
+import { FadeIn } from '../ui/FadeIn';
 import { layout } from '../ui/layout';
-import { OverlayContext } from './OverlayHost';
+import { PortalContext } from './PortalHost';
 
 interface Props {
   onClose(): void;
@@ -30,7 +30,7 @@ export function Overlay({ onClose, children }: Props): null {
   const { t } = useTranslation();
   const styles = useStyles();
   const id = useId();
-  const setLayer = required(useContext(OverlayContext), 'overlay host');
+  const setLayer = required(useContext(PortalContext), 'portal host');
   const isAlwaysDark = useContext(AlwaysDark);
   const onBack = useEffectEvent(() => {
     onClose();
@@ -41,23 +41,23 @@ export function Overlay({ onClose, children }: Props): null {
     setLayer(
       id,
       <AlwaysDark value={isAlwaysDark}>
-        <Arriving
+        <FadeIn
           onAccessibilityEscape={onClose}
-          style={[layout.cover, styles.scrim]}
+          style={[layout.absoluteFill, styles.scrim]}
         >
           <Pressable
             role="button"
             aria-label={t('common.close')}
             onPress={onClose}
-            style={layout.cover}
+            style={layout.absoluteFill}
           />
           <KeyboardAvoidingView
             behavior="padding"
-            style={[layout.fill, layout.seeThrough]}
+            style={[layout.fill, layout.passThrough]}
           >
             {children}
           </KeyboardAvoidingView>
-        </Arriving>
+        </FadeIn>
       </AlwaysDark>,
     );
   });

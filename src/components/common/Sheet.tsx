@@ -9,12 +9,12 @@ import {
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { COLUMN_WIDTH, PAGE_MARGIN, RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
-import { Arriving } from '../ui/Arriving';
+import { FadeIn } from '../ui/FadeIn';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Overlay } from './Overlay';
-import { Scroll } from './Scroll';
+import { ScrollArea } from './ScrollArea';
 
 interface Props {
   title: string;
@@ -38,7 +38,7 @@ export function Sheet({
 
   return (
     <Overlay onClose={onClose}>
-      <Arriving
+      <FadeIn
         fromY={48}
         role="dialog"
         aria-modal
@@ -60,8 +60,8 @@ export function Sheet({
             </Row>
           </View>
         </GestureDetector>
-        <Scroll gap={0}>{children}</Scroll>
-      </Arriving>
+        <ScrollArea gap={0}>{children}</ScrollArea>
+      </FadeIn>
     </Overlay>
   );
 }

@@ -8,7 +8,7 @@ import { restoreNote } from '../../stores/openFilm/notes';
 import { toastHidden } from '../../stores/toast';
 import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
-import { Arriving } from '../ui/Arriving';
+import { FadeIn } from '../ui/FadeIn';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -39,11 +39,11 @@ export function Toast(): ReactElement | null {
   const { note } = toast;
 
   return (
-    <View style={[layout.cover, layout.seeThrough, insets]}>
-      <Arriving
+    <View style={[layout.absoluteFill, layout.passThrough, insets]}>
+      <FadeIn
         key={message}
         fromY={-12}
-        style={[styles.toast, !note && layout.untouchable]}
+        style={[styles.toast, !note && layout.ignoreTouches]}
       >
         <Text type="bodyStrong" colour="page" style={styles.message}>
           {message}
@@ -55,7 +55,7 @@ export function Toast(): ReactElement | null {
             onPress={() => void dispatch(restoreNote(note))}
           />
         )}
-      </Arriving>
+      </FadeIn>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
-  countFilmWork,
+  readDeleteCounts,
   removeFilm,
-  type FilmWork,
+  type DeleteCounts,
 } from '../../stores/library/removeFilm';
 import { selectEntry } from '../../stores/library/selectors';
 import { Dialog } from '../common/Dialog';
@@ -27,7 +27,7 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
   const { film, laps } = useAppSelector(state => selectEntry(state, filmId));
   const [isRenaming, setIsRenaming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [atStake, setAtStake] = useState<FilmWork | null>(null);
+  const [deleteCounts, setDeleteCounts] = useState<DeleteCounts | null>(null);
 
   async function remove(): Promise<void> {
     setIsDeleting(true);
@@ -37,15 +37,15 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
 
   if (isRenaming) return <RenameDialog film={film} onClose={onClose} />;
 
-  if (atStake) {
+  if (deleteCounts) {
     return (
       <Dialog
         isDestructive
         title={t('film.delete.title', { title: film.title })}
         body={t('film.delete.body', {
           laps: t('film.lapCount', { count: laps.length }),
-          takes: t('shadowing.takeCount', { count: atStake.takeCount }),
-          notes: t('notes.count', { count: atStake.noteCount }),
+          takes: t('shadowing.takeCount', { count: deleteCounts.takeCount }),
+          notes: t('notes.count', { count: deleteCounts.noteCount }),
         })}
         confirmLabel={t('common.delete')}
         isBusy={isDeleting}
@@ -68,7 +68,9 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
         isDestructive
         icon="trash-outline"
         label={t('common.delete')}
-        onPress={() => void dispatch(countFilmWork(filmId)).then(setAtStake)}
+        onPress={() =>
+          void dispatch(readDeleteCounts(filmId)).then(setDeleteCounts)
+        }
       />
     </Sheet>
   );

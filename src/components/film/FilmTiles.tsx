@@ -9,7 +9,7 @@ import {
   selectTracks,
 } from '../../stores/openFilm/selectors';
 import { Icon, type IconName } from '../ui/Icon';
-import { Raised } from '../ui/Raised';
+import { RaisedButton } from '../ui/RaisedButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -60,7 +60,12 @@ interface TileProps {
 
 function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
   return (
-    <Raised {...touch} tone="card" style={styles.tile} faceStyle={styles.face}>
+    <RaisedButton
+      {...touch}
+      tone="card"
+      style={styles.tile}
+      faceStyle={styles.face}
+    >
       <Row isSpread gap={2}>
         <Icon name={icon} colour="goldText" />
         <Text type="figure" colour="quiet" maxFontSizeMultiplier={1}>
@@ -68,7 +73,7 @@ function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
         </Text>
       </Row>
       <Text type="control">{touch.label}</Text>
-    </Raised>
+    </RaisedButton>
   );
 }
 

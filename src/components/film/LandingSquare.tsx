@@ -27,7 +27,7 @@ interface Props {
 export function LandingSquare({ index, stage }: Props): ReactElement {
   const palette = usePalette();
   const progress = useSharedValue(0);
-  const motion = useAnimatedStyle(() => ({
+  const animatedStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get(), 1),
     transform: [{ scale: interpolate(progress.get(), [0, 1], [3, 1]) }],
   }));
@@ -46,7 +46,7 @@ export function LandingSquare({ index, stage }: Props): ReactElement {
   } as const;
 
   return (
-    <Animated.View style={[place, motion]}>
+    <Animated.View style={[place, animatedStyle]}>
       <Svg viewBox={`${x} ${y} ${SQUARE} ${SQUARE}`} width="100%" height="100%">
         <Path d={squaresPath([index])} fill={palette[STAGE_COLOURS[stage]]} />
       </Svg>

@@ -10,12 +10,12 @@ export function LapCount({ count }: { count: number }): ReactElement {
   return (
     <Text type="label" colour="goldText">
       {t('film.lapsDone', { done: Math.min(count, LAP_GOAL) })}
-      {pastGoal(count)}
+      {overflowLabel(count)}
     </Text>
   );
 }
 
 /** The " +3" after a hundred laps. */
-export function pastGoal(count: number): string {
+export function overflowLabel(count: number): string {
   return count > LAP_GOAL ? ` +${count - LAP_GOAL}` : '';
 }

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../common/Dialog';
-import type { TouchProps } from '../ui/Touch';
+import type { TouchableProps } from '../ui/Touchable';
 import { useLapSummary } from './useLapSummary';
 
 interface Props {
   onStart(): void;
-  children(button: TouchProps): ReactElement;
+  children(button: TouchableProps): ReactElement;
 }
 
 /** "Start next lap", which asks first while the lap before it could still be saved. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { openFilm } from '../../stores/openFilm/openFilm';
-import { Failure } from '../common/Failure';
+import { ErrorPage } from '../common/ErrorPage';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { Spinner } from '../ui/Spinner';
@@ -26,7 +26,7 @@ export function OpenFilmGate({
   if (status === 'ready' || !needsContents) return children;
 
   return status === 'failed' ? (
-    <Failure
+    <ErrorPage
       what="screen"
       header={<Header />}
       onRetry={() => void dispatch(openFilm(filmId))}

@@ -7,11 +7,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { restartFilm } from '../../stores/library/changeFilm';
 import {
   selectFilmId,
-  selectSubtitlesAtHand,
+  selectAvailableSubtitles,
 } from '../../stores/openFilm/selectors';
 import { Dialog } from '../common/Dialog';
-import { Remark } from '../common/Remark';
-import { Segmented } from '../ui/Segmented';
+import { InlineMessage } from '../common/InlineMessage';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
 import { useLapSummary } from './useLapSummary';
@@ -20,7 +20,7 @@ export function StagePicker(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const filmId = useAppSelector(selectFilmId);
-  const atHand = useAppSelector(selectSubtitlesAtHand);
+  const available = useAppSelector(selectAvailableSubtitles);
   const lap = useLapSummary();
   const [askedStage, setAskedStage] = useState<Stage | null>(null);
 
@@ -34,7 +34,7 @@ export function StagePicker(): ReactElement {
       <Text type="label" colour="quiet">
         {t('film.stage')}
       </Text>
-      <Segmented
+      <SegmentedControl
         label={t('film.stage')}
         segments={STAGES.map(stage => ({
           value: stage,
@@ -44,7 +44,7 @@ export function StagePicker(): ReactElement {
             name: t(`film.stages.${stage}.name`),
           }),
           badge: <StageSquare stage={stage} />,
-          isDisabled: missingForStage(stage, atHand) !== undefined,
+          isDisabled: missingForStage(stage, available) !== undefined,
         }))}
         chosen={lap.stage}
         onChoose={lap.hasProgressToLose ? setAskedStage : changeTo}
@@ -53,11 +53,14 @@ export function StagePicker(): ReactElement {
         <Text type="subheading">{t(`film.stages.${lap.stage}.title`)}</Text>
         <Text colour="quiet">{t(`film.stages.${lap.stage}.body`)}</Text>
       </View>
-      {!atHand.native && (
-        <Remark icon="lock-closed-outline" text={t('film.stageNeeds.native')} />
+      {!available.native && (
+        <InlineMessage
+          icon="lock-closed-outline"
+          text={t('film.stageNeeds.native')}
+        />
       )}
-      {!atHand.english && (
-        <Remark
+      {!available.english && (
+        <InlineMessage
           icon="lock-closed-outline"
           text={t('film.stageNeeds.english')}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../domain/films/title';
 import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
+import { TextField } from '../ui/TextField';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
@@ -29,7 +29,7 @@ export function TitleField({ title, step, ...field }: Props): ReactElement {
           {title?.length ?? 0} / {MAX_TITLE_LENGTH}
         </Text>
       </Row>
-      <Field
+      <TextField
         type="subheading"
         label={t('import.titleField')}
         placeholder={t('import.titlePlaceholder')}

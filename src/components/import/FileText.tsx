@@ -10,12 +10,12 @@ export function FileName({ name }: { name: string }): ReactElement {
   );
 }
 
-interface RefusalProps {
+interface FileErrorProps {
   cause: string;
   remedy: string;
 }
 
-export function Refusal({ cause, remedy }: RefusalProps): ReactElement {
+export function FileError({ cause, remedy }: FileErrorProps): ReactElement {
   return (
     <>
       <Text type="small" colour="error" role="alert">

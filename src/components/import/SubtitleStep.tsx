@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubtitleSlot } from '../../domain/lines/tracks';
-import { DraftRemarks } from '../subtitles/DraftRemarks';
+import { DraftMessages } from '../subtitles/DraftMessages';
 import { LanguageChip } from '../subtitles/LanguageChip';
-import { OverrunRemark } from '../subtitles/OverrunRemark';
-import { PairingRemarks } from '../subtitles/PairingRemarks';
+import { OverrunMessage } from '../subtitles/OverrunMessage';
+import { PairingMessages } from '../subtitles/PairingMessages';
 import { RefusedFile, SubtitleSummary } from '../subtitles/SubtitleSummary';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -44,12 +44,12 @@ export function SubtitleStep({
         </Text>
       )}
       {draft && <SubtitleSummary file={draft} />}
-      {draft && <DraftRemarks draft={draft} />}
+      {draft && <DraftMessages draft={draft} />}
       {slot === 'english' && draft && (
-        <OverrunRemark cues={draft.cues} durationMs={durationMs} />
+        <OverrunMessage cues={draft.cues} durationMs={durationMs} />
       )}
       {slot === 'native' && draft && drafts.english && (
-        <PairingRemarks
+        <PairingMessages
           english={drafts.english.cues}
           native={{ cues: draft.cues, ...nativeMatch }}
           onUndo={subtitles.undoMatch}

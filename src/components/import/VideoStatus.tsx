@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ImportProblem } from '../../stores/library/importVideo';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { FileName, Refusal } from './FileText';
+import { FileName, FileError } from './FileText';
 import type { ImportStatus } from './useVideoImport';
 
 export function VideoStatus({
@@ -16,12 +16,12 @@ export function VideoStatus({
   return (
     <>
       <FileName name={status.name} />
-      <Findings status={status} />
+      <VideoDetails status={status} />
     </>
   );
 }
 
-function Findings({ status }: { status: ImportStatus }): ReactElement {
+function VideoDetails({ status }: { status: ImportStatus }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -65,7 +65,7 @@ function Problem({ problem }: { problem: ImportProblem }): ReactElement {
   };
 
   return (
-    <Refusal
+    <FileError
       cause={t(`import.problems.${problem.kind}.cause`, details)}
       remedy={t(`import.problems.${problem.kind}.remedy`, details)}
     />

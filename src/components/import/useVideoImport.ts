@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppDispatch } from '../../hooks/store';
 import {
   importVideo,
   type ImportedVideo,
   type ImportProblem,
 } from '../../stores/library/importVideo';
-import { tidyAway } from '../../stores/tidyAway';
+import { deleteFiles } from '../../stores/deleteFiles';
 
 type Outcome = ImportedVideo | ImportProblem;
 type Copying = {
@@ -30,20 +30,20 @@ interface VideoImport {
 /** Copies a picked video in, and removes the copy again unless it is kept. */
 export function useVideoImport(filmId: string): VideoImport {
   const dispatch = useAppDispatch();
-  const { files } = useTools();
+  const { files } = useDependencies();
   const [status, setStatus] = useState<ImportStatus | null>(null);
   // A copy cannot be cancelled, so the clearing up waits for it.
-  const unkept = useRef<Promise<Outcome | null>>(null);
+  const unsavedCopy = useRef<Promise<Outcome | null>>(null);
 
-  const removeUnkept = useCallback(() => {
-    void unkept.current?.then(outcome => {
+  const deleteUnsavedCopy = useCallback(() => {
+    void unsavedCopy.current?.then(outcome => {
       if (outcome?.kind !== 'imported') return;
-      return dispatch(tidyAway([outcome.video.videoPath]));
+      return dispatch(deleteFiles([outcome.video.videoPath]));
     });
-    unkept.current = null;
+    unsavedCopy.current = null;
   }, [dispatch]);
 
-  useEffect(() => removeUnkept, [removeUnkept]);
+  useEffect(() => deleteUnsavedCopy, [deleteUnsavedCopy]);
 
   async function choose(): Promise<ImportedVideo | null> {
     const file = await files
@@ -54,13 +54,13 @@ export function useVideoImport(filmId: string): VideoImport {
     const { name, sizeBytes } = file;
     const showProgress = (copiedBytes: number): void =>
       setStatus({ kind: 'copying', name, copiedBytes, sizeBytes });
-    removeUnkept();
+    deleteUnsavedCopy();
     showProgress(0);
 
     const copying = dispatch(importVideo(file, filmId, showProgress));
-    unkept.current = copying;
+    unsavedCopy.current = copying;
     const outcome = await copying;
-    const isAbandoned = unkept.current !== copying;
+    const isAbandoned = unsavedCopy.current !== copying;
     if (isAbandoned) return null;
     setStatus({ ...outcome, name });
     return outcome.kind === 'imported' ? outcome : null;
@@ -70,12 +70,12 @@ export function useVideoImport(filmId: string): VideoImport {
     status,
     choose,
     keepIf(saving) {
-      const copy = unkept.current;
-      unkept.current = saving.then(isSaved => (isSaved ? null : copy));
+      const copy = unsavedCopy.current;
+      unsavedCopy.current = saving.then(isSaved => (isSaved ? null : copy));
       return saving;
     },
     discard() {
-      removeUnkept();
+      deleteUnsavedCopy();
       setStatus(null);
     },
   };

@@ -7,7 +7,7 @@ import { LapCount } from '../film/LapCount';
 import { LapGrid } from '../film/LapGrid';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Raised } from '../ui/Raised';
+import { RaisedButton } from '../ui/RaisedButton';
 import { Row } from '../ui/Row';
 import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
@@ -26,7 +26,7 @@ export function FilmCard({ film, ...touch }: Props): ReactElement {
     : t('film.stageAndName', { stage, name: t(`film.stages.${stage}.name`) });
 
   return (
-    <Raised
+    <RaisedButton
       {...touch}
       tone="card"
       label={`${title}, ${t('film.grid', { count: laps.length })}, ${status}`}
@@ -53,7 +53,7 @@ export function FilmCard({ film, ...touch }: Props): ReactElement {
         </Row>
       </View>
       <Icon name="chevron-forward" size={18} colour="quiet" />
-    </Raised>
+    </RaisedButton>
   );
 }
 

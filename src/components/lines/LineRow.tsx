@@ -15,7 +15,7 @@ import { clockTime } from '../../utils/clockTime';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 import { MasteryRing } from './MasteryRing';
 
 interface Props {
@@ -78,27 +78,27 @@ export const LineRow = memo(function LineRow({
   return (
     <View>
       {onPress ? (
-        <Touch
+        <Touchable
           label={label}
           isOn={isCurrent}
           onPress={() => onPress(line)}
           style={style}
         >
           {content}
-        </Touch>
+        </Touchable>
       ) : (
         <View accessible style={style}>
           {content}
         </View>
       )}
       {hasNote && onOpenNotes && (
-        <Touch
+        <Touchable
           label={t('notes.ofLine')}
           onPress={() => onOpenNotes(line)}
           style={styles.overNoteIcon}
         >
           {({ pressed }) => pressed && <View style={styles.noteHalo} />}
-        </Touch>
+        </Touchable>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { MASTERY_FILTERS, type LineFilter } from '../../domain/lines/filter';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipStrip } from '../ui/ChipRow';
-import { Field } from '../ui/Field';
+import { TextField } from '../ui/TextField';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { MasteryProgress } from './MasteryProgress';
@@ -30,7 +30,7 @@ export function SentenceFilters({
       {isSearching ? (
         <Card isFlush style={styles.search}>
           <Icon name="search" size={18} colour="quiet" />
-          <Field
+          <TextField
             label={t('lines.search')}
             placeholder={t('lines.search')}
             value={filter.query}

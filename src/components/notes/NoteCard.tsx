@@ -8,7 +8,7 @@ import { TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 import { LineQuote } from './LineQuote';
 
 interface Props {
@@ -31,15 +31,15 @@ export function NoteCard({
   return (
     <Card style={styles.card}>
       {line && (
-        <Touch
+        <Touchable
           label={t('notes.goToLine', { line: line.english })}
           onPress={() => onOpenLine(line)}
           style={styles.quote}
         >
           <LineQuote text={line.english} startMs={line.startMs} />
-        </Touch>
+        </Touchable>
       )}
-      <Touch
+      <Touchable
         label={t('notes.editThis', { text: note.text })}
         onPress={onEdit}
         style={[styles.body, line && styles.underQuote]}
@@ -49,7 +49,7 @@ export function NoteCard({
         <Text type="small" colour="quiet">
           {format.day(note.updatedAt)}
         </Text>
-      </Touch>
+      </Touchable>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DARK, TOUCH_TARGET, type Colour } from '../../theme/tokens';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 
 const SIZES = {
   small: { fontSize: 15, lineHeight: 19 },
@@ -50,15 +50,15 @@ export function Captions({
   );
 
   return (
-    <View style={[layout.cover, layout.seeThrough, styles.area]}>
+    <View style={[layout.absoluteFill, layout.passThrough, styles.area]}>
       {onPress ? (
-        <Touch
+        <Touchable
           label={t('player.loopThisLine')}
           onPress={onPress}
           style={styles.rows}
         >
           {rows}
-        </Touch>
+        </Touchable>
       ) : (
         <View style={styles.rows}>{rows}</View>
       )}

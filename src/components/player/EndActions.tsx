@@ -10,7 +10,7 @@ import { NextLapGuard } from '../film/NextLapGuard';
 import { SkipNotice } from '../film/SkipNotice';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { TroubleNotice } from './TroubleNotice';
+import { PlaybackErrorNotice } from './PlaybackErrorNotice';
 import { useAudioTracks } from './useAudioTracks';
 
 export function EndActions(): ReactElement {
@@ -21,7 +21,7 @@ export function EndActions(): ReactElement {
   const isOpen = session.status === 'active';
 
   // The lap is earned and not yet written, so the only way on is to write it.
-  if (earnsLap(session, durationMs)) return <TroubleNotice />;
+  if (earnsLap(session, durationMs)) return <PlaybackErrorNotice />;
 
   return (
     <>

@@ -14,8 +14,8 @@ import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
 import { selectShownViewing } from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
-import { pastGoal } from '../film/LapCount';
+import { ScrollArea } from '../common/ScrollArea';
+import { overflowLabel } from '../film/LapCount';
 import { LapGrid } from '../film/LapGrid';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -29,9 +29,9 @@ export function EndCard(): ReactElement {
   const isCounted = session.status === 'counted';
 
   return (
-    <View style={layout.cover}>
+    <View style={layout.absoluteFill}>
       <Page header={<Header title={title} />} footer={<EndActions />}>
-        <Scroll>
+        <ScrollArea>
           <View style={[layout.centre, styles.middle]}>
             <Verdict />
             <View
@@ -47,7 +47,7 @@ export function EndCard(): ReactElement {
             </View>
             <Reason />
           </View>
-        </Scroll>
+        </ScrollArea>
       </Page>
     </View>
   );
@@ -69,7 +69,7 @@ function Verdict(): ReactElement {
       </Text>
       <Text type="display" isCentred>
         {t('player.end.lapsDone', { done: Math.min(count, LAP_GOAL) })}
-        {pastGoal(count)}
+        {overflowLabel(count)}
       </Text>
     </>
   );

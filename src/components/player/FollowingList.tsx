@@ -76,7 +76,7 @@ export function FollowingList(): ReactElement {
         onScroll={noticeScroll}
       />
       {!isFollowing && (
-        <View style={styles.wayBack}>
+        <View style={styles.resumeButton}>
           <Chip
             isGold
             icon="locate"
@@ -94,5 +94,5 @@ const renderRow: ListRenderItem<Line> = ({ item, index }) => (
 );
 
 const styles = StyleSheet.create({
-  wayBack: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+  resumeButton: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

@@ -9,7 +9,7 @@ import { useSize } from '../../hooks/useSize';
 import { selectPlayback } from '../../stores/playback/selectors';
 import { DARK, PAGE_MARGIN } from '../../theme/tokens';
 import { ChipRow } from '../ui/ChipRow';
-import { Fading } from '../ui/Fading';
+import { Fade } from '../ui/Fade';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { LapCaptions } from './LapCaptions';
@@ -32,50 +32,56 @@ export function FullScreenLayer({
   const insets = usePageInsets();
   const { isTablet } = useScreenShape();
   const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
-  const [isCalledUp, setIsCalledUp] = useState(true);
+  const [areControlsRequested, setAreControlsRequested] = useState(true);
   const [isTouched, setIsTouched] = useState(false);
   const [controls, onControlsLayout] = useSize();
-  const showsControls = isCalledUp || !isPlaying;
+  const showsControls = areControlsRequested || !isPlaying;
 
   useEffect(() => {
-    if (!isCalledUp || !isPlaying || isTouched) return;
-    const timer = setTimeout(() => setIsCalledUp(false), FADE_AFTER_MS);
+    if (!areControlsRequested || !isPlaying || isTouched) return;
+    const timer = setTimeout(
+      () => setAreControlsRequested(false),
+      FADE_AFTER_MS,
+    );
     return () => clearTimeout(timer);
-  }, [isCalledUp, isPlaying, isTouched]);
+  }, [areControlsRequested, isPlaying, isTouched]);
 
   return (
     <View
       onTouchStart={() => setIsTouched(true)}
       onTouchEnd={() => setIsTouched(false)}
       onTouchCancel={() => setIsTouched(false)}
-      style={[layout.cover, insets]}
+      style={[layout.absoluteFill, insets]}
     >
-      <Fading isShown={showsControls} style={[layout.cover, styles.scrim]} />
+      <Fade
+        isShown={showsControls}
+        style={[layout.absoluteFill, styles.scrim]}
+      />
       <Pressable
         role="button"
         aria-label={t(
-          isCalledUp ? 'player.hideControls' : 'player.showControls',
+          areControlsRequested ? 'player.hideControls' : 'player.showControls',
         )}
-        onPress={() => setIsCalledUp(!isCalledUp)}
-        style={layout.cover}
+        onPress={() => setAreControlsRequested(!areControlsRequested)}
+        style={layout.absoluteFill}
       />
-      <View style={[layout.seeThrough, styles.page]}>
-        <Fading isShown={showsControls}>
+      <View style={[layout.passThrough, styles.page]}>
+        <Fade isShown={showsControls}>
           <PlayerHeader fullScreen={fullScreen} />
-        </Fading>
+        </Fade>
         <View style={styles.notices}>
           <PlayerNotices />
         </View>
         <View
           style={[
             layout.fill,
-            layout.seeThrough,
+            layout.passThrough,
             showsControls && { marginBottom: controls.height },
           ]}
         >
           <LapCaptions size={showsControls && !isTablet ? 'small' : 'large'} />
         </View>
-        <Fading
+        <Fade
           isShown={showsControls}
           onLayout={onControlsLayout}
           style={styles.controls}
@@ -87,7 +93,7 @@ export function FullScreenLayer({
               <PlayerOptions />
             </ChipRow>
           </Row>
-        </Fading>
+        </Fade>
       </View>
     </View>
   );

@@ -28,7 +28,7 @@ export function ListeningView(): ReactElement {
   const percent = coveragePercent(session, durationMs);
 
   return (
-    <Row gap={PAGE_MARGIN} style={[layout.cover, styles.view]}>
+    <Row gap={PAGE_MARGIN} style={[layout.absoluteFill, styles.view]}>
       <View style={styles.grid}>
         <LapGrid
           laps={laps}

@@ -8,7 +8,7 @@ import {
   selectPlayback,
   selectShownViewing,
 } from '../../stores/playback/selectors';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -45,14 +45,14 @@ export function PhoneLines(): ReactElement {
   }
 
   return (
-    <Scroll>
+    <ScrollArea>
       <View style={[layout.centre, styles.folded]}>
         <Text type="quote" colour="quiet" isCentred>
           {t(`film.stages.${stage}.body`)}
         </Text>
         {toggle}
       </View>
-    </Scroll>
+    </ScrollArea>
   );
 }
 

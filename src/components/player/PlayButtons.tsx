@@ -15,7 +15,7 @@ import { layout } from '../ui/layout';
 import { RoundButton } from '../ui/RoundButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 
 export function PlayButtons(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function PlayButtons(): ReactElement {
   const hasLines = useAppSelector(selectLines).length > 0;
 
   const lineButton = (direction: 1 | -1): ReactElement => (
-    <Touch
+    <Touchable
       label={t(direction === 1 ? 'lines.next' : 'lines.previous')}
       isDisabled={!hasLines}
       onPress={() => dispatch(stepLine(direction))}
@@ -37,16 +37,16 @@ export function PlayButtons(): ReactElement {
         name={direction === 1 ? 'play-skip-forward' : 'play-skip-back'}
         size={22}
       />
-    </Touch>
+    </Touchable>
   );
   const skipButton = (direction: 1 | -1): ReactElement => (
-    <Touch
+    <Touchable
       label={t(direction === 1 ? 'player.forward' : 'player.rewind')}
       onPress={() => dispatch(skipSeconds(direction))}
       style={[layout.centre, styles.target]}
     >
       <Text type="figureLarge">{direction === 1 ? '+10' : '−10'}</Text>
-    </Touch>
+    </Touchable>
   );
 
   return (

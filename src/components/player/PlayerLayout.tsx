@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePageInsets } from '../../hooks/usePageInsets';
@@ -23,7 +23,7 @@ import { LinePanel } from './LinePanel';
 import { ListeningView } from './ListeningView';
 import { LockScreenChoice } from './LockScreenChoice';
 import { PhoneLines } from './PhoneLines';
-import { PictureFrame } from './PictureFrame';
+import { VideoFrame } from './VideoFrame';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
@@ -36,7 +36,7 @@ export function PlayerLayout(): ReactElement {
   const styles = useStyles();
   const insets = usePageInsets();
   const isFocused = useIsFocused();
-  const { Picture } = useTools().lapPlayer;
+  const { VideoView } = useDependencies().lapPlayer;
   const { isTablet, isLandscape } = useScreenShape();
   const hasEnded = useAppSelector(selectHasEnded);
   const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
@@ -66,7 +66,7 @@ export function PlayerLayout(): ReactElement {
               <PlayerHeader fullScreen={fullScreen} />
             </View>
           )}
-          <PictureFrame
+          <VideoFrame
             isRounded={hasPanel}
             style={
               isFramed
@@ -74,13 +74,13 @@ export function PlayerLayout(): ReactElement {
                 : layout.fill
             }
           >
-            <Picture />
+            <VideoView />
             {fullScreen.isOn && <FullScreenLayer fullScreen={fullScreen} />}
             {isFramed && isAudioOnly && <ListeningView />}
             {isFramed && !isAudioOnly && (
               <LapCaptions size={isTablet ? 'large' : 'small'} />
             )}
-          </PictureFrame>
+          </VideoFrame>
           {isFramed && (
             <View
               style={[styles.below, !isTablet && [layout.fill, styles.margins]]}

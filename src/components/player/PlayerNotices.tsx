@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/store';
 import { selectPlayback } from '../../stores/playback/selectors';
 import { LapNotice } from './LapNotice';
 import { LoopBar } from './LoopBar';
-import { TroubleNotice } from './TroubleNotice';
+import { PlaybackErrorNotice } from './PlaybackErrorNotice';
 
 export function PlayerNotices(): ReactElement {
   const isLooping = useAppSelector(
@@ -13,7 +13,7 @@ export function PlayerNotices(): ReactElement {
 
   return (
     <>
-      <TroubleNotice />
+      <PlaybackErrorNotice />
       {isLooping ? <LoopBar /> : <LapNotice />}
     </>
   );

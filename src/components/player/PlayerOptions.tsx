@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SPEEDS } from '../../domain/films/film';
 import { missingForMode, SUBTITLE_MODES } from '../../domain/laps/stages';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSubtitlesAtHand } from '../../stores/openFilm/selectors';
+import { selectAvailableSubtitles } from '../../stores/openFilm/selectors';
 import {
   setAudioOnly,
   setAudioTrack,
@@ -27,7 +27,7 @@ export function PlayerOptions(): ReactElement {
   const isAudioOnly = useAppSelector(
     state => selectPlayback(state).isAudioOnly,
   );
-  const atHand = useAppSelector(selectSubtitlesAtHand);
+  const available = useAppSelector(selectAvailableSubtitles);
 
   return (
     <>
@@ -52,7 +52,7 @@ export function PlayerOptions(): ReactElement {
         text={t(`player.modes.${mode}.short`)}
         isGold={mode !== 'none'}
         choices={SUBTITLE_MODES.map(value => {
-          const isDisabled = missingForMode(value, atHand) !== undefined;
+          const isDisabled = missingForMode(value, available) !== undefined;
           const detail = isDisabled ? t('player.noFile') : undefined;
           return {
             value,

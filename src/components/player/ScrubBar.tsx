@@ -71,7 +71,7 @@ export function ScrubBar(): ReactElement {
           ]}
         />
       </DragArea>
-      <Row isSpread style={[layout.untouchable, styles.readings]}>
+      <Row isSpread style={[layout.ignoreTouches, styles.labels]}>
         <Text type="figure" colour="quiet">
           {clockTime(positionMs)}
         </Text>
@@ -117,5 +117,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.text,
   },
-  readings: { marginTop: -9 },
+  labels: { marginTop: -9 },
 }));

@@ -11,7 +11,7 @@ import { openFilm } from '../../stores/openFilm/openFilm';
 import { Header } from '../common/Header';
 import { LeaveGuard } from '../common/LeaveGuard';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { TitleField } from '../film/TitleField';
 import { SubtitleStep } from '../import/SubtitleStep';
 import { useSubtitleDrafts } from '../import/useSubtitleDrafts';
@@ -77,7 +77,7 @@ export function AddFilmScreen({
         />
       }
     >
-      <Scroll ref={scroll}>
+      <ScrollArea ref={scroll}>
         <VideoStep status={status} onChoose={importing.choose} />
         <SubtitleStep step={2} slot="english" {...subtitleStep} />
         <SubtitleStep step={3} slot="native" {...subtitleStep} />
@@ -87,7 +87,7 @@ export function AddFilmScreen({
           value={title ?? ''}
           onChangeText={setTypedTitle}
         />
-      </Scroll>
+      </ScrollArea>
       <LeaveGuard
         isOn={(hasFile || Boolean(typedTitle)) && phase === 'editing'}
         question={t('import.discardQuestion')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../core/routes';
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import {
@@ -14,7 +14,7 @@ import {
 } from '../../stores/openFilm/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { FilmMenu } from '../film/FilmMenu';
 import { FilmTiles } from '../film/FilmTiles';
 import { GridCard } from '../film/GridCard';
@@ -33,7 +33,7 @@ export function FilmHomeScreen({
   navigation,
 }: ScreenProps<'FilmHome'>): ReactElement {
   const { t } = useTranslation();
-  const { analyser } = useTools();
+  const { analyser } = useDependencies();
   const filmId = useAppSelector(selectFilmId);
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
@@ -72,7 +72,7 @@ export function FilmHomeScreen({
         </>
       }
     >
-      <Scroll>
+      <ScrollArea>
         <Row isSpread gap={0} style={styles.heading}>
           <Text
             type={isTight ? 'subheading' : 'heading'}
@@ -85,7 +85,7 @@ export function FilmHomeScreen({
         </Row>
         <GridCard />
         <StagePicker />
-      </Scroll>
+      </ScrollArea>
       {isMenuOpen && (
         <FilmMenu
           filmId={filmId}

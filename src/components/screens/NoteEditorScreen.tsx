@@ -14,7 +14,7 @@ import { Page } from '../common/Page';
 import { LineQuote } from '../notes/LineQuote';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
+import { TextField } from '../ui/TextField';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -80,7 +80,7 @@ export function NoteEditorScreen({
             startMs={linesById.get(note.lineId ?? '')?.startMs}
           />
         )}
-        <Field
+        <TextField
           label={t('notes.field')}
           placeholder={t('notes.placeholder')}
           value={typed}

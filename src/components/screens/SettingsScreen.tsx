@@ -10,11 +10,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { changeSettings } from '../../stores/settings';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { LanguageRow } from '../settings/LanguageRow';
 import { SettingsGroup } from '../settings/SettingsGroup';
 import { StorageGroup } from '../settings/StorageGroup';
-import { Mark } from '../ui/Mark';
+import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
 export function SettingsScreen({
@@ -26,7 +26,7 @@ export function SettingsScreen({
 
   return (
     <Page header={<Header title={t('settings.title')} />}>
-      <Scroll gap={18}>
+      <ScrollArea gap={18}>
         <SettingsGroup heading={t('settings.language')}>
           <LanguageRow
             icon="language"
@@ -49,7 +49,7 @@ export function SettingsScreen({
         </SettingsGroup>
         <StorageGroup onErased={navigation.popToTop} />
         <View style={styles.about}>
-          <Mark squareSize={8.5} />
+          <Logo squareSize={8.5} />
           <Text type="subheading">{t('common.appName')}</Text>
           <Text type="small" colour="quiet" isCentred>
             {t('settings.privacy')}
@@ -58,7 +58,7 @@ export function SettingsScreen({
             {t('settings.version', { version: appConfig.expo.version })}
           </Text>
         </View>
-      </Scroll>
+      </ScrollArea>
     </Page>
   );
 }

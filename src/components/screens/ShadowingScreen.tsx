@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../core/routes';
 import { matcherOf, NO_FILTER } from '../../domain/lines/filter';
-import { nearestBeside } from '../../domain/lines/timeline';
+import { findAdjacent } from '../../domain/lines/timeline';
 import { canPlay } from '../../domain/takes/audioOwner';
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectMasteries,
@@ -16,7 +16,7 @@ import { enterLine, leaveLine } from '../../stores/shadowing/visit';
 import { required } from '../../utils/required';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { Feedback } from '../shadowing/Feedback';
 import { LineStage } from '../shadowing/LineStage';
 import { ListeningOptions } from '../shadowing/ListeningOptions';
@@ -26,7 +26,7 @@ import { useLineSpan } from '../shadowing/useLineSpan';
 import { useScrollToWhatMatters } from '../shadowing/useScrollToWhatMatters';
 import { useSound } from '../shadowing/useSound';
 import { VoiceButtons } from '../shadowing/VoiceButtons';
-import { VoicesCard } from '../shadowing/VoicesCard';
+import { WaveformCard } from '../shadowing/WaveformCard';
 import { IconButton } from '../ui/IconButton';
 
 export function ShadowingScreen({
@@ -35,7 +35,7 @@ export function ShadowingScreen({
 }: ScreenProps<'Shadowing'>): ReactElement {
   const { lineId, filter = NO_FILTER } = route.params;
   const { t } = useTranslation();
-  const { practicePlayer } = useTools();
+  const { practicePlayer } = useDependencies();
   const dispatch = useAppDispatch();
   const sentences = useAppSelector(selectSentences);
   const passesFilter = matcherOf(filter, useAppSelector(selectMasteries));
@@ -43,8 +43,8 @@ export function ShadowingScreen({
 
   const index = sentences.findIndex(({ id }) => id === lineId);
   const line = required(sentences[index], 'line to shadow');
-  const previous = nearestBeside(sentences, index, -1, passesFilter);
-  const next = nearestBeside(sentences, index, 1, passesFilter);
+  const previous = findAdjacent(sentences, index, -1, passesFilter);
+  const next = findAdjacent(sentences, index, 1, passesFilter);
   const place = t('shadowing.title', {
     number: index + 1,
     total: sentences.length,
@@ -87,16 +87,16 @@ export function ShadowingScreen({
         </>
       }
     >
-      <Scroll {...scroll} gap={10}>
+      <ScrollArea {...scroll} gap={10}>
         <LineStage
           line={line}
           previous={canMoveOn ? previous : undefined}
           next={canMoveOn ? next : undefined}
           onGo={({ id }) => navigation.setParams({ lineId: id })}
         />
-        <VoicesCard span={span} sound={sound} />
+        <WaveformCard span={span} sound={sound} />
         <Feedback sound={sound} />
-      </Scroll>
+      </ScrollArea>
       {next && sound !== 'loading' && <PrepareLine line={next} />}
     </Page>
   );

@@ -9,7 +9,7 @@ import {
 } from '../../stores/openFilm/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { Scroll } from '../common/Scroll';
+import { ScrollArea } from '../common/ScrollArea';
 import { ChangeDialog } from '../subtitles/ChangeDialog';
 import { TimingPreview } from '../subtitles/TimingPreview';
 import { TrackCard } from '../subtitles/TrackCard';
@@ -28,10 +28,10 @@ export function SubtitlesScreen(): ReactElement {
       {lines.length > 0 && !isVideoMissing && (
         <TimingPreview lines={sentences.length > 0 ? sentences : lines} />
       )}
-      <Scroll>
+      <ScrollArea>
         <TrackCard slot="english" changes={changes} />
         <TrackCard slot="native" changes={changes} />
-      </Scroll>
+      </ScrollArea>
       {changes.isBusy && <Spinner />}
       {changes.question && (
         <ChangeDialog

@@ -6,7 +6,7 @@ import { compareSpeech } from '../../domain/speech/compareSpeech';
 import { useDevice } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { selectTake, type Sound } from '../../stores/shadowing/selectors';
-import type { State } from '../../stores/store';
+import type { RootState } from '../../stores/store';
 import { Notice } from '../common/Notice';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -55,7 +55,7 @@ export function Feedback({ sound }: { sound: Sound }): ReactElement {
 
 type Prompt = 'holding' | 'recording' | 'byEar' | 'melody' | 'comparing';
 
-function selectPrompt(state: State, sound: Sound): Prompt | null {
+function selectPrompt(state: RootState, sound: Sound): Prompt | null {
   const { audio, isRecordHeld, unreadableTakeIds } = state.shadowing;
   const take = selectTake(state);
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Line } from '../../domain/lines/lines';
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useScreenShape } from '../../hooks/useScreenShape';
-import { PictureFrame } from '../player/PictureFrame';
+import { VideoFrame } from '../player/VideoFrame';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
@@ -23,7 +23,7 @@ interface Props {
 /** The line between Previous and Next, under its picture where there is height for one. */
 export function LineStage({ line, previous, next, onGo }: Props): ReactElement {
   const { t } = useTranslation();
-  const { Picture } = useTools().practicePlayer;
+  const { VideoView } = useDependencies().practicePlayer;
   const { isShort, isTablet, isLandscape } = useScreenShape();
   const share = PICTURE_SHARE[isTablet && !isLandscape ? 'tablet' : 'phone'];
   const height = useWindowDimensions().height * share;
@@ -37,12 +37,12 @@ export function LineStage({ line, previous, next, onGo }: Props): ReactElement {
           isDisabled={!previous}
           onPress={() => previous && onGo(previous)}
         />
-        <PictureFrame
+        <VideoFrame
           isRounded
-          style={isShort ? styles.tucked : [styles.picture, { height }]}
+          style={isShort ? styles.offscreen : [styles.picture, { height }]}
         >
-          <Picture />
-        </PictureFrame>
+          <VideoView />
+        </VideoFrame>
         {isShort && (
           <View style={layout.fill}>
             <LineText line={line} />
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   fromTop: { alignItems: 'flex-start' },
   picture: { flexShrink: 1, aspectRatio: 16 / 9 },
   // Out of sight but mounted, since the system only looks after players that have a view.
-  tucked: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+  offscreen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

@@ -9,20 +9,20 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 
 /** How many letters fit in two rows of the large type. */
-const LARGE_TYPE_HOLDS = { betweenButtons: 40, fullWidth: 60 };
+const MAX_LARGE_TYPE_LENGTH = { betweenButtons: 40, fullWidth: 60 };
 
 /** A tap hides the words, for practising by ear. They keep their room, so nothing jumps. */
 export function LineText({ line }: { line: Line }): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useScreenShape();
-  const room = LARGE_TYPE_HOLDS[isShort ? 'betweenButtons' : 'fullWidth'];
+  const room = MAX_LARGE_TYPE_LENGTH[isShort ? 'betweenButtons' : 'fullWidth'];
   const [isHidden, setIsHidden] = useState(false);
 
   return (
-    <Touch
+    <Touchable
       label={
         isHidden
           ? t('shadowing.showText')
@@ -45,14 +45,14 @@ export function LineText({ line }: { line: Line }): ReactElement {
         )}
       </View>
       {isHidden && (
-        <Row style={[layout.cover, layout.centre]}>
+        <Row style={[layout.absoluteFill, layout.centre]}>
           <Icon name="eye-off-outline" colour="quiet" />
           <Text type="quote" colour="quiet" style={layout.shrink}>
             {t('shadowing.showText')}
           </Text>
         </Row>
       )}
-    </Touch>
+    </Touchable>
   );
 }
 

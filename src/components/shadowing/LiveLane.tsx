@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Trace } from '../../domain/takes/trace';
+import type { Waveform } from '../../domain/takes/waveform';
 import { themedStyles } from '../../theme/useTheme';
 import { Text } from '../ui/Text';
 import { placeOnAxis } from './axis';
@@ -10,15 +10,15 @@ import { Lane } from './Lane';
 import { Bars } from './Waveform';
 
 interface Props {
-  trace: Trace;
+  waveform: Waveform;
   axisMs: number;
 }
 
 /** The take as it grows. */
-export function LiveLane({ trace, axisMs }: Props): ReactElement {
+export function LiveLane({ waveform, axisMs }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const recorded = { startMs: 0, endMs: trace.voiceMs };
+  const recorded = { startMs: 0, endMs: waveform.voiceMs };
 
   return (
     <Lane
@@ -27,12 +27,12 @@ export function LiveLane({ trace, axisMs }: Props): ReactElement {
           ● {t('shadowing.recording')}
         </Text>
       }
-      lengthMs={trace.voiceMs}
+      lengthMs={waveform.voiceMs}
       axisMs={axisMs}
     >
       {canvas => (
         <>
-          <Bars trace={trace} colour="violet" {...canvas} />
+          <Bars waveform={waveform} colour="violet" {...canvas} />
           <View
             style={[styles.leadingEdge, placeOnAxis(recorded, 0, axisMs)]}
           />

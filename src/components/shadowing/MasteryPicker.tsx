@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { setMastery } from '../../stores/openFilm/lineWork';
 import { selectMasteries } from '../../stores/openFilm/selectors';
 import { MasteryRing } from '../lines/MasteryRing';
-import { Segmented } from '../ui/Segmented';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 export function MasteryPicker({ lineId }: { lineId: string }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function MasteryPicker({ lineId }: { lineId: string }): ReactElement {
   const masteries = useAppSelector(selectMasteries);
 
   return (
-    <Segmented
+    <SegmentedControl
       label={t('shadowing.mastery')}
       segments={MASTERIES.map(value => ({
         value,

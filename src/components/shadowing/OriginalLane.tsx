@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { phraseBetween } from '../../domain/lines/trim';
 import type { Span } from '../../domain/span';
-import type { Trace } from '../../domain/takes/trace';
+import type { Waveform } from '../../domain/takes/waveform';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { changeOptions, playOriginal } from '../../stores/shadowing/listening';
@@ -22,14 +22,14 @@ import { placeOnAxis } from './axis';
 interface Props {
   span: Span;
   sound: Sound;
-  trace: Trace | undefined;
+  waveform: Waveform | undefined;
   axisMs: number;
 }
 
 export function OriginalLane({
   span,
   sound,
-  trace,
+  waveform,
   axisMs,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function OriginalLane({
   const phrase = useAppSelector(state => state.shadowing.phrase);
   const [dragged, setDragged] = useState<Span | null>(null);
   const marked = dragged ?? phrase;
-  const originMs = span.startMs + (trace?.startMs ?? 0);
+  const originMs = span.startMs + (waveform?.startMs ?? 0);
 
   const phraseOf = ({ from, to }: Drag): Span | null =>
     phraseBetween(originMs + from * axisMs, originMs + to * axisMs, span);
@@ -59,7 +59,7 @@ export function OriginalLane({
           {t(phrase ? 'shadowing.originalPhrase' : 'shadowing.original')}
         </Text>
       }
-      lengthMs={trace?.voiceMs}
+      lengthMs={waveform?.voiceMs}
       axisMs={axisMs}
       message={
         typeof sound === 'string'
@@ -68,22 +68,22 @@ export function OriginalLane({
       }
     >
       {canvas =>
-        trace && (
+        waveform && (
           <DragArea
             testID="original"
             accessible
             role="img"
             aria-label={t('shadowing.originalWaveform', {
-              length: format.seconds(trace.voiceMs, 1),
+              length: format.seconds(waveform.voiceMs, 1),
             })}
             onDrag={drag => setDragged(drag && phraseOf(drag))}
             onDrop={loopPhrase}
             onTap={() => phrase && dispatch(changeOptions({ phrase: null }))}
-            style={layout.cover}
+            style={layout.absoluteFill}
           >
-            <Bars trace={trace} colour="gold" {...canvas} />
+            <Bars waveform={waveform} colour="gold" {...canvas} />
             {isPlaying && <FilmPlayhead originMs={originMs} canvas={canvas} />}
-            <Melody trace={trace} {...canvas} />
+            <Melody waveform={waveform} {...canvas} />
             {marked && (
               <View
                 style={[styles.phrase, placeOnAxis(marked, originMs, axisMs)]}

@@ -9,7 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { themedStyles } from '../../theme/useTheme';
 import { layout } from '../ui/layout';
 import type { Canvas } from './axis';
@@ -22,7 +22,7 @@ interface Props {
 
 /** Follows the practice player's time updates, with no render. */
 export function FilmPlayhead(props: Props): ReactElement {
-  const { practicePlayer } = useTools();
+  const { practicePlayer } = useDependencies();
   const timeMs = useSharedValue(0);
 
   useEffect(
@@ -60,15 +60,18 @@ function Playhead({
   canvas: { width, axisMs },
 }: Props & { timeMs: SharedValue<number> }): ReactElement {
   const styles = useStyles();
-  const motion = useAnimatedStyle(() => {
+  const animatedStyle = useAnimatedStyle(() => {
     const share = Math.max(0, timeMs.get() - originMs) / axisMs;
     return { transform: [{ translateX: share * width }] };
   });
 
   return (
-    <Animated.View testID="playhead" style={[layout.cover, styles.row, motion]}>
+    <Animated.View
+      testID="playhead"
+      style={[layout.absoluteFill, styles.row, animatedStyle]}
+    >
       <View style={styles.line} />
-      <View style={styles.veil} />
+      <View style={styles.dimmed} />
     </Animated.View>
   );
 }
@@ -76,5 +79,5 @@ function Playhead({
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row' },
   line: { width: 2, borderRadius: 1, backgroundColor: palette.text },
-  veil: { flex: 1, opacity: 0.55, backgroundColor: palette.card },
+  dimmed: { flex: 1, opacity: 0.55, backgroundColor: palette.card },
 }));

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isTaking } from '../../domain/takes/audioOwner';
+import { isRecording } from '../../domain/takes/audioOwner';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   startRecording,
@@ -14,7 +14,7 @@ import { CaptionedButton } from './CaptionedButton';
 export function RecordButton({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOn = useAppSelector(state => isTaking(state.shadowing.audio));
+  const isOn = useAppSelector(state => isRecording(state.shadowing.audio));
   const press = useRef<'none' | 'starting' | 'held' | 'stopping'>('none');
 
   function onPressIn(): void {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Take } from '../../domain/takes/take';
-import type { Trace } from '../../domain/takes/trace';
+import type { Waveform } from '../../domain/takes/waveform';
 import { useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 import { Lane } from './Lane';
 import { TakePlayhead } from './Playhead';
 import { TakesSheet } from './TakesSheet';
@@ -18,21 +18,21 @@ import { Bars, Melody } from './Waveform';
 
 interface Props {
   take: Take;
-  trace: Trace;
-  original: Trace | undefined;
+  waveform: Waveform;
+  original: Waveform | undefined;
   axisMs: number;
 }
 
 export function TakeLane({
   take,
-  trace,
+  waveform,
   original,
   axisMs,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const takes = useAppSelector(state => state.shadowing.takes) ?? [];
-  const isSounding = useAppSelector(state => state.shadowing.isTakeSounding);
+  const isPlaying = useAppSelector(state => state.shadowing.isTakePlaying);
   const [isListOpen, setIsListOpen] = useState(false);
   const number = takes.indexOf(take) + 1;
 
@@ -40,7 +40,7 @@ export function TakeLane({
     <>
       <Lane
         heading={
-          <Touch
+          <Touchable
             label={t('shadowing.takes')}
             onPress={() => setIsListOpen(true)}
             style={styles.opener}
@@ -49,9 +49,9 @@ export function TakeLane({
               {t('shadowing.mine')} · {t('shadowing.take', { number })}
             </Text>
             <Icon name="caret-down" size={11} colour="violet" />
-          </Touch>
+          </Touchable>
         }
-        lengthMs={trace.voiceMs}
+        lengthMs={waveform.voiceMs}
         axisMs={axisMs}
       >
         {canvas => (
@@ -59,20 +59,20 @@ export function TakeLane({
             accessible
             role="img"
             aria-label={t('shadowing.takeWaveform', {
-              length: format.seconds(trace.voiceMs, 1),
+              length: format.seconds(waveform.voiceMs, 1),
             })}
-            style={layout.cover}
+            style={layout.absoluteFill}
           >
-            <Bars trace={trace} colour="violet" {...canvas} />
-            {isSounding && (
+            <Bars waveform={waveform} colour="violet" {...canvas} />
+            {isPlaying && (
               <TakePlayhead
-                originMs={trace.startMs}
+                originMs={waveform.startMs}
                 durationMs={take.durationMs}
                 canvas={canvas}
               />
             )}
             {take.speech?.voice && (
-              <Melody trace={trace} ghost={original} {...canvas} />
+              <Melody waveform={waveform} reference={original} {...canvas} />
             )}
           </View>
         )}

@@ -26,22 +26,22 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const [doomed, setDoomed] = useState<Take | null>(null);
+  const [takeToDelete, setTakeToDelete] = useState<Take | null>(null);
   const numberOf = (take: Take): { number: number } => ({
     number: takes.indexOf(take) + 1,
   });
 
-  if (doomed) {
+  if (takeToDelete) {
     return (
       <Dialog
         isDestructive
-        title={t('shadowing.deleteQuestion', numberOf(doomed))}
+        title={t('shadowing.deleteQuestion', numberOf(takeToDelete))}
         confirmLabel={t('common.delete')}
         onConfirm={() => {
-          setDoomed(null);
-          void dispatch(removeTake(doomed));
+          setTakeToDelete(null);
+          void dispatch(removeTake(takeToDelete));
         }}
-        onClose={() => setDoomed(null)}
+        onClose={() => setTakeToDelete(null)}
       />
     );
   }
@@ -78,7 +78,7 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
             <IconButton
               icon="trash-outline"
               label={t('shadowing.deleteTake', numberOf(take))}
-              onPress={() => setDoomed(take)}
+              onPress={() => setTakeToDelete(take)}
             />
           </Row>
         </Fragment>

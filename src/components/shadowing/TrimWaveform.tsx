@@ -9,7 +9,7 @@ import {
   type Trim,
 } from '../../domain/lines/trim';
 import { lengthOf, type Span } from '../../domain/span';
-import { wholeClip } from '../../domain/takes/trace';
+import { wholeClip } from '../../domain/takes/waveform';
 import { useFormat } from '../../hooks/useFormat';
 import { useSize } from '../../hooks/useSize';
 import { themedStyles } from '../../theme/useTheme';
@@ -42,7 +42,7 @@ export function TrimWaveform({
   const kept = applyTrim(line, dragged ?? trim, durationMs);
   const axisMs = lengthOf(wide);
   const sound = useSound(wide);
-  const trace = useMemo(
+  const waveform = useMemo(
     () =>
       typeof sound !== 'string' && wholeClip(sound.frameMs, sound.levels, []),
     [sound],
@@ -74,12 +74,12 @@ export function TrimWaveform({
       style={styles.area}
     >
       <View onLayout={onLayout} style={styles.bars}>
-        {trace && (
-          <Bars trace={trace} colour="gold" axisMs={axisMs} {...size} />
+        {waveform && (
+          <Bars waveform={waveform} colour="gold" axisMs={axisMs} {...size} />
         )}
       </View>
-      <View style={[styles.veil, place(wide.startMs, kept.startMs)]} />
-      <View style={[styles.veil, place(kept.endMs, wide.endMs)]} />
+      <View style={[styles.dimmed, place(wide.startMs, kept.startMs)]} />
+      <View style={[styles.dimmed, place(kept.endMs, wide.endMs)]} />
       <View style={place(kept.startMs, kept.endMs)}>
         <View style={styles.handles} />
       </View>
@@ -93,7 +93,7 @@ const HANDLE = 8;
 const useStyles = themedStyles(palette => ({
   area: { height: 108, marginHorizontal: HANDLE },
   bars: { flex: 1, marginVertical: 14 },
-  veil: { opacity: 0.65, backgroundColor: palette.card },
+  dimmed: { opacity: 0.65, backgroundColor: palette.card },
   handles: {
     flex: 1,
     marginHorizontal: -HANDLE,

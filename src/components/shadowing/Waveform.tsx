@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Trace } from '../../domain/takes/trace';
+import type { Waveform } from '../../domain/takes/waveform';
 import type { Colour } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
 import { layout } from '../ui/layout';
@@ -15,21 +15,25 @@ const LINE = {
 } as const;
 
 interface Props extends Canvas {
-  trace: Trace;
+  waveform: Waveform;
 }
 
 export const Bars = memo(function Bars({
-  trace,
+  waveform,
   colour,
   ...canvas
 }: Props & { colour: Colour }): ReactElement {
   const stroke = usePalette()[colour];
 
   return (
-    <Svg width={canvas.width} height={canvas.height} style={layout.cover}>
+    <Svg
+      width={canvas.width}
+      height={canvas.height}
+      style={layout.absoluteFill}
+    >
       <Path
         {...LINE}
-        d={barsPath(trace, canvas)}
+        d={barsPath(waveform, canvas)}
         stroke={stroke}
         strokeWidth={BAR_WIDTH}
       />
@@ -39,28 +43,33 @@ export const Bars = memo(function Bars({
 
 /** A voice's melody, over the dotted ghost of the one that it is copying. */
 export const Melody = memo(function Melody({
-  trace,
-  ghost,
+  waveform,
+  reference,
   ...canvas
-}: Props & { ghost?: Trace }): ReactElement {
+}: Props & { reference?: Waveform }): ReactElement {
   const palette = usePalette();
-  const path = melodyPath(trace, canvas);
-  const ghostPath =
-    ghost && melodyPath(ghost, canvas, trace.voiceMs / ghost.voiceMs);
+  const path = melodyPath(waveform, canvas);
+  const referencePath =
+    reference &&
+    melodyPath(reference, canvas, waveform.voiceMs / reference.voiceMs);
 
   return (
-    <Svg width={canvas.width} height={canvas.height} style={layout.cover}>
-      {ghostPath !== undefined && (
+    <Svg
+      width={canvas.width}
+      height={canvas.height}
+      style={layout.absoluteFill}
+    >
+      {referencePath !== undefined && (
         <>
           <Path
             {...LINE}
-            d={ghostPath}
+            d={referencePath}
             stroke={palette.card}
             strokeWidth={4.5}
           />
           <Path
             {...LINE}
-            d={ghostPath}
+            d={referencePath}
             stroke={palette.gold}
             strokeWidth={2.2}
             strokeDasharray="1.5 4"

@@ -1,11 +1,11 @@
 import type { ViewStyle } from 'react-native';
 
 import { lengthOf, type Span } from '../../domain/span';
-import { MARGIN_MS } from '../../domain/takes/trace';
+import { MARGIN_MS } from '../../domain/takes/waveform';
 
 const TICK_STEPS_MS = [500, 1000, 2000, 5000, 10_000];
-const LONGEST_TICK_STEP_MS = 20_000;
-const MOST_TICK_STEPS = 7;
+const MAX_TICK_STEP_MS = 20_000;
+const MAX_TICK_STEPS = 7;
 
 export interface Canvas {
   width: number;
@@ -17,8 +17,8 @@ export interface Canvas {
 export function axisTicksMs(longestMs: number): number[] {
   const neededMs = longestMs + 2 * MARGIN_MS;
   const stepMs =
-    TICK_STEPS_MS.find(step => step * MOST_TICK_STEPS >= neededMs) ??
-    LONGEST_TICK_STEP_MS;
+    TICK_STEPS_MS.find(step => step * MAX_TICK_STEPS >= neededMs) ??
+    MAX_TICK_STEP_MS;
   const length = Math.ceil(neededMs / stepMs) + 1;
   return Array.from({ length }, (_, index) => index * stepMs);
 }

@@ -1,4 +1,4 @@
-import { MARGIN_MS, type Trace } from '../../domain/takes/trace';
+import { MARGIN_MS, type Waveform } from '../../domain/takes/waveform';
 import { clamp } from '../../utils/clamp';
 import { mean } from '../../utils/statistics';
 import type { Canvas } from './axis';
@@ -11,22 +11,22 @@ const LOUDNESS_CURVE = 0.7;
 const SEMITONES_TO_EDGE = 7;
 const MELODY_POINT_MS = 60;
 /** The voice stops this long for a consonant without the tune breaking. */
-const LONGEST_BRIDGE_MS = 200;
+const MAX_BRIDGED_GAP_MS = 200;
 
 type Point = { timeMs: number; semitones: number };
 
 /** All of a waveform's bars as one path, to be stroked with round caps. */
-export function barsPath(trace: Trace, canvas: Canvas): string {
+export function barsPath(waveform: Waveform, canvas: Canvas): string {
   const framesPerBar =
-    (canvas.axisMs / trace.frameMs / canvas.width) * BAR_PITCH;
+    (canvas.axisMs / waveform.frameMs / canvas.width) * BAR_PITCH;
   let path = '';
 
   for (let bar = 0; (bar + 1) * BAR_PITCH <= canvas.width; bar++) {
     const first = Math.floor(bar * framesPerBar);
     const end = Math.max(first + 1, Math.floor((bar + 1) * framesPerBar));
-    if (first >= trace.levels.length) break;
+    if (first >= waveform.levels.length) break;
 
-    const level = Math.min(1, Math.max(...trace.levels.slice(first, end)));
+    const level = Math.min(1, Math.max(...waveform.levels.slice(first, end)));
     const length =
       level ** LOUDNESS_CURVE * (canvas.height - BAR_WIDTH - 0.2) + 0.1;
     const top = (canvas.height - length) / 2;
@@ -36,7 +36,11 @@ export function barsPath(trace: Trace, canvas: Canvas): string {
 }
 
 /** `stretch` lays one voice's melody over another's that is so many times as long. */
-export function melodyPath(trace: Trace, canvas: Canvas, stretch = 1): string {
+export function melodyPath(
+  waveform: Waveform,
+  canvas: Canvas,
+  stretch = 1,
+): string {
   function place({ timeMs, semitones }: Point): string {
     const stretchedMs = MARGIN_MS + (timeMs - MARGIN_MS) * stretch;
     const rise = clamp(semitones / SEMITONES_TO_EDGE, -1, 1);
@@ -45,7 +49,7 @@ export function melodyPath(trace: Trace, canvas: Canvas, stretch = 1): string {
   }
 
   // Each point pulls a curve that runs between the midpoints on either side of it.
-  const points = melodyPoints(trace);
+  const points = melodyPoints(waveform);
   return points
     .map((point, at) => {
       const [before, after] = [points[at - 1], points[at + 1]];
@@ -56,7 +60,7 @@ export function melodyPath(trace: Trace, canvas: Canvas, stretch = 1): string {
     .join('');
 }
 
-function melodyPoints({ melody, frameMs }: Trace): Point[] {
+function melodyPoints({ melody, frameMs }: Waveform): Point[] {
   const frames = Math.max(1, Math.round(MELODY_POINT_MS / frameMs));
   const points: Point[] = [];
 
@@ -74,7 +78,7 @@ function melodyPoints({ melody, frameMs }: Trace): Point[] {
 }
 
 function areJoined(a: Point, b: Point): boolean {
-  return b.timeMs - a.timeMs <= LONGEST_BRIDGE_MS;
+  return b.timeMs - a.timeMs <= MAX_BRIDGED_GAP_MS;
 }
 
 function midpoint(a: Point, b: Point): Point {

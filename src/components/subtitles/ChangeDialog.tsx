@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SubtitlePlan } from '../../stores/openFilm/planSubtitles';
 import { Dialog } from '../common/Dialog';
-import { Remark } from '../common/Remark';
+import { InlineMessage } from '../common/InlineMessage';
 
 interface Props {
   plan: SubtitlePlan;
@@ -18,7 +18,7 @@ export function ChangeDialog({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { removedSlot, droppedMasteryCount, loosenedNoteCount } = plan;
+  const { removedSlot, droppedMasteryCount, detachedNoteCount } = plan;
   const droppedTakeCount = plan.droppedTakePaths.length;
   const replaceBody = plan.seemsAnotherFilm ? 'otherFilmBody' : 'replaceBody';
 
@@ -36,27 +36,27 @@ export function ChangeDialog({
       onClose={onClose}
     >
       {droppedMasteryCount > 0 && (
-        <Remark
+        <InlineMessage
           icon="pie-chart-outline"
           colour="error"
           text={t('subtitles.dropsMastery', { count: droppedMasteryCount })}
         />
       )}
       {droppedTakeCount > 0 && (
-        <Remark
+        <InlineMessage
           icon="mic-outline"
           colour="error"
           text={t('subtitles.dropsTakes', { count: droppedTakeCount })}
         />
       )}
-      {loosenedNoteCount > 0 && (
-        <Remark
+      {detachedNoteCount > 0 && (
+        <InlineMessage
           icon="document-text-outline"
-          text={t('subtitles.keepsNotes', { count: loosenedNoteCount })}
+          text={t('subtitles.keepsNotes', { count: detachedNoteCount })}
         />
       )}
       {plan.resetsStage && (
-        <Remark
+        <InlineMessage
           icon="refresh"
           colour="error"
           text={t('subtitles.resetsStage')}

@@ -7,7 +7,7 @@ import { isSentence } from '../../domain/subtitles/isSentence';
 import { MAX_CUES, MAX_SUBTITLE_BYTES } from '../../domain/subtitles/limits';
 import { useFormat } from '../../hooks/useFormat';
 import type { RefusedSubtitles } from '../../stores/library/pickSubtitles';
-import { FileName, Refusal } from '../import/FileText';
+import { FileName, FileError } from '../import/FileText';
 import { Text } from '../ui/Text';
 
 /** The first line shows at a glance whether it is the right file, read the right way. */
@@ -49,7 +49,7 @@ export function RefusedFile({
   return (
     <>
       <FileName name={file.name} />
-      <Refusal
+      <FileError
         cause={t(`subtitles.problems.${file.problem}`, limits)}
         remedy={t('subtitles.remedy')}
       />

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Line } from '../../domain/lines/lines';
 import { lastStartedIndex } from '../../domain/lines/timeline';
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { selectFilm } from '../../stores/openFilm/selectors';
 import { clamp } from '../../utils/clamp';
 import { required } from '../../utils/required';
 import { Captions } from '../player/Captions';
-import { PictureFrame } from '../player/PictureFrame';
+import { VideoFrame } from '../player/VideoFrame';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { useTimingPreview } from './useTimingPreview';
@@ -18,7 +18,7 @@ import { useTimingPreview } from './useTimingPreview';
 /** Starts at the lap's own place, which is where the learner saw the timing go wrong. */
 export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
   const { t } = useTranslation();
-  const { Picture } = useTools().practicePlayer;
+  const { VideoView } = useDependencies().practicePlayer;
   const { lastPositionMs } = useAppSelector(selectFilm);
   const [wanted, setWanted] = useState(lastStartedIndex(lines, lastPositionMs));
   const index = clamp(wanted, 0, lines.length - 1);
@@ -27,8 +27,8 @@ export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
   const { english, native } = captions ?? line;
 
   return (
-    <PictureFrame isRounded style={styles.frame}>
-      <Picture />
+    <VideoFrame isRounded style={styles.frame}>
+      <VideoView />
       <Captions english={english} native={native} />
       <Row gap={0} style={styles.controls}>
         <IconButton
@@ -49,7 +49,7 @@ export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
           onPress={() => setWanted(index + 1)}
         />
       </Row>
-    </PictureFrame>
+    </VideoFrame>
   );
 }
 

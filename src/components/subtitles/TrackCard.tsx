@@ -15,10 +15,10 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Text } from '../ui/Text';
-import { DraftRemarks } from './DraftRemarks';
+import { DraftMessages } from './DraftMessages';
 import { LanguageChip } from './LanguageChip';
-import { OverrunRemark } from './OverrunRemark';
-import { PairingRemarks } from './PairingRemarks';
+import { OverrunMessage } from './OverrunMessage';
+import { PairingMessages } from './PairingMessages';
 import { RefusedFile, SubtitleSummary } from './SubtitleSummary';
 import { TimingControls } from './TimingControls';
 import type { SubtitleChanges } from './useSubtitleChanges';
@@ -48,10 +48,10 @@ export function TrackCard({ slot, changes }: Props): ReactElement {
           {t(`subtitles.${slot}.hint`)}
         </Text>
       )}
-      {draft && <DraftRemarks draft={draft} />}
-      <OverrunRemark cues={cues} durationMs={durationMs} />
+      {draft && <DraftMessages draft={draft} />}
+      <OverrunMessage cues={cues} durationMs={durationMs} />
       {slot === 'native' && track && english && (
-        <PairingRemarks
+        <PairingMessages
           english={english.cues}
           native={track}
           onUndo={() => void dispatch(adjustTrack(slot, UNMATCHED))}

@@ -5,7 +5,7 @@ import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { applySubtitles } from '../../stores/openFilm/applySubtitles';
 import {
-  needsAsking,
+  needsConfirmation,
   planSubtitles,
   type SubtitlePlan,
 } from '../../stores/openFilm/planSubtitles';
@@ -57,7 +57,7 @@ export function useSubtitleChanges(): SubtitleChanges {
       const plan = await dispatch(planSubtitles(drafts)).finally(() =>
         setIsBusy(false),
       );
-      if (needsAsking(plan)) setQuestion(plan);
+      if (needsConfirmation(plan)) setQuestion(plan);
       else await confirm(plan);
     },
     async remove(slot) {

@@ -4,13 +4,13 @@ import { textAt } from '../../domain/lines/timeline';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { applyTrim } from '../../domain/lines/trim';
 import type { Span } from '../../domain/span';
-import { useTools } from '../../hooks/services';
+import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectCues, selectFilm } from '../../stores/openFilm/selectors';
 import { toastShown } from '../../stores/toast';
 
 /** Film on either side of the line, so that a subtitle can be seen to come early or late. */
-const SURROUNDINGS = { startMs: -1000, endMs: 1000 };
+const PADDING = { startMs: -1000, endMs: 1000 };
 
 interface TimingPreview {
   /** The subtitles at the preview's playhead, or null while it is stopped. */
@@ -21,13 +21,13 @@ interface TimingPreview {
 /** Loops a line on the practice player, following it as its timing changes. */
 export function useTimingPreview(line: Span): TimingPreview {
   const dispatch = useAppDispatch();
-  const { practicePlayer } = useTools();
+  const { practicePlayer } = useDependencies();
   const film = useAppSelector(selectFilm);
   const cues = useAppSelector(selectCues);
   const [isPlaying, setIsPlaying] = useState(true);
   const [english, setEnglish] = useState('');
   const [native, setNative] = useState('');
-  const { startMs, endMs } = applyTrim(line, SURROUNDINGS, film.durationMs);
+  const { startMs, endMs } = applyTrim(line, PADDING, film.durationMs);
 
   const showCaptions = useEffectEvent((positionMs: number) => {
     setEnglish(textAt(cues.english, positionMs));

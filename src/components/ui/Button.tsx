@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { COLOUR_ON_TONE, Raised, type Tone } from './Raised';
+import { COLOUR_ON_TONE, RaisedButton, type Tone } from './RaisedButton';
 import { Text } from './Text';
-import type { TouchProps } from './Touch';
+import type { TouchableProps } from './Touchable';
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   tone?: Tone;
   icon?: IconName;
 }
@@ -15,12 +15,12 @@ export function Button({ tone = 'gold', icon, ...touch }: Props): ReactElement {
   const colour = COLOUR_ON_TONE[tone];
 
   return (
-    <Raised {...touch} tone={tone} faceStyle={styles.face}>
+    <RaisedButton {...touch} tone={tone} faceStyle={styles.face}>
       {icon && <Icon name={icon} colour={colour} />}
       <Text type="action" colour={colour} isCentred style={styles.label}>
         {touch.label}
       </Text>
-    </Raised>
+    </RaisedButton>
   );
 }
 

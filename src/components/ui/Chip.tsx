@@ -5,9 +5,9 @@ import { RADIUS, TOUCH_TARGET, type Colour } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   /** What is written on it, where that is shorter than the label. */
   text?: string;
   icon?: IconName;
@@ -29,7 +29,7 @@ export function Chip({
   const ink = isLit ? 'goldText' : colour;
 
   return (
-    <Touch {...touch} style={styles.target}>
+    <Touchable {...touch} style={styles.target}>
       <View style={[styles.pill, isLit && styles.lit]}>
         {icon && <Icon name={icon} size={15} colour={ink} />}
         {badge}
@@ -37,7 +37,7 @@ export function Chip({
           {text ?? touch.label}
         </Text>
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

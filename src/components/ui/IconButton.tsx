@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   icon: IconName;
 }
 
@@ -14,11 +14,11 @@ export function IconButton({ icon, ...touch }: Props): ReactElement {
   const styles = useStyles();
 
   return (
-    <Touch {...touch} style={styles.target}>
+    <Touchable {...touch} style={styles.target}>
       <View style={styles.disc}>
         <Icon name={icon} />
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

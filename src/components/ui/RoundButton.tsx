@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { COLOUR_ON_TONE, Raised, type Tone } from './Raised';
-import type { TouchProps } from './Touch';
+import { COLOUR_ON_TONE, RaisedButton, type Tone } from './RaisedButton';
+import type { TouchableProps } from './Touchable';
 
-export interface RoundButtonProps extends TouchProps {
+export interface RoundButtonProps extends TouchableProps {
   tone: Tone;
   icon: IconName;
   size: number;
@@ -17,7 +17,7 @@ export function RoundButton({
   ...raised
 }: RoundButtonProps): ReactElement {
   return (
-    <Raised
+    <RaisedButton
       {...raised}
       radius={size / 2}
       faceStyle={[styles.face, { width: size, height: size }]}
@@ -27,7 +27,7 @@ export function RoundButton({
         size={size * 0.42}
         colour={COLOUR_ON_TONE[raised.tone]}
       />
-    </Raised>
+    </RaisedButton>
   );
 }
 

@@ -15,7 +15,7 @@ export function Spinner(): ReactElement {
       aria-label={t('common.loading')}
       size="large"
       color={gold}
-      style={layout.cover}
+      style={layout.absoluteFill}
     />
   );
 }

@@ -10,7 +10,7 @@ import {
   phone,
   recordTake,
   slowDown,
-  takePhone,
+  setUpPhone,
   tap,
   wait,
 } from '../../../test/learner';
@@ -18,7 +18,7 @@ import {
 afterEach(() => jest.restoreAllMocks());
 
 it('sweeps up after an import or a delete that was cut off', async () => {
-  await takePhone();
+  await setUpPhone();
   await storeFilm(phone);
   const paths = phone.files.paths();
   for (const stray of [
@@ -35,7 +35,7 @@ it('sweeps up after an import or a delete that was cut off', async () => {
 });
 
 it('does not sweep up a take that is made while it is still looking', async () => {
-  await takePhone();
+  await setUpPhone();
   await storeFilm(phone);
   slowDown('list', 1500);
   await openApp();
@@ -51,7 +51,7 @@ it('does not sweep up a take that is made while it is still looking', async () =
 });
 
 it('offers Retry, and erases nothing, when the database does not open', async () => {
-  await takePhone();
+  await setUpPhone();
   await storeFilm(phone);
   phone.database.failNext(/user_version/);
   await openApp();

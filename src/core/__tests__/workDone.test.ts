@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chatter, storeFilm } from '../../../test/films';
+import { numberedLines, storeFilm } from '../../../test/films';
 import {
   choose,
   onCommit,
@@ -9,7 +9,7 @@ import {
   openPlayer,
   openShadowing,
   phone,
-  takePhone,
+  setUpPhone,
   tap,
   wait,
 } from '../../../test/learner';
@@ -59,7 +59,7 @@ it('Shadowing loops with no commit', async () => {
 
 describe('the Library', () => {
   async function queriesFor(filmCount: number) {
-    await takePhone();
+    await setUpPhone();
     for (let id = 0; id < filmCount; id++)
       await storeFilm(phone, { id: String(id) });
     phone.database.statements.length = 0;
@@ -79,7 +79,7 @@ describe('the Library', () => {
 
 it('Sentences mounts only the rows in view, of 16,000', async () => {
   await openFilmHome({
-    english: chatter(16_000),
+    english: numberedLines(16_000),
     native: null,
     video: { durationMs: 60_000_000 },
   });

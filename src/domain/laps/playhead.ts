@@ -10,7 +10,7 @@ const SETTLE_MS = 2000;
 export interface Playhead {
   positionMs: number;
   /** Film time per clock time: the speed while the lap plays, and otherwise 0. */
-  pace: number;
+  playbackRate: number;
   /** Film that playing time has paid for and no tick has claimed. Below 0, slack is in use. */
   creditMs: number;
   creditedAtMs: number;
@@ -18,7 +18,7 @@ export interface Playhead {
   settledAtMs: number;
 }
 
-interface Step {
+interface PlayheadMove {
   kind: 'played' | 'jumped' | 'none';
   playhead: Playhead;
 }
@@ -26,7 +26,7 @@ interface Step {
 export function newPlayhead(positionMs: number, slackUsedMs: number): Playhead {
   return {
     positionMs,
-    pace: 0,
+    playbackRate: 0,
     creditMs: -slackUsedMs,
     creditedAtMs: 0,
     settledAtMs: Infinity,
@@ -37,16 +37,16 @@ export function slackUsedMs(playhead: Playhead): number {
   return Math.max(0, -playhead.creditMs);
 }
 
-export function setPace(
+export function setPlaybackRate(
   playhead: Playhead,
-  pace: number,
+  playbackRate: number,
   nowMs: number,
 ): Playhead {
-  return { ...addCredit(playhead, nowMs), pace };
+  return { ...addCredit(playhead, nowMs), playbackRate };
 }
 
 /** Follows a seek that the app itself made. */
-export function followSeek(
+export function applySeek(
   playhead: Playhead,
   positionMs: number,
   nowMs: number,
@@ -59,11 +59,11 @@ export function followSeek(
   };
 }
 
-export function followTick(
+export function applyTimeUpdate(
   before: Playhead,
   positionMs: number,
   nowMs: number,
-): Step {
+): PlayheadMove {
   const playhead = {
     ...addCredit(before, nowMs),
     settledAtMs: Math.min(before.settledAtMs, nowMs + SETTLE_MS),
@@ -85,7 +85,7 @@ export function followTick(
 }
 
 function addCredit(playhead: Playhead, nowMs: number): Playhead {
-  const earnedMs = (nowMs - playhead.creditedAtMs) * playhead.pace;
+  const earnedMs = (nowMs - playhead.creditedAtMs) * playhead.playbackRate;
   return {
     ...playhead,
     creditMs: playhead.creditMs + earnedMs,

@@ -9,10 +9,10 @@ import {
   type LapSession,
 } from './session';
 
-const COVERAGE_WORTH_KEEPING = 0.01;
-const RUN_UP_MS = 3000;
+const MIN_COVERAGE_TO_CONFIRM = 0.01;
+const PRE_ROLL_MS = 3000;
 const START_SHARE = 0.01;
-const SHORTEST_START_MS = 1500;
+const MIN_START_MS = 1500;
 const MINUTE_MS = 60_000;
 
 /** Rounded down, so that 89.9% never reads as the 90% a lap needs. */
@@ -39,7 +39,7 @@ export function hasProgressToLose(
   return (
     session.status !== 'counted' &&
     !earnsLap(session, durationMs) &&
-    coverage(session, durationMs) > COVERAGE_WORTH_KEEPING
+    coverage(session, durationMs) > MIN_COVERAGE_TO_CONFIRM
   );
 }
 
@@ -82,7 +82,7 @@ export function missedPositionMs(
   durationMs: number,
 ): number {
   if (!session.playedIntoEnding) {
-    return Math.max(0, Math.floor(durationMs * ENDING_MARK) - RUN_UP_MS);
+    return Math.max(0, Math.floor(durationMs * ENDING_MARK) - PRE_ROLL_MS);
   }
   const [longestGap] = gapsIn([0, durationMs], session.coveredIntervals).sort(
     (a, b) => totalMs([b]) - totalMs([a]),
@@ -92,7 +92,7 @@ export function missedPositionMs(
 
 /** Near enough for a thumb on the scrub bar, or for the first tick of a replay. */
 export function isAtStart(positionMs: number, durationMs: number): boolean {
-  return positionMs <= Math.max(durationMs * START_SHARE, SHORTEST_START_MS);
+  return positionMs <= Math.max(durationMs * START_SHARE, MIN_START_MS);
 }
 
 // In floating point 0.57 × 100 falls just short of 57.

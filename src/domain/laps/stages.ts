@@ -6,7 +6,7 @@ export type Stage = (typeof STAGES)[number];
 export const SUBTITLE_MODES = ['none', 'native', 'english', 'both'] as const;
 export type SubtitleMode = (typeof SUBTITLE_MODES)[number];
 
-export type SubtitlesAtHand = Record<SubtitleSlot, boolean>;
+export type AvailableSubtitles = Record<SubtitleSlot, boolean>;
 
 export const MODE_OF_STAGE: Record<Stage, SubtitleMode> = {
   1: 'none',
@@ -25,14 +25,14 @@ export const SLOTS_OF_MODE: Record<SubtitleMode, SubtitleSlot[]> = {
 
 export function missingForMode(
   mode: SubtitleMode,
-  atHand: SubtitlesAtHand,
+  available: AvailableSubtitles,
 ): SubtitleSlot | undefined {
-  return SLOTS_OF_MODE[mode].find(slot => !atHand[slot]);
+  return SLOTS_OF_MODE[mode].find(slot => !available[slot]);
 }
 
 export function missingForStage(
   stage: Stage,
-  atHand: SubtitlesAtHand,
+  available: AvailableSubtitles,
 ): SubtitleSlot | undefined {
-  return missingForMode(MODE_OF_STAGE[stage], atHand);
+  return missingForMode(MODE_OF_STAGE[stage], available);
 }

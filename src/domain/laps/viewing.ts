@@ -2,8 +2,8 @@ import { clamp } from '../../utils/clamp';
 import { END_SLACK_MS, type Film } from '../films/film';
 import type { Interval } from './intervals';
 import {
-  followSeek,
-  followTick,
+  applySeek,
+  applyTimeUpdate,
   newPlayhead,
   slackUsedMs,
   type Playhead,
@@ -43,12 +43,12 @@ export function afterTick(
   nowMs: number,
 ): Viewing {
   // A player that rests at its end may report a little less than the film's length.
-  const isResting = isAtEnd(viewing) && viewing.playhead.pace === 0;
+  const isResting = isAtEnd(viewing) && viewing.playhead.playbackRate === 0;
   if (isResting && isInEnding(viewing, positionMs)) return viewing;
 
   const { session, speed, durationMs } = viewing;
   const step = stepTo(viewing, positionMs);
-  const { kind, playhead } = followTick(viewing.playhead, step[1], nowMs);
+  const { kind, playhead } = applyTimeUpdate(viewing.playhead, step[1], nowMs);
   if (kind === 'none') return { ...viewing, playhead };
 
   return {
@@ -70,7 +70,7 @@ export function afterSeek(
   const jump = stepTo(viewing, positionMs);
   return {
     ...viewing,
-    playhead: followSeek(viewing.playhead, jump[1], nowMs),
+    playhead: applySeek(viewing.playhead, jump[1], nowMs),
     session: recordJump(viewing.session, jump, viewing.durationMs),
   };
 }

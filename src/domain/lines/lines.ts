@@ -5,7 +5,7 @@ import { isSentence } from '../subtitles/isSentence';
 import { cueId, cuesInFilmTime, type Tracks } from './tracks';
 
 /** Nothing can be said in less. Such cues carry a subtitler's credit. */
-const SHORTEST_LINE_MS = 100;
+const MIN_LINE_MS = 100;
 
 /** A row of the film's script, in film time. */
 export interface Line extends Span {
@@ -27,7 +27,7 @@ export function buildLines(tracks: Tracks, durationMs: number): Line[] {
   function add(id: string, cue: Cue, english: string, native: string): void {
     const startMs = Math.max(cue.startMs, 0);
     const endMs = Math.min(cue.endMs, durationMs);
-    if (endMs - startMs >= SHORTEST_LINE_MS && isSentence(cue.text)) {
+    if (endMs - startMs >= MIN_LINE_MS && isSentence(cue.text)) {
       lines.push({ id, startMs, endMs, english, native });
     }
   }

@@ -1,13 +1,13 @@
 import type { Span } from '../span';
 
 /** At 2x this is 40 ms of film, so a tick always falls in the return window. */
-export const LOOP_TICK_MS = 20;
+export const LOOP_UPDATE_MS = 20;
 const RETURN_WINDOW_MS = 50;
 /** Covers the film's clock running a little ahead of ours. */
 const CLOCK_SLACK_MS = 30;
 /** How long a seek may take to land. After that, a tick is believed wherever it is. */
-const PATIENCE_MS = 500;
-const FAR_MS = 1000;
+const SEEK_TIMEOUT_MS = 500;
+const JUMP_THRESHOLD_MS = 1000;
 
 export interface Loop extends Span {
   speed: number;
@@ -32,7 +32,8 @@ export function isPassOver(
 ): boolean {
   return (
     positionMs >= loop.endMs - RETURN_WINDOW_MS &&
-    reachableMs(loop, nowMs) >= Math.min(positionMs, loop.endMs + PATIENCE_MS)
+    reachableMs(loop, nowMs) >=
+      Math.min(positionMs, loop.endMs + SEEK_TIMEOUT_MS)
   );
 }
 
@@ -42,10 +43,10 @@ export function jumpOutOf(
   positionMs: number,
   nowMs: number,
 ): 1 | -1 | null {
-  if (nowMs - loop.passStartedAtMs < PATIENCE_MS) return null;
-  if (positionMs < loop.startMs - FAR_MS) return -1;
+  if (nowMs - loop.passStartedAtMs < SEEK_TIMEOUT_MS) return null;
+  if (positionMs < loop.startMs - JUMP_THRESHOLD_MS) return -1;
   const furthestMs = Math.max(loop.endMs, reachableMs(loop, nowMs));
-  return positionMs > furthestMs + FAR_MS ? 1 : null;
+  return positionMs > furthestMs + JUMP_THRESHOLD_MS ? 1 : null;
 }
 
 function reachableMs(loop: Loop, nowMs: number): number {

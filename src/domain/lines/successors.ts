@@ -5,7 +5,7 @@ import { furthest, masteryOf, type Masteries } from './mastery';
 import { cueId, cuesInFilmTime, type Tracks } from './tracks';
 import type { Trim } from './trim';
 
-const LEAST_SAME_SHARE = 0.2;
+const MIN_SAME_SHARE = 0.2;
 
 export interface LineWork {
   masteries: Masteries;
@@ -54,7 +54,7 @@ export function findSuccessors(
 /** Lines that match only by time are more likely another film's than a new wording. */
 export function seemsAnotherFilm(successors: Successors): boolean {
   const same = [...successors.values()].filter(line => line.hasSameWords);
-  return same.length < successors.size * LEAST_SAME_SHARE;
+  return same.length < successors.size * MIN_SAME_SHARE;
 }
 
 /** A trim corrects a cue's edges, so it passes only to a line with the same ones. */

@@ -21,7 +21,7 @@ export function textAt(cues: Cue[], positionMs: number): string {
 }
 
 /** The span at this time, or else the closer of the two around it. */
-export function spanNearest<T extends Span>(
+export function nearestSpan<T extends Span>(
   spans: T[],
   positionMs: number,
 ): T | undefined {
@@ -32,7 +32,7 @@ export function spanNearest<T extends Span>(
 }
 
 /** The next span to start, or the one before whatever is being said now. */
-export function spanBeside<T extends Span>(
+export function adjacentSpan<T extends Span>(
   spans: T[],
   positionMs: number,
   direction: 1 | -1,
@@ -44,7 +44,7 @@ export function spanBeside<T extends Span>(
 }
 
 /** The nearest item before or after an index that passes a test. */
-export function nearestBeside<T>(
+export function findAdjacent<T>(
   items: T[],
   index: number,
   direction: 1 | -1,

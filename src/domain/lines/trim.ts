@@ -2,7 +2,7 @@ import { clamp } from '../../utils/clamp';
 import { lengthOf, type Span } from '../span';
 
 export const TRIM_STEP_MS = 50;
-const SHORTEST_LOOP_MS = 200;
+const MIN_LOOP_MS = 200;
 const MAX_TRIM_MS = 2000;
 
 export type Edge = keyof Span;
@@ -18,11 +18,11 @@ export function applyTrim(line: Span, trim: Trim, durationMs: number): Span {
   const startMs = clamp(
     line.startMs + trim.startMs,
     0,
-    durationMs - SHORTEST_LOOP_MS,
+    durationMs - MIN_LOOP_MS,
   );
   const endMs = clamp(
     line.endMs + trim.endMs,
-    startMs + SHORTEST_LOOP_MS,
+    startMs + MIN_LOOP_MS,
     durationMs,
   );
   return { startMs, endMs };
@@ -35,7 +35,7 @@ export function moveEdge(
   move: { edge: Edge; toMs: number },
   durationMs: number,
 ): Trim {
-  const spareMs = Math.max(0, lengthOf(line) - SHORTEST_LOOP_MS);
+  const spareMs = Math.max(0, lengthOf(line) - MIN_LOOP_MS);
   const [earliestMs, latestMs] =
     move.edge === 'startMs'
       ? [-line.startMs, trim.endMs + spareMs]
@@ -58,5 +58,5 @@ export function phraseBetween(
     startMs: Math.round(Math.max(Math.min(aMs, bMs), line.startMs)),
     endMs: Math.round(Math.min(Math.max(aMs, bMs), line.endMs)),
   };
-  return lengthOf(phrase) >= SHORTEST_LOOP_MS ? phrase : null;
+  return lengthOf(phrase) >= MIN_LOOP_MS ? phrase : null;
 }

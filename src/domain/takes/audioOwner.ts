@@ -26,15 +26,15 @@ const NEXT_OWNERS: Record<AudioOwner, AudioOwner[]> = {
   closingMic: ['nobody'],
 };
 
-export function canHandOver(from: AudioOwner, to: AudioOwner): boolean {
+export function canTransition(from: AudioOwner, to: AudioOwner): boolean {
   return NEXT_OWNERS[from].includes(to);
 }
 
 /** Whether a take has been asked for and not yet stopped. */
-export function isTaking(owner: AudioOwner): boolean {
-  return canHandOver(owner, 'closingMic');
+export function isRecording(owner: AudioOwner): boolean {
+  return canTransition(owner, 'closingMic');
 }
 
 export function canPlay(owner: AudioOwner): boolean {
-  return canHandOver(owner, 'original');
+  return canTransition(owner, 'original');
 }

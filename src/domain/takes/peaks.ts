@@ -7,20 +7,20 @@ export const PEAK_MS = 50;
 /** Beginners pause mid-line, so only a long silence ends a take. */
 const ENDING_SILENCE_MS = 4000;
 /** About -42 dB: under a soft voice at arm's length, over a quiet room. */
-const QUIETEST_VOICE = 0.008;
+const MIN_VOICE_LEVEL = 0.008;
 /** This loud is a voice even in a held take with no quiet moment to compare it to. */
-const SURE_VOICE = 0.08;
-const VOICE_OVER_ROOM = 3;
-const ROOM_SHARE = 0.1;
+const CERTAIN_VOICE_LEVEL = 0.08;
+const VOICE_TO_NOISE_RATIO = 3;
+const NOISE_QUANTILE = 0.1;
 /** Longer than the knock of a finger on the glass. */
-const SHORTEST_VOICE_PEAKS = 3;
+const MIN_VOICE_PEAKS = 3;
 
 /** Where the voice starts and ends, or null for silence or a stray tap. */
 export function voiceInPeaks(peaks: number[]): Span | null {
   const threshold = clamp(
-    roomLevel(peaks) * VOICE_OVER_ROOM,
-    QUIETEST_VOICE,
-    SURE_VOICE,
+    noiseFloor(peaks) * VOICE_TO_NOISE_RATIO,
+    MIN_VOICE_LEVEL,
+    CERTAIN_VOICE_LEVEL,
   );
   let startMs: number | null = null;
   let endMs = 0;
@@ -28,7 +28,7 @@ export function voiceInPeaks(peaks: number[]): Span | null {
 
   for (const [index, peak] of peaks.entries()) {
     loudCount = peak >= threshold ? loudCount + 1 : 0;
-    if (loudCount < SHORTEST_VOICE_PEAKS) continue;
+    if (loudCount < MIN_VOICE_PEAKS) continue;
     endMs = (index + 1) * PEAK_MS;
     startMs ??= endMs - loudCount * PEAK_MS;
   }
@@ -41,7 +41,7 @@ export function hasFallenSilent(peaks: number[]): boolean {
 }
 
 // A microphone that is still waking up reports zeros, which are not the room.
-function roomLevel(peaks: number[]): number {
+function noiseFloor(peaks: number[]): number {
   const heard = peaks.filter(peak => peak > 0).sort((a, b) => a - b);
-  return heard[Math.floor(heard.length * ROOM_SHARE)] ?? 0;
+  return heard[Math.floor(heard.length * NOISE_QUANTILE)] ?? 0;
 }

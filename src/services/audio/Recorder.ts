@@ -1,4 +1,4 @@
-import type { OutsideFile } from '../files/FileStore';
+import type { ExternalFile } from '../files/FileStore';
 
 export interface RecorderListener {
   /** The loudness from 0 to 1 (amplitude, not dB), once for every `PEAK_MS` recorded. */
@@ -9,7 +9,7 @@ export interface RecorderListener {
 
 export interface RecordedSound {
   /** Temporary, and named with the right extension. */
-  file: OutsideFile;
+  file: ExternalFile;
   durationMs: number;
 }
 

@@ -7,9 +7,9 @@ import {
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import type { OutsideFile } from '../files/FileStore';
+import type { ExternalFile } from '../files/FileStore';
 import { setAudioMode } from './audioMode';
-import { followRecording, type Recording } from './followRecording';
+import { monitorRecording, type Recording } from './monitorRecording';
 import type { RecordedSound, Recorder, RecorderListener } from './Recorder';
 
 const AAC = RecordingPresets.HIGH_QUALITY;
@@ -22,7 +22,7 @@ const OPTIONS: RecordingOptions = {
 
 /** The files that expo-audio records into. */
 export interface RecordingFiles {
-  describe(uri: string): Promise<OutsideFile>;
+  describe(uri: string): Promise<ExternalFile>;
   /** Never throws. */
   remove(uri: string): void;
 }
@@ -55,7 +55,7 @@ export function createExpoRecorder(
     native.record();
     // iOS does not throw when it is refused the microphone.
     if (!native.isRecording) throw new Error('The microphone is in use.');
-    attempt.recording = followRecording(native, listener);
+    attempt.recording = monitorRecording(native, listener);
   }
 
   async function finish(): Promise<RecordedSound | null> {

@@ -2,10 +2,10 @@ import type { RecorderState } from 'expo-audio';
 
 import { PEAK_MS } from '../../domain/takes/peaks';
 
-type Reading = Pick<RecorderState, 'durationMillis' | 'metering'>;
+type MeterSample = Pick<RecorderState, 'durationMillis' | 'metering'>;
 
 interface PeakMeter {
-  add(reading: Reading): void;
+  add(sample: MeterSample): void;
   recordedMs(): number;
 }
 

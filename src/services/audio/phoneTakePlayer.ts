@@ -5,7 +5,7 @@ import type { TakePlayer } from './TakePlayer';
 
 /** iOS has no event for the start of playback: it shows in the next status. */
 const STATUS_INTERVAL_MS = 50;
-const START_LIMIT_MS = 5000;
+const START_TIMEOUT_MS = 5000;
 
 export function createPhoneTakePlayer(): TakePlayer {
   let playback: AbortController | undefined;
@@ -56,7 +56,7 @@ function playUntilOver(
     stopped.addEventListener('abort', () => resolve());
     startTimer = setTimeout(() => {
       if (!hasStarted) reject(new Error('The take did not start.'));
-    }, START_LIMIT_MS);
+    }, START_TIMEOUT_MS);
 
     player.addListener('playbackStatusUpdate', status => {
       // iOS also says "not playing" while it waits for data.

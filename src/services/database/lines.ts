@@ -30,7 +30,7 @@ export async function updateLine(
 }
 
 /** Hands takes and notes on to each line's successor, and sets the successors' mastery and trims. */
-export async function handOnLineWork(
+export async function moveLineWork(
   db: Db,
   successors: Successors,
   { masteries, trims }: LineWork,

@@ -29,10 +29,10 @@ export async function openRepository(
     { casing: 'snake_case' },
   );
   // On one connection, a stray statement would join whatever transaction is open.
-  const inTurn = createQueue();
+  const enqueue = createQueue();
 
   return {
-    read: query => inTurn(() => query(db)),
-    write: change => inTurn(() => db.transaction(change)),
+    read: query => enqueue(() => query(db)),
+    write: change => enqueue(() => db.transaction(change)),
   };
 }

@@ -1,5 +1,5 @@
 /** A file outside the app's storage: one the learner picked, or a fresh take. */
-export interface OutsideFile {
+export interface ExternalFile {
   uri: string;
   name: string;
   /** Some Android providers do not say. */
@@ -18,17 +18,17 @@ export interface OpenFile {
 /** The app's storage. Paths are relative, since iOS moves the folder on updates. */
 export interface FileStore {
   /** Opens the system's file picker. Resolves to null if the learner cancels. */
-  pick(): Promise<OutsideFile | null>;
+  pick(): Promise<ExternalFile | null>;
   /** Reads from the file's start, stopping at `maxBytes` or at its end. */
-  readOutside(file: OutsideFile, maxBytes: number): Promise<Uint8Array>;
+  readExternal(file: ExternalFile, maxBytes: number): Promise<Uint8Array>;
   /** Moves a temporary file in, or copies any other. A failure leaves nothing at `path`. */
-  bringIn(
-    file: OutsideFile,
+  importFile(
+    file: ExternalFile,
     path: string,
     onProgress?: (copiedBytes: number) => void,
   ): Promise<void>;
   /** Deletes a temporary file, if it is still there, and leaves any other alone. Never rejects. */
-  discard(file: OutsideFile): Promise<void>;
+  discard(file: ExternalFile): Promise<void>;
 
   write(path: string, bytes: Uint8Array): Promise<void>;
   read(path: string): Promise<Uint8Array>;

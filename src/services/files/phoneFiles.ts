@@ -32,7 +32,7 @@ export const phoneFiles: FileStore = {
     };
   },
 
-  async readOutside({ uri, sizeBytes }, maxBytes) {
+  async readExternal({ uri, sizeBytes }, maxBytes) {
     const source = new File(uri);
     // Some Android providers only stream, which suits bytes() but not a handle.
     if (sizeBytes && sizeBytes <= maxBytes) return source.bytes();
@@ -45,7 +45,7 @@ export const phoneFiles: FileStore = {
     }
   },
 
-  async bringIn(file, path, onProgress) {
+  async importFile(file, path, onProgress) {
     const source = new File(file.uri);
     const target = fileAt(path);
     // A copy reports no progress, but it writes straight to its target.
@@ -112,7 +112,7 @@ export const phoneFiles: FileStore = {
   },
 
   async remove(path) {
-    deleteIfThere(entryAt(path));
+    deleteIfExists(entryAt(path));
   },
 
   // Paths.availableDiskSpace omits what iOS can purge and counts what Android reserves.
@@ -126,7 +126,7 @@ async function replace(
   fill: () => Promise<void>,
 ): Promise<void> {
   target.parentDirectory.create({ intermediates: true, idempotent: true });
-  deleteIfThere(target);
+  deleteIfExists(target);
 
   try {
     await fill();
@@ -134,7 +134,7 @@ async function replace(
       throw new Error(`Wrote ${target.size} of ${expectedBytes} bytes.`);
     }
   } catch (error) {
-    deleteIfThere(target);
+    deleteIfExists(target);
     throw error;
   }
 }
@@ -157,6 +157,6 @@ function sizeOfEntry(entry: File | Directory): number {
   return entry.size ?? 0;
 }
 
-function deleteIfThere(entry: File | Directory): void {
+function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }

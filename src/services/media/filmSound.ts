@@ -9,12 +9,12 @@ import {
 } from 'mediabunny';
 
 import { overlapOf, type Span } from '../../domain/span';
-import { createPacer } from '../../utils/createPacer';
+import { createYielder } from '../../utils/createYielder';
 import type { OpenFile } from '../files/FileStore';
 import { openInput } from './openInput';
 
 /** Each packet leans on those before it, so a decoder needs a run-up. */
-const RUN_UP_MS = 150;
+const PRE_ROLL_MS = 150;
 
 export interface SoundClip {
   /** A whole M4A file. */
@@ -51,9 +51,9 @@ export function openFilmSound(file: OpenFile): FilmSound {
     },
 
     async cut(trackIndex, span) {
-      const pace = createPacer();
+      const yieldIfBusy = createYielder();
       const track = await trackAt(trackIndex);
-      const packets = await readPackets(track, span, pace);
+      const packets = await readPackets(track, span, yieldIfBusy);
       const [first] = packets;
       const hasSound = packets.some(
         packet => overlapOf(spanOf(packet), span) > 0,
@@ -61,7 +61,7 @@ export function openFilmSound(file: OpenFile): FilmSound {
       if (!first || !hasSound) return null;
 
       return {
-        bytes: await writeM4a(track, packets, first.timestamp, pace),
+        bytes: await writeM4a(track, packets, first.timestamp, yieldIfBusy),
         startMs: spanOf(first).startMs,
       };
     },
@@ -76,17 +76,17 @@ export function openFilmSound(file: OpenFile): FilmSound {
 async function readPackets(
   track: InputAudioTrack,
   span: Span,
-  pace: () => Promise<void>,
+  yieldIfBusy: () => Promise<void>,
 ): Promise<EncodedPacket[]> {
   const sink = new EncodedPacketSink(track);
   const packets: EncodedPacket[] = [];
   let packet =
-    (await sink.getPacket((span.startMs - RUN_UP_MS) / 1000)) ??
+    (await sink.getPacket((span.startMs - PRE_ROLL_MS) / 1000)) ??
     (await sink.getFirstPacket());
 
   while (packet && spanOf(packet).startMs < span.endMs) {
     packets.push(packet);
-    await pace();
+    await yieldIfBusy();
     packet = await sink.getNextPacket(packet);
   }
 
@@ -100,7 +100,7 @@ async function writeM4a(
   track: InputAudioTrack,
   packets: EncodedPacket[],
   startSeconds: number,
-  pace: () => Promise<void>,
+  yieldIfBusy: () => Promise<void>,
 ): Promise<Uint8Array> {
   const codec = await track.getCodec();
   const decoderConfig = await track.getDecoderConfig();
@@ -118,7 +118,7 @@ async function writeM4a(
     // A clip that starts at 0 has no edit list, so no decoder trims or pads it.
     const timestamp = packet.timestamp - startSeconds;
     await source.add(packet.clone({ timestamp }), { decoderConfig });
-    await pace();
+    await yieldIfBusy();
   }
   await output.finalize();
 

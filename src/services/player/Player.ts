@@ -11,13 +11,13 @@ export interface PlayerSource {
 }
 
 /** `buffering` is a halt that ends by itself, as after a seek on Android. */
-export type PlayerMotion = 'playing' | 'buffering' | 'paused';
+export type PlayerState = 'playing' | 'buffering' | 'paused';
 
 /** There is no event for a seek, whoever made it. */
 export type PlayerEvent =
   | { type: 'loaded'; audioTracks: AudioTrack[] }
-  | { type: 'tick'; positionMs: number }
-  | { type: 'motion'; motion: PlayerMotion }
+  | { type: 'timeUpdate'; positionMs: number }
+  | { type: 'stateChange'; state: PlayerState }
   | { type: 'ended' }
   | { type: 'failed' }
   | { type: 'lineButton'; direction: 1 | -1 };
@@ -25,7 +25,7 @@ export type PlayerEvent =
 /** Plays one film at a time. It lives outside React and outlasts its screens. */
 export interface Player {
   /** Draws the picture, filling its parent. Mount one at a time. */
-  Picture: ComponentType;
+  VideoView: ComponentType;
   /** Answers with one `loaded` (paused at 0) or with `failed`. */
   load(source: PlayerSource, onEvent: (event: PlayerEvent) => void): void;
   /** Stops, lets go of the file and sends no more events. */
@@ -33,14 +33,14 @@ export interface Player {
   play(): void;
   pause(): void;
   /** Pauses, and resolves once the microphone can safely take over. */
-  giveUpAudio(): Promise<void>;
+  releaseAudio(): Promise<void>;
   /** Returns before the seek happens, so stale ticks may follow. */
   seekTo(positionMs: number): void;
   /** Where the film is now, without waiting for the next tick. */
   readPositionMs(): number;
   /** Keeps the pitch, and never starts playback. */
   setSpeed(speed: number): void;
-  setTickInterval(intervalMs: number): void;
+  setUpdateInterval(intervalMs: number): void;
   selectAudioTrack(id: string): void;
   /** Plays on behind the lock screen, with these buttons. `null` turns that off. */
   setBackgroundPlay(buttons: LockScreenButtons | null): void;

@@ -1,6 +1,6 @@
 import { createVideoPlayer } from 'expo-video';
 
-const OPEN_LIMIT_MS = 30_000;
+const OPEN_TIMEOUT_MS = 30_000;
 
 /** Opens the file in a spare player, which asks the phone's own decoders. */
 export async function canShowPicture(uri: string): Promise<boolean> {
@@ -8,7 +8,7 @@ export async function canShowPicture(uri: string): Promise<boolean> {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const canShow = await new Promise<boolean>(resolve => {
-    timer = setTimeout(() => resolve(false), OPEN_LIMIT_MS);
+    timer = setTimeout(() => resolve(false), OPEN_TIMEOUT_MS);
     native.addListener('sourceLoad', ({ availableVideoTracks }) =>
       resolve(availableVideoTracks.some(track => track.isSupported)),
     );

@@ -4,9 +4,9 @@ import type { Player } from './Player';
 
 /** iOS resets the audio session just after a pause, which would cut off a take. */
 const SESSION_RESET_MS = 150;
-const HALT_LIMIT_MS = 1000;
+const PAUSE_TIMEOUT_MS = 1000;
 
-type Transport = Pick<Player, 'play' | 'pause' | 'giveUpAudio' | 'setSpeed'>;
+type Transport = Pick<Player, 'play' | 'pause' | 'releaseAudio' | 'setSpeed'>;
 
 /** Starts and stops the film, at the chosen speed. */
 export function createTransport(native: VideoPlayer): Transport {
@@ -19,7 +19,7 @@ export function createTransport(native: VideoPlayer): Transport {
   // Play on the lock screen does not pass through play().
   native.addListener('playingChange', event => {
     isPlaying = event.isPlaying;
-    catchUpSpeed();
+    applyPendingSpeed();
   });
 
   function writeSpeed(): void {
@@ -27,7 +27,7 @@ export function createTransport(native: VideoPlayer): Transport {
     native.playbackRate = speed;
   }
 
-  function catchUpSpeed(): void {
+  function applyPendingSpeed(): void {
     // Our flag is the first to know of the app's pause, the player's of a call.
     if (isPlaying && speed !== writtenSpeed && native.playing) writeSpeed();
   }
@@ -43,22 +43,22 @@ export function createTransport(native: VideoPlayer): Transport {
       native.play();
     },
     pause,
-    async giveUpAudio() {
-      const halt = native.playing ? nextHalt(native) : null;
+    async releaseAudio() {
+      const paused = native.playing ? waitForPause(native) : null;
       pause();
-      await halt;
+      await paused;
       await new Promise(resolve => setTimeout(resolve, SESSION_RESET_MS));
     },
     setSpeed(newSpeed) {
       speed = newSpeed;
-      catchUpSpeed();
+      applyPendingSpeed();
     },
   };
 }
 
-function nextHalt(native: VideoPlayer): Promise<void> {
+function waitForPause(native: VideoPlayer): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, HALT_LIMIT_MS);
+    const timer = setTimeout(finish, PAUSE_TIMEOUT_MS);
     const subscription = native.addListener('playingChange', event => {
       if (!event.isPlaying) finish();
     });

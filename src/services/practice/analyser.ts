@@ -4,7 +4,7 @@ import {
   ANALYSIS_RATE,
 } from '../../domain/speech/analyseSpeech';
 import type { Speech } from '../../domain/speech/speech';
-import { createPacer } from '../../utils/createPacer';
+import { createYielder } from '../../utils/createYielder';
 import { createQueue } from '../../utils/createQueue';
 import { openFilmSound, type FilmSound } from '../media/filmSound';
 import type { Services } from '../Services';
@@ -29,7 +29,7 @@ export function createAnalyser({
   files,
   decodeAudio,
 }: Pick<Services, 'files' | 'decodeAudio'>): Analyser {
-  const inTurn = createQueue();
+  const enqueue = createQueue();
   let film: { videoPath: string; sound: FilmSound } | null = null;
 
   function closeFilm(): void {
@@ -57,21 +57,21 @@ export function createAnalyser({
 
   return {
     prepare: clip =>
-      inTurn(async () => (await soundOf(clip)).prepare(clip.trackIndex)),
+      enqueue(async () => (await soundOf(clip)).prepare(clip.trackIndex)),
     ofClip: (clip, isWanted) =>
-      inTurn(async () => (isWanted() ? analyse(await samplesOf(clip)) : null)),
+      enqueue(async () => (isWanted() ? analyse(await samplesOf(clip)) : null)),
     ofTake: async path =>
       analyse(await decodeAudio(await files.read(path), ANALYSIS_RATE)),
-    closeFilm: () => inTurn(async () => closeFilm()),
+    closeFilm: () => enqueue(async () => closeFilm()),
   };
 }
 
 async function analyse(samples: Float32Array): Promise<Speech> {
-  const giveWay = createPacer();
+  const yieldIfBusy = createYielder();
   const steps = analyseSpeechInSteps(samples);
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
-    await giveWay();
+    await yieldIfBusy();
   }
 }
 

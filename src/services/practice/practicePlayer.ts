@@ -1,6 +1,6 @@
 import type { Film } from '../../domain/films/film';
 import { trackToPlay } from '../../domain/films/trackToPlay';
-import { LOOP_TICK_MS } from '../../domain/lines/loop';
+import { LOOP_UPDATE_MS } from '../../domain/lines/loop';
 import type { Player, PlayerEvent } from '../player/Player';
 import type { Services } from '../Services';
 import { startRun, type Practice, type Run } from './startRun';
@@ -8,7 +8,7 @@ import { startRun, type Practice, type Run } from './startRun';
 /** Plays short stretches on a playhead of its own, which no lap ever hears of. */
 export interface PracticePlayer extends Pick<
   Player,
-  'Picture' | 'giveUpAudio' | 'unload' | 'release'
+  'VideoView' | 'releaseAudio' | 'unload' | 'release'
 > {
   /** Resolves when it has finished or been stopped, and rejects if the film cannot be played. */
   play(film: Film, practice: Practice): Promise<void>;
@@ -37,16 +37,16 @@ export function createPracticePlayer(services: Services): PracticePlayer {
     const uri = await files.uriOf(film.videoPath);
     if (status !== 'loading') return;
     const source = { uri, title: film.title, caption: '' };
-    player.load(source, event => follow(event, film));
+    player.load(source, event => handleEvent(event, film));
   }
 
-  function follow(event: PlayerEvent, film: Film): void {
+  function handleEvent(event: PlayerEvent, film: Film): void {
     if (event.type === 'failed') return fail();
-    if (event.type !== 'loaded') return request?.run?.follow(event);
+    if (event.type !== 'loaded') return request?.run?.handleEvent(event);
 
     const track = trackToPlay(film, event.audioTracks, device.system);
     if (track) player.selectAudioTrack(track.id);
-    player.setTickInterval(LOOP_TICK_MS);
+    player.setUpdateInterval(LOOP_UPDATE_MS);
     status = 'ready';
     runRequest();
   }
@@ -85,7 +85,7 @@ export function createPracticePlayer(services: Services): PracticePlayer {
   }
 
   return {
-    Picture: player.Picture,
+    VideoView: player.VideoView,
     play: (film, practice) =>
       new Promise((resolve, reject) => {
         endRequest();
@@ -95,9 +95,9 @@ export function createPracticePlayer(services: Services): PracticePlayer {
       }),
     stop,
     unload,
-    giveUpAudio() {
+    releaseAudio() {
       endRequest();
-      return player.giveUpAudio();
+      return player.releaseAudio();
     },
     onPosition(listener) {
       listeners.add(listener);

@@ -4,7 +4,7 @@ import { lengthOf, type Span } from '../../domain/span';
 import type { Player, PlayerEvent } from '../player/Player';
 
 /** Time to draw breath, on top of the time that the line takes to say. */
-const BREATH_MS = 1000;
+const EXTRA_GAP_MS = 1000;
 
 export interface Practice {
   span: Span;
@@ -13,12 +13,12 @@ export interface Practice {
 }
 
 export interface Run {
-  follow(event: PlayerEvent): void;
+  handleEvent(event: PlayerEvent): void;
   /** Ends the run without touching the player, which the next run may want playing. */
   abandon(): void;
 }
 
-interface Surroundings {
+interface RunOptions {
   player: Player;
   filmEndMs: number;
   nowMs(): number;
@@ -29,7 +29,7 @@ interface Surroundings {
 /** Plays a span on a loaded player, pass after pass. */
 export function startRun(
   { span, speed, repeat }: Practice,
-  { player, filmEndMs, nowMs, onPosition, onFinish }: Surroundings,
+  { player, filmEndMs, nowMs, onPosition, onFinish }: RunOptions,
 ): Run {
   let pass: Loop | null = null;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
@@ -56,7 +56,7 @@ export function startRun(
     if (repeat === 'once') return onFinish();
     pass = null;
     player.pause();
-    pauseTimer = setTimeout(startPass, lengthOf(span) / speed + BREATH_MS);
+    pauseTimer = setTimeout(startPass, lengthOf(span) / speed + EXTRA_GAP_MS);
   }
 
   // A pause reported before this pass has moved is the echo of an earlier one.
@@ -69,10 +69,10 @@ export function startRun(
   startPass();
 
   return {
-    follow(event) {
-      if (event.type === 'tick') onTick(event.positionMs);
+    handleEvent(event) {
+      if (event.type === 'timeUpdate') onTick(event.positionMs);
       if (event.type === 'ended' && pass) endPass();
-      if (event.type === 'motion' && event.motion === 'paused') onPause();
+      if (event.type === 'stateChange' && event.state === 'paused') onPause();
     },
     abandon: () => clearTimeout(pauseTimer),
   };

@@ -6,9 +6,9 @@ import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
 import { insertTracks } from '../../services/database/subtitles';
 import type { AsyncThunk } from '../store';
-import { tidyAway } from '../tidyAway';
+import { deleteFiles } from '../deleteFiles';
 import { trySaving } from '../trySaving';
-import { freshSession } from './changeFilm';
+import { createSession } from './changeFilm';
 import { tracksFromDrafts, writeDrafts } from './draftTracks';
 import { filmAdded } from './slice';
 
@@ -25,7 +25,7 @@ export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
     const { id, title, video, subtitles, nativeMatch } = draft;
     const createdAt = new Date().toISOString();
     const film = newFilm({ id, title, createdAt, ...video });
-    const session = freshSession(film);
+    const session = createSession(film);
     const { english = null, native = null } = tracksFromDrafts(subtitles, id);
     const tracks = { english, native: native && { ...native, ...nativeMatch } };
 
@@ -47,7 +47,7 @@ export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
         filmAdded({ ...entry, film: { ...film, ...subtitleIdsOf(tracks) } }),
       );
     } else {
-      await dispatch(tidyAway(pathsOnlyIn(tracks, NO_TRACKS)));
+      await dispatch(deleteFiles(pathsOnlyIn(tracks, NO_TRACKS)));
     }
     return isSaved;
   };

@@ -17,7 +17,7 @@ import { filmChanged, lapCounted, restartMarked } from './slice';
 /** Further rows that must change in the same transaction. */
 type AlsoWrite = (db: Db) => Promise<void>;
 
-export function freshSession(film: Film): LapSession {
+export function createSession(film: Film): LapSession {
   return newSession({
     id: nanoid(),
     filmId: film.id,
@@ -59,7 +59,7 @@ export function restartFilm(
 
     const changes = { ...otherChanges, lastPositionMs: 0 };
     const owesLap = earnsLap(ending, film.durationMs);
-    const session = freshSession({ ...film, ...changes });
+    const session = createSession({ ...film, ...changes });
 
     dispatch(restartMarked({ filmId, isRestarting: true }));
     const isSaved = await dispatch(

@@ -7,12 +7,12 @@ import {
 } from '../../domain/films/checkVideo';
 import type { FilmVideo } from '../../domain/films/film';
 import type { VideoProblem } from '../../domain/films/video';
-import type { OutsideFile } from '../../services/files/FileStore';
+import type { ExternalFile } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
 import { inspectVideo } from '../../services/media/inspectVideo';
 import { required } from '../../utils/required';
-import type { AsyncThunk, Tools } from '../store';
-import { tidyAway } from '../tidyAway';
+import type { AsyncThunk, Dependencies } from '../store';
+import { deleteFiles } from '../deleteFiles';
 
 /** Room for laps and takes, once the video is in. */
 const HEADROOM_BYTES = 50_000_000;
@@ -31,27 +31,27 @@ export interface ImportedVideo {
 
 /** Checks a picked video and brings it into the film's folder. A refusal leaves nothing behind. */
 export function importVideo(
-  file: OutsideFile,
+  file: ExternalFile,
   filmId: string,
   onProgress: (copiedBytes: number) => void,
 ): AsyncThunk<ImportedVideo | ImportProblem> {
-  return async (dispatch, _, tools) => {
+  return async (dispatch, _, dependencies) => {
     const path = filePath(filmId, 'video', { id: nanoid(), name: file.name });
 
-    async function bringIn(): Promise<ImportedVideo | ImportProblem> {
-      await tools.sweep;
-      const problem = await checkBeforeCopy(file, tools);
+    async function importFile(): Promise<ImportedVideo | ImportProblem> {
+      await dependencies.orphanCleanup;
+      const problem = await checkBeforeCopy(file, dependencies);
       if (problem) return problem;
-      await tools.files.bringIn(file, path, onProgress);
-      return checkCopy(path, tools);
+      await dependencies.files.importFile(file, path, onProgress);
+      return checkCopy(path, dependencies);
     }
 
-    const outcome = await bringIn().catch((): ImportProblem => ({
+    const outcome = await importFile().catch((): ImportProblem => ({
       kind: 'copyFailed',
     }));
     if (outcome.kind !== 'imported') {
-      await tools.files.discard(file);
-      await dispatch(tidyAway([path]));
+      await dependencies.files.discard(file);
+      await dispatch(deleteFiles([path]));
     }
     return outcome;
   };
@@ -59,10 +59,10 @@ export function importVideo(
 
 // Android may refuse to seek in a picked file, so only its header is read in place.
 async function checkBeforeCopy(
-  file: OutsideFile,
-  { files }: Tools,
+  file: ExternalFile,
+  { files }: Dependencies,
 ): Promise<ImportProblem | null> {
-  const header = await files.readOutside(file, HEADER_BYTES);
+  const header = await files.readExternal(file, HEADER_BYTES);
   const problem = checkHeader(file.name, header);
   if (problem) return problem;
 
@@ -73,7 +73,7 @@ async function checkBeforeCopy(
 
 async function checkCopy(
   videoPath: string,
-  { files, device, video }: Tools,
+  { files, device, video }: Dependencies,
 ): Promise<ImportedVideo | ImportProblem> {
   const copy = await files.open(videoPath);
   const facts = await inspectVideo(copy).finally(() => copy.close());

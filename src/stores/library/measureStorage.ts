@@ -1,5 +1,5 @@
 import { partFolder } from '../../services/files/paths';
-import { createPacer } from '../../utils/createPacer';
+import { createYielder } from '../../utils/createYielder';
 import type { AsyncThunk } from '../store';
 
 export interface StorageUse {
@@ -10,13 +10,13 @@ export interface StorageUse {
 export function measureStorage(): AsyncThunk<StorageUse> {
   return async (_, getState, { files }) => {
     const used = { filmBytes: 0, takeBytes: 0 };
-    const giveWay = createPacer();
+    const yieldIfBusy = createYielder();
 
     for (const filmId of Object.keys(getState().library)) {
       used.filmBytes += await files.sizeOf(partFolder(filmId, 'video'));
       used.filmBytes += await files.sizeOf(partFolder(filmId, 'subtitles'));
       used.takeBytes += await files.sizeOf(partFolder(filmId, 'takes'));
-      await giveWay();
+      await yieldIfBusy();
     }
     return used;
   };

@@ -30,7 +30,7 @@ export function pickSubtitles(): AsyncThunk<
         return { name, problem: 'tooLarge' };
       }
       // One byte over the limit shows that a file of unknown size is too large.
-      const bytes = await files.readOutside(file, MAX_SUBTITLE_BYTES + 1);
+      const bytes = await files.readExternal(file, MAX_SUBTITLE_BYTES + 1);
       const { problem, ...reading } = readSubtitles(bytes);
       return problem ? { name, problem } : { name, bytes, ...reading };
     } catch {

@@ -5,16 +5,16 @@ import { filmFolder, FILMS_FOLDER } from '../../services/files/paths';
 import { loadSettings, settingsLoaded } from '../settings';
 import type { AsyncThunk } from '../store';
 import { toastHidden } from '../toast';
-import { tidyAway } from '../tidyAway';
+import { deleteFiles } from '../deleteFiles';
 import { trySaving, tryWriting } from '../trySaving';
 import { filmDeleted } from './slice';
 
-export interface FilmWork {
+export interface DeleteCounts {
   noteCount: number;
   takeCount: number;
 }
 
-export function countFilmWork(filmId: string): AsyncThunk<FilmWork> {
+export function readDeleteCounts(filmId: string): AsyncThunk<DeleteCounts> {
   return (_, __, { repository }) =>
     repository.read(async db => ({
       noteCount: (await listNotes(db, filmId)).length,
@@ -29,22 +29,22 @@ export function removeFilm(filmId: string): AsyncThunk<boolean> {
     if (isDeleted) {
       dispatch(filmDeleted(filmId));
       dispatch(toastHidden());
-      void dispatch(tidyAway([filmFolder(filmId)]));
+      void dispatch(deleteFiles([filmFolder(filmId)]));
     }
     return isDeleted;
   };
 }
 
 export function removeEverything(): AsyncThunk<boolean> {
-  return async (dispatch, getState, tools) => {
+  return async (dispatch, getState, dependencies) => {
     for (const filmId of Object.keys(getState().library)) {
       if (!(await dispatch(removeFilm(filmId)))) return false;
     }
-    await dispatch(tidyAway([FILMS_FOLDER]));
+    await dispatch(deleteFiles([FILMS_FOLDER]));
     const isCleared = await dispatch(
-      trySaving(() => tools.preferences.clear()),
+      trySaving(() => dependencies.preferences.clear()),
     );
-    dispatch(settingsLoaded(await loadSettings(tools)));
+    dispatch(settingsLoaded(await loadSettings(dependencies)));
     return isCleared;
   };
 }

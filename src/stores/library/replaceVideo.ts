@@ -2,7 +2,7 @@ import { isSameLength, type FilmVideo } from '../../domain/films/film';
 import type { Db } from '../../services/database/repository';
 import { deleteSounds } from '../../services/database/sounds';
 import type { AsyncThunk } from '../store';
-import { tidyAway } from '../tidyAway';
+import { deleteFiles } from '../deleteFiles';
 import { changeFilm, restartFilm } from './changeFilm';
 import { selectEntry } from './selectors';
 import { videoChecked } from './slice';
@@ -14,19 +14,19 @@ export function replaceVideo(
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     const { film } = selectEntry(getState(), filmId);
-    const forgetSounds = (db: Db): Promise<void> => deleteSounds(db, filmId);
+    const clearSoundCache = (db: Db): Promise<void> => deleteSounds(db, filmId);
     const isSaved = await dispatch(
       isSameLength(film, video)
         ? changeFilm(
             filmId,
             { ...video, durationMs: film.durationMs },
-            forgetSounds,
+            clearSoundCache,
           )
-        : restartFilm(filmId, video, forgetSounds),
+        : restartFilm(filmId, video, clearSoundCache),
     );
     if (isSaved) {
       dispatch(videoChecked({ filmId, isMissing: false }));
-      await dispatch(tidyAway([film.videoPath]));
+      await dispatch(deleteFiles([film.videoPath]));
     }
     return isSaved;
   };

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { Stage } from '../../domain/laps/stages';
 import { required } from '../../utils/required';
-import type { State } from '../store';
+import type { RootState } from '../store';
 import type { LibraryEntry } from './slice';
 
 export interface FilmSummary {
@@ -16,7 +16,7 @@ export interface FilmSummary {
 
 /** The film watched last comes first. A save that changes no card gives the same list. */
 export const selectFilmSummaries = createSelector(
-  (state: State) => state.library,
+  (state: RootState) => state.library,
   (library): FilmSummary[] =>
     Object.values(library)
       .sort((a, b) => (a.film.updatedAt < b.film.updatedAt ? 1 : -1))
@@ -27,14 +27,14 @@ export const selectFilmSummaries = createSelector(
         laps,
         isVideoMissing,
       })),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areAlike } },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areEqual } },
 );
 
-export function selectEntry(state: State, filmId: string): LibraryEntry {
+export function selectEntry(state: RootState, filmId: string): LibraryEntry {
   return required(state.library[filmId], 'such film');
 }
 
-function areAlike(a: FilmSummary[], b: FilmSummary[]): boolean {
+function areEqual(a: FilmSummary[], b: FilmSummary[]): boolean {
   return (
     a.length === b.length && a.every((film, at) => shallowEqual(film, b[at]))
   );

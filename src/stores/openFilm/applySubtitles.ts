@@ -2,7 +2,7 @@ import type { Film } from '../../domain/films/film';
 import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import { carryLineWork, type LineWork } from '../../domain/lines/successors';
 import { pathsOnlyIn, tracksOnlyIn } from '../../domain/lines/tracks';
-import { handOnLineWork } from '../../services/database/lines';
+import { moveLineWork } from '../../services/database/lines';
 import type { Db } from '../../services/database/repository';
 import {
   deleteSubtitleFile,
@@ -12,7 +12,7 @@ import {
 import { changeFilm, restartFilm } from '../library/changeFilm';
 import { writeDrafts } from '../library/draftTracks';
 import type { AsyncThunk } from '../store';
-import { tidyAway } from '../tidyAway';
+import { deleteFiles } from '../deleteFiles';
 import { trySaving } from '../trySaving';
 import { loadContents } from './openFilm';
 import type { SubtitlePlan } from './planSubtitles';
@@ -20,9 +20,9 @@ import { selectFilm } from './selectors';
 
 /** Carries the plan out whole, or changes nothing. */
 export function applySubtitles(plan: SubtitlePlan): AsyncThunk<boolean> {
-  return async (dispatch, _, { files, sweep }) => {
+  return async (dispatch, _, { files, orphanCleanup }) => {
     const { drafts, before, after, droppedTakePaths } = plan;
-    await sweep;
+    await orphanCleanup;
     const isSaved =
       (await dispatch(trySaving(() => writeDrafts(files, drafts, after)))) &&
       (await dispatch(saveRows(plan)));
@@ -30,10 +30,10 @@ export function applySubtitles(plan: SubtitlePlan): AsyncThunk<boolean> {
     if (isSaved) {
       await dispatch(loadContents());
       await dispatch(
-        tidyAway([...pathsOnlyIn(before, after), ...droppedTakePaths]),
+        deleteFiles([...pathsOnlyIn(before, after), ...droppedTakePaths]),
       );
     } else {
-      await dispatch(tidyAway(pathsOnlyIn(after, before)));
+      await dispatch(deleteFiles(pathsOnlyIn(after, before)));
     }
     return isSaved;
   };
@@ -64,7 +64,7 @@ async function swapTracks(
 ): Promise<void> {
   const { before, after, successors } = plan;
   await insertTracks(db, plan);
-  await handOnLineWork(db, successors, work);
+  await moveLineWork(db, successors, work);
   if (after.native) await updateSubtitleFile(db, after.native);
   for (const { id } of tracksOnlyIn(before, after)) {
     await deleteSubtitleFile(db, id);

@@ -24,7 +24,7 @@ export interface SubtitlePlan {
   droppedMasteryCount: number;
   droppedTakePaths: string[];
   /** Notes that lose their line and become film notes. */
-  loosenedNoteCount: number;
+  detachedNoteCount: number;
 }
 
 export function planSubtitles(
@@ -40,7 +40,7 @@ export function planSubtitles(
       ...tracksFromDrafts(drafts, film.id),
       ...(removedSlot && { [removedSlot]: null }),
     });
-    const atHand = {
+    const available = {
       english: after.english !== null,
       native: after.native !== null,
     };
@@ -56,7 +56,7 @@ export function planSubtitles(
       before,
       after,
       successors,
-      resetsStage: missingForStage(film.currentStage, atHand) !== undefined,
+      resetsStage: missingForStage(film.currentStage, available) !== undefined,
       seemsAnotherFilm: seemsAnotherFilm(successors),
       droppedMasteryCount: Object.entries(masteries).filter(
         ([lineId, mastery]) => mastery !== 'new' && isDropped(lineId),
@@ -64,12 +64,12 @@ export function planSubtitles(
       droppedTakePaths: takes
         .filter(take => isDropped(take.lineId))
         .map(take => take.path),
-      loosenedNoteCount: notes.filter(note => isDropped(note.lineId)).length,
+      detachedNoteCount: notes.filter(note => isDropped(note.lineId)).length,
     };
   };
 }
 
-export function needsAsking(plan: SubtitlePlan): boolean {
+export function needsConfirmation(plan: SubtitlePlan): boolean {
   return (
     plan.seemsAnotherFilm ||
     plan.droppedMasteryCount > 0 ||

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Film } from '../../domain/films/film';
-import type { Stage, SubtitlesAtHand } from '../../domain/laps/stages';
+import type { Stage, AvailableSubtitles } from '../../domain/laps/stages';
 import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
 import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
@@ -10,37 +10,38 @@ import type { Span } from '../../domain/span';
 import { required } from '../../utils/required';
 import { selectEntry } from '../library/selectors';
 import type { LibraryEntry } from '../library/slice';
-import type { State } from '../store';
+import type { RootState } from '../store';
 
-export const selectFilmId = (state: State): string =>
+export const selectFilmId = (state: RootState): string =>
   required(state.openFilm.filmId, 'open film');
 
-export const selectOpenEntry = (state: State): LibraryEntry =>
+export const selectOpenEntry = (state: RootState): LibraryEntry =>
   selectEntry(state, selectFilmId(state));
 
-export const selectFilm = (state: State): Film => selectOpenEntry(state).film;
+export const selectFilm = (state: RootState): Film =>
+  selectOpenEntry(state).film;
 
-export const selectIsVideoMissing = (state: State): boolean =>
+export const selectIsVideoMissing = (state: RootState): boolean =>
   selectOpenEntry(state).isVideoMissing;
 
-export const selectIsRestarting = (state: State): boolean =>
+export const selectIsRestarting = (state: RootState): boolean =>
   selectOpenEntry(state).isRestarting === true;
 
-export const selectLaps = (state: State): Stage[] =>
+export const selectLaps = (state: RootState): Stage[] =>
   selectOpenEntry(state).laps;
 
-export const selectDurationMs = (state: State): number =>
+export const selectDurationMs = (state: RootState): number =>
   selectFilm(state).durationMs;
 
-export const selectSubtitlesAtHand = createSelector(
-  (state: State) => selectFilm(state).englishSubtitleId !== null,
-  (state: State) => selectFilm(state).nativeSubtitleId !== null,
-  (english, native): SubtitlesAtHand => ({ english, native }),
+export const selectAvailableSubtitles = createSelector(
+  (state: RootState) => selectFilm(state).englishSubtitleId !== null,
+  (state: RootState) => selectFilm(state).nativeSubtitleId !== null,
+  (english, native): AvailableSubtitles => ({ english, native }),
 );
 
-export const selectTracks = (state: State): Tracks => state.openFilm.tracks;
+export const selectTracks = (state: RootState): Tracks => state.openFilm.tracks;
 
-export const selectMasteries = (state: State): Masteries =>
+export const selectMasteries = (state: RootState): Masteries =>
   state.openFilm.masteries;
 
 export const selectCues = createSelector(selectTracks, tracks => ({
@@ -70,15 +71,15 @@ export const selectMasteryCounts = createSelector(
 );
 
 export const selectNotedLineIds = createSelector(
-  (state: State) => state.openFilm.notes,
+  (state: RootState) => state.openFilm.notes,
   notes => new Set(notes.map(note => note.lineId)),
 );
 
-export function selectTrim(state: State, line: Line): Trim {
+export function selectTrim(state: RootState, line: Line): Trim {
   return state.openFilm.trims[line.id] ?? NO_TRIM;
 }
 
 /** The stretch of film that a line's loop plays. */
-export function selectLineSpan(state: State, line: Line): Span {
+export function selectLineSpan(state: RootState, line: Line): Span {
   return applyTrim(line, selectTrim(state, line), selectDurationMs(state));
 }

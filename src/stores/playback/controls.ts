@@ -7,7 +7,7 @@ import {
   isBackFromSkip,
   opensNextLap,
 } from '../../domain/laps/viewing';
-import { spanBeside } from '../../domain/lines/timeline';
+import { adjacentSpan } from '../../domain/lines/timeline';
 import { selectLines } from '../openFilm/selectors';
 import type { Thunk } from '../store';
 import { startNextLap } from './lapPlayer';
@@ -19,7 +19,7 @@ import {
   selectPlayback,
   selectViewing,
 } from './selectors';
-import { catchUp, cuePlayer, pause, play, showViewing } from './transport';
+import { catchUp, syncPlayer, pause, play, showViewing } from './transport';
 
 const SKIP_MS = 10_000;
 
@@ -44,7 +44,7 @@ export function seekLap(target: (fromMs: number) => number): Thunk {
       : sought;
 
     dispatch(showViewing(after));
-    dispatch(cuePlayer());
+    dispatch(syncPlayer());
     if (isAtEnd(after)) dispatch(pause());
     else void dispatch(saveProgress());
   };
@@ -65,7 +65,7 @@ export function stepLine(direction: 1 | -1): Thunk {
       const line = lines[selectCurrentLineIndex(getState()) + direction];
       if (line) dispatch(loopLine(line));
     } else {
-      const line = spanBeside(lines, viewing.playhead.positionMs, direction);
+      const line = adjacentSpan(lines, viewing.playhead.positionMs, direction);
       if (line) dispatch(seekLap(() => line.startMs));
     }
   };
@@ -75,7 +75,7 @@ export function undoSkip(): Thunk {
   return (dispatch, getState) => {
     dispatch(backToLap());
     dispatch(showViewing(afterUndo(selectViewing(getState()))));
-    dispatch(cuePlayer());
+    dispatch(syncPlayer());
     void dispatch(saveProgress());
   };
 }

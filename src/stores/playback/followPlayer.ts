@@ -8,27 +8,27 @@ import {
   opensNextLap,
 } from '../../domain/laps/viewing';
 import { jumpOutOf, type Loop } from '../../domain/lines/loop';
-import type { PlayerEvent, PlayerMotion } from '../../services/player/Player';
+import type { PlayerEvent, PlayerState } from '../../services/player/Player';
 import { selectFilm } from '../openFilm/selectors';
-import type { Dispatch, State, Thunk } from '../store';
+import type { AppDispatch, RootState, Thunk } from '../store';
 import { skipSeconds, stepLine, undoSkip } from './controls';
 import { playerReported, startNextLap } from './lapPlayer';
-import { followLoop } from './loop';
+import { handleLoopTimeUpdate } from './loop';
 import { saveProgress } from './saving';
 import { selectAudioTrack, selectPlayback, selectViewing } from './selectors';
 import { playbackChanged } from './slice';
 import {
   catchUp,
-  cuePlayer,
-  followLap,
+  syncPlayer,
+  handleLapTimeUpdate,
   pause,
   play,
   showViewing,
-  updatePace,
+  updatePlaybackRate,
 } from './transport';
 
 /** Runs laps and loops from the player's events alone, with no timer and no render. */
-export const followPlayer: Middleware<object, State, Dispatch> =
+export const playerMiddleware: Middleware<object, RootState, AppDispatch> =
   ({ dispatch }) =>
   next =>
   action =>
@@ -42,8 +42,8 @@ function onEvent(event: PlayerEvent): Thunk {
     if (event.type === 'failed') return dispatch(onFailure());
     if (selectPlayback(getState()).status !== 'ready') return;
 
-    if (event.type === 'tick') dispatch(onTick(event.positionMs));
-    if (event.type === 'motion') dispatch(onMotion(event.motion));
+    if (event.type === 'timeUpdate') dispatch(onTick(event.positionMs));
+    if (event.type === 'stateChange') dispatch(onMotion(event.state));
     if (event.type === 'ended') dispatch(onEnd());
     if (event.type === 'lineButton') dispatch(stepLine(event.direction));
   };
@@ -59,7 +59,7 @@ function onLoad(tracks: AudioTrack[]): Thunk {
 
     const track = selectAudioTrack(getState());
     if (track) lapPlayer.selectAudioTrack(track.id);
-    dispatch(cuePlayer());
+    dispatch(syncPlayer());
     if (selectPlayback(getState()).isPlaying) lapPlayer.play();
   };
 }
@@ -76,7 +76,7 @@ function onTick(positionMs: number): Thunk {
     const { loop, viewing: before } = selectPlayback(getState());
     if (loop) return dispatch(onLoopTick(loop, positionMs));
 
-    dispatch(followLap(positionMs));
+    dispatch(handleLapTimeUpdate(positionMs));
     const after = selectViewing(getState());
     // The lock screen has no Undo, so going back there stands for it.
     if (isBackFromSkip(after)) dispatch(undoSkip());
@@ -92,16 +92,18 @@ function onLoopTick(loop: Loop, positionMs: number): Thunk {
       selectPlayback(getState()).isAudioOnly &&
       jumpOutOf(loop, positionMs, nowMs) &&
       jumpOutOf(loop, lapPlayer.readPositionMs(), nowMs);
-    dispatch(direction ? skipSeconds(direction) : followLoop(positionMs));
+    dispatch(
+      direction ? skipSeconds(direction) : handleLoopTimeUpdate(positionMs),
+    );
   };
 }
 
-function onMotion(motion: PlayerMotion): Thunk {
+function onMotion(state: PlayerState): Thunk {
   return (dispatch, getState) => {
     const wasPlaying = selectPlayback(getState()).isPlaying;
-    const isPlaying = motion !== 'paused';
-    dispatch(playbackChanged({ isPlaying, isMoving: motion === 'playing' }));
-    dispatch(updatePace());
+    const isPlaying = state !== 'paused';
+    dispatch(playbackChanged({ isPlaying, isMoving: state === 'playing' }));
+    dispatch(updatePlaybackRate());
     // The lock screen, a call or the headphones paused it.
     if (wasPlaying && !isPlaying) void dispatch(saveProgress());
   };
@@ -111,7 +113,7 @@ function onEnd(): Thunk {
   return (dispatch, getState) => {
     const { loop } = selectPlayback(getState());
     if (loop) {
-      dispatch(followLoop(loop.endMs));
+      dispatch(handleLoopTimeUpdate(loop.endMs));
       return dispatch(play());
     }
     dispatch(catchUp());

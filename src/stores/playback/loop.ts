@@ -1,12 +1,12 @@
 import { isAtEnd } from '../../domain/laps/viewing';
 import type { Line } from '../../domain/lines/lines';
 import { isPassOver, newLoop, nextPass } from '../../domain/lines/loop';
-import { spanNearest } from '../../domain/lines/timeline';
+import { nearestSpan } from '../../domain/lines/timeline';
 import { selectLines, selectLineSpan } from '../openFilm/selectors';
 import type { Thunk } from '../store';
 import { selectPlayback, selectSpeed } from './selectors';
 import { playbackChanged } from './slice';
-import { catchUp, cuePlayer, pause, play } from './transport';
+import { catchUp, syncPlayer, pause, play } from './transport';
 
 export function loopLine(line: Line): Thunk {
   return (dispatch, getState) => {
@@ -21,7 +21,7 @@ export function loopLineOnScreen(): Thunk {
   return (dispatch, getState) => {
     const { loop, viewing } = selectPlayback(getState());
     const lines = selectLines(getState());
-    const line = loop?.line ?? spanNearest(lines, viewing.playhead.positionMs);
+    const line = loop?.line ?? nearestSpan(lines, viewing.playhead.positionMs);
     if (line) dispatch(loopLine(line));
   };
 }
@@ -31,11 +31,11 @@ export function cueLoop(line: Line, speed: number): Thunk {
     const span = selectLineSpan(getState(), line);
     const loop = { ...newLoop(span, speed, device.nowMs()), line };
     dispatch(playbackChanged({ loop }));
-    dispatch(cuePlayer());
+    dispatch(syncPlayer());
   };
 }
 
-export function followLoop(positionMs: number): Thunk {
+export function handleLoopTimeUpdate(positionMs: number): Thunk {
   return (dispatch, getState, { device, lapPlayer }) => {
     const { loop } = selectPlayback(getState());
     const nowMs = device.nowMs();
@@ -52,7 +52,7 @@ export function backToLap(): Thunk {
     if (!loop) return;
 
     dispatch(playbackChanged({ loop: null }));
-    dispatch(cuePlayer());
+    dispatch(syncPlayer());
     if (isAtEnd(viewing)) dispatch(pause());
   };
 }

@@ -9,7 +9,7 @@ import { playbackChanged } from './slice';
 import {
   catchUp,
   showViewing,
-  updatePace,
+  updatePlaybackRate,
   updateTickInterval,
 } from './transport';
 
@@ -20,7 +20,7 @@ export function setSpeed(speed: number): Thunk {
 
     dispatch(catchUp());
     dispatch(showViewing({ ...selectViewing(getState()), speed }));
-    dispatch(updatePace());
+    dispatch(updatePlaybackRate());
     lapPlayer.setSpeed(speed);
     void dispatch(saveProgress());
   };

@@ -12,35 +12,35 @@ import {
   selectLaps,
   selectLines,
 } from '../openFilm/selectors';
-import type { State } from '../store';
+import type { RootState } from '../store';
 import type { Playback } from './slice';
 
-export const selectPlayback = (state: State): Playback =>
+export const selectPlayback = (state: RootState): Playback =>
   required(state.playback, 'open Player');
 
-export const selectViewing = (state: State): Viewing =>
+export const selectViewing = (state: RootState): Viewing =>
   selectPlayback(state).viewing;
 
-export const selectShownViewing = (state: State): Viewing =>
+export const selectShownViewing = (state: RootState): Viewing =>
   selectPlayback(state).shown;
 
-export function selectLapNumber(state: State): number {
+export function selectLapNumber(state: RootState): number {
   const isCounted = selectViewing(state).session.status === 'counted';
   return selectLaps(state).length + (isCounted ? 0 : 1);
 }
 
-export function selectHasEnded(state: State): boolean {
+export function selectHasEnded(state: RootState): boolean {
   const { viewing, loop } = selectPlayback(state);
   return isAtEnd(viewing) && !loop;
 }
 
 /** A loop's speed is its own. */
-export function selectSpeed(state: State): number {
+export function selectSpeed(state: RootState): number {
   const { viewing, loop } = selectPlayback(state);
   return (loop ?? viewing).speed;
 }
 
-export function selectAudioTrack(state: State): AudioTrack | undefined {
+export function selectAudioTrack(state: RootState): AudioTrack | undefined {
   const { audioTracks } = selectPlayback(state);
   return chooseTrack(audioTracks, selectFilm(state).audioTrackId);
 }
@@ -48,12 +48,12 @@ export function selectAudioTrack(state: State): AudioTrack | undefined {
 // Every row asks at every change of the store, so the search is done once.
 const selectLoopIndex = createSelector(
   selectLines,
-  (state: State) => selectPlayback(state).loop?.line,
+  (state: RootState) => selectPlayback(state).loop?.line,
   (lines, line) => line && lines.indexOf(line),
 );
 
 /** The line that is looping, or else the last one to have started; -1 before the first. */
-export function selectCurrentLineIndex(state: State): number {
+export function selectCurrentLineIndex(state: RootState): number {
   const { positionMs } = selectViewing(state).playhead;
   return (
     selectLoopIndex(state) ?? lastStartedIndex(selectLines(state), positionMs)
@@ -62,7 +62,7 @@ export function selectCurrentLineIndex(state: State): number {
 
 /** Null for a track that is off. */
 export function selectSubtitle(
-  state: State,
+  state: RootState,
   slot: SubtitleSlot,
 ): string | null {
   const { viewing, loop, subtitleMode } = selectPlayback(state);

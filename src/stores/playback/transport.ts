@@ -1,6 +1,6 @@
-import { followSeek, setPace } from '../../domain/laps/playhead';
+import { applySeek, setPlaybackRate } from '../../domain/laps/playhead';
 import { afterTick, type Viewing } from '../../domain/laps/viewing';
-import { LOOP_TICK_MS } from '../../domain/lines/loop';
+import { LOOP_UPDATE_MS } from '../../domain/lines/loop';
 import type { Thunk } from '../store';
 import { saveProgress, saveWhatIsDue } from './saving';
 import { selectPlayback } from './selectors';
@@ -29,7 +29,7 @@ export function showViewing(viewing: Viewing): Thunk {
   return dispatch => dispatch(playbackChanged({ viewing, shown: viewing }));
 }
 
-export function followLap(positionMs: number): Thunk {
+export function handleLapTimeUpdate(positionMs: number): Thunk {
   return (dispatch, getState, { device }) => {
     const { viewing: before, shown } = selectPlayback(getState());
     const viewing = afterTick(before, positionMs, device.nowMs());
@@ -50,17 +50,21 @@ export function catchUp(): Thunk {
   return (dispatch, getState, { lapPlayer }) => {
     const { status, loop } = selectPlayback(getState());
     if (status === 'ready' && !loop) {
-      dispatch(followLap(lapPlayer.readPositionMs()));
+      dispatch(handleLapTimeUpdate(lapPlayer.readPositionMs()));
     }
   };
 }
 
 /** Time earns coverage only while the lap itself is moving. */
-export function updatePace(): Thunk {
+export function updatePlaybackRate(): Thunk {
   return (dispatch, getState, { device }) => {
     const { viewing, isMoving, loop } = selectPlayback(getState());
-    const pace = isMoving && !loop ? viewing.speed : 0;
-    const playhead = setPace(viewing.playhead, pace, device.nowMs());
+    const playbackRate = isMoving && !loop ? viewing.speed : 0;
+    const playhead = setPlaybackRate(
+      viewing.playhead,
+      playbackRate,
+      device.nowMs(),
+    );
     dispatch(playbackChanged({ viewing: { ...viewing, playhead } }));
   };
 }
@@ -69,18 +73,18 @@ export function updateTickInterval(): Thunk {
   return (_, getState, { lapPlayer }) => {
     const { loop, isAudioOnly } = selectPlayback(getState());
     const lapTickMs = isAudioOnly ? LISTENING_TICK_MS : WATCHING_TICK_MS;
-    lapPlayer.setTickInterval(loop ? LOOP_TICK_MS : lapTickMs);
+    lapPlayer.setUpdateInterval(loop ? LOOP_UPDATE_MS : lapTickMs);
   };
 }
 
 /** Sends the player to the start of the loop, or else to where the lap stands. */
-export function cuePlayer(): Thunk {
+export function syncPlayer(): Thunk {
   return (dispatch, getState, { device, lapPlayer }) => {
     const { status, viewing, loop } = selectPlayback(getState());
     const { positionMs } = viewing.playhead;
-    const playhead = followSeek(viewing.playhead, positionMs, device.nowMs());
+    const playhead = applySeek(viewing.playhead, positionMs, device.nowMs());
     dispatch(showViewing({ ...viewing, playhead }));
-    dispatch(updatePace());
+    dispatch(updatePlaybackRate());
     if (status !== 'ready') return;
 
     dispatch(updateTickInterval());

@@ -1,4 +1,4 @@
-import { canHandOver, type AudioOwner } from '../../domain/takes/audioOwner';
+import { canTransition, type AudioOwner } from '../../domain/takes/audioOwner';
 import type { Practice } from '../../services/practice/startRun';
 import { required } from '../../utils/required';
 import {
@@ -10,17 +10,17 @@ import type { AsyncThunk, Thunk } from '../store';
 import { toastShown } from '../toast';
 import { selectTake } from './selectors';
 import {
-  audioHandedOver,
+  audioOwnerChanged,
   optionsChanged,
-  takeSounded,
+  takePlaybackStarted,
   type ListeningOptions,
 } from './slice';
 
 /** Returns false, and changes nothing, where the state machine forbids it. */
-export function handAudioTo(owner: AudioOwner): Thunk<boolean> {
+export function setAudioOwner(owner: AudioOwner): Thunk<boolean> {
   return (dispatch, getState) => {
-    const isAllowed = canHandOver(getState().shadowing.audio, owner);
-    if (isAllowed) dispatch(audioHandedOver(owner));
+    const isAllowed = canTransition(getState().shadowing.audio, owner);
+    if (isAllowed) dispatch(audioOwnerChanged(owner));
     return isAllowed;
   };
 }
@@ -32,7 +32,7 @@ export function playOriginal(repeat?: Practice['repeat']): AsyncThunk<boolean> {
     const line = required(selectLinesById(state).get(lineId ?? ''), 'line');
 
     return dispatch(
-      takeTurn('original', () => {
+      playExclusively('original', () => {
         takePlayer.stop();
         return practicePlayer.play(selectFilm(state), {
           span: phrase ?? selectLineSpan(state, line),
@@ -50,11 +50,11 @@ export function playMine(): AsyncThunk<boolean> {
     if (!take) return false;
 
     return dispatch(
-      takeTurn('mine', async isMyTurn => {
+      playExclusively('mine', async isCurrent => {
         practicePlayer.stop();
         const uri = await files.uriOf(take.path);
-        if (!isMyTurn()) return;
-        await takePlayer.play(uri, () => dispatch(takeSounded()));
+        if (!isCurrent()) return;
+        await takePlayer.play(uri, () => dispatch(takePlaybackStarted()));
       }),
     );
   };
@@ -70,7 +70,7 @@ export function stopPlaying(): Thunk {
   return (dispatch, getState, { practicePlayer, takePlayer }) => {
     const { audio } = getState().shadowing;
     if (audio !== 'original' && audio !== 'mine') return;
-    dispatch(handAudioTo('nobody'));
+    dispatch(setAudioOwner('nobody'));
     practicePlayer.stop();
     takePlayer.stop();
   };
@@ -87,23 +87,24 @@ export function changeOptions(changes: Partial<ListeningOptions>): Thunk {
 }
 
 /** Resolves to whether the sound ended with nobody having taken the audio from it. */
-function takeTurn(
+function playExclusively(
   owner: 'original' | 'mine',
-  play: (isMyTurn: () => boolean) => Promise<void>,
+  play: (isCurrent: () => boolean) => Promise<void>,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
-    if (!dispatch(handAudioTo(owner))) return false;
-    const { turn } = getState().shadowing;
-    const isMyTurn = (): boolean => getState().shadowing.turn === turn;
+    if (!dispatch(setAudioOwner(owner))) return false;
+    const { requestId } = getState().shadowing;
+    const isCurrent = (): boolean =>
+      getState().shadowing.requestId === requestId;
 
     try {
-      await play(isMyTurn);
-      return isMyTurn();
+      await play(isCurrent);
+      return isCurrent();
     } catch {
       dispatch(toastShown({ kind: 'playFailed' }));
       return false;
     } finally {
-      if (isMyTurn()) dispatch(handAudioTo('nobody'));
+      if (isCurrent()) dispatch(setAudioOwner('nobody'));
     }
   };
 }

@@ -8,25 +8,25 @@ import { required } from '../../utils/required';
 import { selectFilmId } from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
 import { toastShown } from '../toast';
-import { handAudioTo } from './listening';
-import { micAnswered, peakHeard } from './slice';
-import { keepTake } from './takes';
+import { setAudioOwner } from './listening';
+import { micAnswered, peakRecorded } from './slice';
+import { saveTake } from './takes';
 
 export function startRecording(): AsyncThunk {
   return async (dispatch, _, { files, recorder }) => {
-    if (!dispatch(handAudioTo('askingForMic'))) return;
+    if (!dispatch(setAudioOwner('askingForMic'))) return;
 
     try {
       const isOpen = await dispatch(openMic());
-      if (isOpen && dispatch(handAudioTo('recording'))) return;
+      if (isOpen && dispatch(setAudioOwner('recording'))) return;
       // The learner stopped or left while the microphone was opening.
       const unwanted = isOpen && (await recorder.stop());
       if (unwanted) await files.discard(unwanted.file);
     } catch {
       dispatch(toastShown({ kind: 'micFailed' }));
     }
-    dispatch(handAudioTo('closingMic'));
-    dispatch(handAudioTo('nobody'));
+    dispatch(setAudioOwner('closingMic'));
+    dispatch(setAudioOwner('nobody'));
   };
 }
 
@@ -34,7 +34,7 @@ export function stopRecording(): AsyncThunk {
   return async (dispatch, getState, { files, recorder }) => {
     const { audio, livePeaks: peaks, lineId } = getState().shadowing;
     // Before the microphone is open, this hand-over is all it takes: startRecording backs out.
-    if (!dispatch(handAudioTo('closingMic')) || audio !== 'recording') return;
+    if (!dispatch(setAudioOwner('closingMic')) || audio !== 'recording') return;
 
     const filmId = selectFilmId(getState());
     const sound = await recorder.stop();
@@ -42,10 +42,10 @@ export function stopRecording(): AsyncThunk {
     else if (!sound) dispatch(toastShown({ kind: 'takeNotSaved' }));
     else {
       const place = { filmId, lineId: required(lineId, 'line') };
-      await dispatch(keepTake({ ...sound, ...place, peaks }));
+      await dispatch(saveTake({ ...sound, ...place, peaks }));
     }
     if (sound) await files.discard(sound.file);
-    dispatch(handAudioTo('nobody'));
+    dispatch(setAudioOwner('nobody'));
   };
 }
 
@@ -56,25 +56,25 @@ function openMic(): AsyncThunk<boolean> {
     { practicePlayer, recorder, takePlayer },
   ) => {
     takePlayer.stop();
-    const audioFreed = practicePlayer.giveUpAudio();
+    const audioFreed = practicePlayer.releaseAudio();
     const isAllowed = await recorder.requestPermission();
     dispatch(micAnswered(isAllowed));
-    if (!isAllowed || !dispatch(handAudioTo('openingMic'))) return false;
+    if (!isAllowed || !dispatch(setAudioOwner('openingMic'))) return false;
 
     await audioFreed;
     if (getState().shadowing.audio !== 'openingMic') return false;
     await recorder.start({
-      onPeak: peak => dispatch(followPeak(peak)),
+      onPeak: peak => dispatch(handlePeak(peak)),
       onInterrupted: () => void dispatch(stopRecording()),
     });
     return true;
   };
 }
 
-function followPeak(peak: number): Thunk {
+function handlePeak(peak: number): Thunk {
   return (dispatch, getState) => {
     if (getState().shadowing.audio !== 'recording') return;
-    dispatch(peakHeard(peak));
+    dispatch(peakRecorded(peak));
 
     const { livePeaks, isRecordHeld } = getState().shadowing;
     const isAtLimit = livePeaks.length * PEAK_MS >= MAX_TAKE_MS;

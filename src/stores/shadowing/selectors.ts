@@ -6,7 +6,7 @@ import type { Speech } from '../../domain/speech/speech';
 import { MAX_TAKE_MS, type Take } from '../../domain/takes/take';
 import type { FilmClip } from '../../services/practice/analyser';
 import { selectOpenEntry } from '../openFilm/selectors';
-import type { State } from '../store';
+import type { RootState } from '../store';
 
 type NoClip = 'videoMissing' | 'noSound' | 'undecodable' | 'tooLong';
 export type Sound = Speech | NoClip | 'loading' | 'failed';
@@ -16,7 +16,7 @@ export function clipKey({ trackIndex, startMs, endMs }: FilmClip): string {
 }
 
 export function selectClip(
-  state: State,
+  state: RootState,
   { startMs, endMs }: Span,
   system: PhoneSystem,
 ): FilmClip | NoClip {
@@ -32,7 +32,7 @@ export function selectClip(
 }
 
 export function selectSound(
-  state: State,
+  state: RootState,
   span: Span,
   system: PhoneSystem,
 ): Sound {
@@ -41,14 +41,14 @@ export function selectSound(
   return state.shadowing.sounds[clipKey(clip)] ?? 'loading';
 }
 
-export function selectTake(state: State): Take | undefined {
+export function selectTake(state: RootState): Take | undefined {
   const { takes, chosenTakeId } = state.shadowing;
   return takes?.find(take => take.id === chosenTakeId) ?? takes?.at(-1);
 }
 
 /** Null unless the microphone is on, or its take is still being put away. */
-export function selectLivePeaks(state: State): number[] | null {
+export function selectLivePeaks(state: RootState): number[] | null {
   const { audio, livePeaks } = state.shadowing;
-  const isPuttingAway = audio === 'closingMic' && livePeaks.length > 0;
-  return audio === 'recording' || isPuttingAway ? livePeaks : null;
+  const isSaving = audio === 'closingMic' && livePeaks.length > 0;
+  return audio === 'recording' || isSaving ? livePeaks : null;
 }

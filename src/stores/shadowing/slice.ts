@@ -19,14 +19,14 @@ interface Shadowing extends ListeningOptions {
   lineId: string | null;
   audio: AudioOwner;
   /** Goes up at each hand-over, so that work which was overtaken can tell. */
-  turn: number;
+  requestId: number;
   /** The line's takes, oldest first. Null while they load. */
   takes: Take[] | null;
   /** Null for the newest. */
   chosenTakeId: string | null;
   unreadableTakeIds: string[];
   /** True once a playing take can be heard, which is when its playhead starts. */
-  isTakeSounding: boolean;
+  isTakePlaying: boolean;
   livePeaks: number[];
   isRecordHeld: boolean;
   isMicDenied: boolean;
@@ -41,11 +41,11 @@ const INITIAL: Shadowing = {
   phrase: null,
   lineId: null,
   audio: 'nobody',
-  turn: 0,
+  requestId: 0,
   takes: null,
   chosenTakeId: null,
   unreadableTakeIds: [],
-  isTakeSounding: false,
+  isTakePlaying: false,
   livePeaks: [],
   isRecordHeld: false,
   isMicDenied: false,
@@ -71,16 +71,19 @@ export const shadowingSlice = createSlice({
     ) {
       Object.assign(shadowing, payload);
     },
-    audioHandedOver(shadowing, { payload: owner }: PayloadAction<AudioOwner>) {
+    audioOwnerChanged(
+      shadowing,
+      { payload: owner }: PayloadAction<AudioOwner>,
+    ) {
       shadowing.audio = owner;
-      shadowing.turn += 1;
-      shadowing.isTakeSounding = false;
+      shadowing.requestId += 1;
+      shadowing.isTakePlaying = false;
       if (owner !== 'askingForMic') return;
       shadowing.livePeaks = [];
       shadowing.isRecordHeld = false;
     },
-    takeSounded(shadowing) {
-      shadowing.isTakeSounding = shadowing.audio === 'mine';
+    takePlaybackStarted(shadowing) {
+      shadowing.isTakePlaying = shadowing.audio === 'mine';
     },
     micAnswered(shadowing, { payload: isAllowed }: PayloadAction<boolean>) {
       shadowing.isMicDenied = !isAllowed;
@@ -88,7 +91,7 @@ export const shadowingSlice = createSlice({
     recordHeld(shadowing) {
       shadowing.isRecordHeld = true;
     },
-    peakHeard(shadowing, { payload: peak }: PayloadAction<number>) {
+    peakRecorded(shadowing, { payload: peak }: PayloadAction<number>) {
       shadowing.livePeaks.push(peak);
     },
     takesLoaded(
@@ -134,11 +137,11 @@ export const shadowingSlice = createSlice({
 export const {
   lineEntered,
   optionsChanged,
-  audioHandedOver,
-  takeSounded,
+  audioOwnerChanged,
+  takePlaybackStarted,
   micAnswered,
   recordHeld,
-  peakHeard,
+  peakRecorded,
   takesLoaded,
   takeAdded,
   takeAnalysed,

@@ -14,7 +14,7 @@ import { setMastery } from '../openFilm/lineWork';
 import { selectMasteries } from '../openFilm/selectors';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
-import { tidyAway } from '../tidyAway';
+import { deleteFiles } from '../deleteFiles';
 import { tryWriting } from '../trySaving';
 import { stopPlaying } from './listening';
 import {
@@ -38,8 +38,8 @@ export function loadTakes(lineId: string): AsyncThunk {
   };
 }
 
-export function keepTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
-  return async (dispatch, getState, { files, repository, sweep }) => {
+export function saveTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
+  return async (dispatch, getState, { files, repository, orphanCleanup }) => {
     const id = nanoid();
     const path = filePath(filmId, 'takes', { id, name: file.name });
     const createdAt = new Date().toISOString();
@@ -49,12 +49,12 @@ export function keepTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
       masteryOf(selectMasteries(getState()), take.lineId) === 'new';
 
     try {
-      await sweep;
-      await files.bringIn(file, path);
+      await orphanCleanup;
+      await files.importFile(file, path);
       await repository.write(db => insertTake(db, take));
     } catch {
       dispatch(toastShown({ kind: 'takeNotSaved' }));
-      return dispatch(tidyAway([path]));
+      return dispatch(deleteFiles([path]));
     }
     dispatch(takeAdded(take));
     void dispatch(analyseTake(take));
@@ -67,7 +67,7 @@ export function removeTake(take: Take): AsyncThunk {
     dispatch(stopPlaying());
     if (await dispatch(tryWriting(db => deleteTake(db, take.id)))) {
       dispatch(takeDeleted(take.id));
-      await dispatch(tidyAway([take.path]));
+      await dispatch(deleteFiles([take.path]));
     }
   };
 }

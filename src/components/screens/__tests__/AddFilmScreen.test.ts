@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chatter, ENGLISH, SPANISH, srt } from '../../../../test/films';
+import { numberedLines, ENGLISH, SPANISH, srt } from '../../../../test/films';
 import {
   control,
   openEmptyLibrary,
@@ -129,7 +129,7 @@ describe('the video', () => {
 
   it('is removed when the learner leaves in the middle of its copy', async () => {
     await openAddFilm();
-    slowDown('bringIn', 5000);
+    slowDown('importFile', 5000);
     await pickVideo();
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
@@ -171,7 +171,7 @@ describe('subtitles', () => {
       await pick(
         'Choose English subtitles',
         'film.srt',
-        srt(chatter(30, { word })),
+        srt(numberedLines(30, { word })),
       );
 
       expect(screen.queryByText(/doesn't seem to be in English/) !== null).toBe(
@@ -202,7 +202,7 @@ describe('subtitles', () => {
   });
 
   it('in two languages fill both slots', async () => {
-    const bilingual = chatter(30).map(([start, end, text]) => [
+    const bilingual = numberedLines(30).map(([start, end, text]) => [
       start,
       end,
       `다리가 열려 있나요?\n${text}`,
@@ -224,11 +224,11 @@ describe('subtitles', () => {
 
   it('that are 7 s late are matched to the English ones', async () => {
     await pickVideo();
-    await pick('Choose English subtitles', 'en.srt', srt(chatter(30)));
+    await pick('Choose English subtitles', 'en.srt', srt(numberedLines(30)));
     await pick(
       'Choose subtitles in my language',
       'es.srt',
-      srt(chatter(30, { word: 'Frase', lateBy: 7 })),
+      srt(numberedLines(30, { word: 'Frase', lateBy: 7 })),
     );
     expect(
       screen.getByText('Matched to the English timing.'),

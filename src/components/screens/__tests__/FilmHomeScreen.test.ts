@@ -142,7 +142,7 @@ describe('with the video missing', () => {
   });
 
   it('is still missing it after leaving in the middle of the copy', async () => {
-    slowDown('bringIn', 5000);
+    slowDown('importFile', 5000);
     await pick('Re-import video', 'again.mp4', await makeVideo());
 
     await tap('Back');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chatter, srt } from '../../../../test/films';
+import { numberedLines, srt } from '../../../../test/films';
 import {
   addNote,
   choose,
@@ -59,11 +59,11 @@ describe('timing', () => {
   });
 
   it('found by the app can be undone, and the poor fit is then called out', async () => {
-    await openSubtitles({ english: chatter(200), native: null });
+    await openSubtitles({ english: numberedLines(200), native: null });
     await pick(
       'Choose subtitles in my language',
       'es.srt',
-      srt(chatter(200, { lateBy: 7 })),
+      srt(numberedLines(200, { lateBy: 7 })),
     );
     expect(screen.getByText('−7.0 s')).toBeOnTheScreen();
 

@@ -1,4 +1,4 @@
-import { wholeClip } from '../../../domain/takes/trace';
+import { wholeClip } from '../../../domain/takes/waveform';
 import { axisTicksMs } from '../axis';
 import { barsPath, melodyPath } from '../waveformPaths';
 
@@ -7,9 +7,9 @@ const frames = (value: number | null, ms: number) => Array(ms / 20).fill(value);
 const strokesOf = (path: string) => path.split('M').length - 1;
 
 it('draws a 1 s voice over half of a 2 s axis', () => {
-  const trace = wholeClip(20, frames(1, 1000), []);
+  const waveform = wholeClip(20, frames(1, 1000), []);
 
-  expect(strokesOf(barsPath(trace, CANVAS))).toBe(50);
+  expect(strokesOf(barsPath(waveform, CANVAS))).toBe(50);
 });
 
 it.each([

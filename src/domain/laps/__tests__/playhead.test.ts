@@ -1,14 +1,18 @@
 import {
-  followSeek,
-  followTick,
+  applySeek,
+  applyTimeUpdate,
   newPlayhead,
-  setPace,
+  setPlaybackRate,
   type Playhead,
 } from '../playhead';
 
 /** Settled at position 0 and time 0. */
-function playing({ pace = 1, slackUsedMs = 0 } = {}) {
-  return setPace({ ...newPlayhead(0, slackUsedMs), settledAtMs: 0 }, pace, 0);
+function playing({ playbackRate = 1, slackUsedMs = 0 } = {}) {
+  return setPlaybackRate(
+    { ...newPlayhead(0, slackUsedMs), settledAtMs: 0 },
+    playbackRate,
+    0,
+  );
 }
 
 function kindsOf(
@@ -16,7 +20,7 @@ function kindsOf(
   ticks: [positionMs: number, nowMs: number][],
 ) {
   return ticks.map(([positionMs, nowMs]) => {
-    const step = followTick(playhead, positionMs, nowMs);
+    const step = applyTimeUpdate(playhead, positionMs, nowMs);
     playhead = step.playhead;
     return step.kind;
   });
@@ -27,7 +31,7 @@ it('takes ten minutes with no tick as played, when ten minutes have passed', () 
 });
 
 it('allows for the speed', () => {
-  expect(kindsOf(playing({ pace: 1.5 }), [[15_000, 10_000]])).toEqual([
+  expect(kindsOf(playing({ playbackRate: 1.5 }), [[15_000, 10_000]])).toEqual([
     'played',
   ]);
 });
@@ -47,7 +51,9 @@ it('takes a bunch of late ticks as played', () => {
 });
 
 it('earns nothing from time spent paused', () => {
-  expect(kindsOf(playing({ pace: 0 }), [[10_000, 60_000]])).toEqual(['jumped']);
+  expect(kindsOf(playing({ playbackRate: 0 }), [[10_000, 60_000]])).toEqual([
+    'jumped',
+  ]);
 });
 
 it('earns nothing from time in which the film stood still', () => {
@@ -86,7 +92,7 @@ it('grants no new slack after a restart', () => {
 });
 
 describe("after the app's own seek", () => {
-  const sought = followSeek(playing(), 5000, 0);
+  const sought = applySeek(playing(), 5000, 0);
 
   it('drops a stale tick, and plays on from the target', () => {
     expect(
@@ -102,10 +108,10 @@ describe("after the app's own seek", () => {
   });
 
   it('does not let time from before it pay for a stale tick', () => {
-    const withTimeInHand = followTick(playing(), 1000, 30_000).playhead;
+    const withTimeInHand = applyTimeUpdate(playing(), 1000, 30_000).playhead;
 
     expect(
-      kindsOf(followSeek(withTimeInHand, 0, 30_000), [[20_000, 30_020]]),
+      kindsOf(applySeek(withTimeInHand, 0, 30_000), [[20_000, 30_020]]),
     ).toEqual(['none']);
   });
 

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { lastStartedIndex, spanBeside, spanNearest, textAt } from '../timeline';
+import {
+  lastStartedIndex,
+  adjacentSpan,
+  nearestSpan,
+  textAt,
+} from '../timeline';
 import { trackOf } from './trackOf';
 
 const { cues } = trackOf('en', [
@@ -41,12 +46,12 @@ it.each([
   ['previous in the gap after a line', 4000, -1, 'One'],
   ['previous within the first line', 2000, -1, undefined],
 ] as const)('finds %s', (_, positionMs, direction, text) => {
-  expect(spanBeside(cues, positionMs, direction)?.text).toBe(text);
+  expect(adjacentSpan(cues, positionMs, direction)?.text).toBe(text);
 });
 
 it.each([
   [3500, 'One'],
   [4500, 'Two'],
 ])('takes the nearest line to %d ms to be %s', (positionMs, text) => {
-  expect(spanNearest(cues, positionMs).text).toBe(text);
+  expect(nearestSpan(cues, positionMs).text).toBe(text);
 });

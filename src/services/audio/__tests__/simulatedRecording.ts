@@ -1,7 +1,7 @@
 import type { AudioMode, RecordingOptions, RecordingStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 
-type Step = 'mode' | 'prepare' | 'record' | 'stop' | 'write';
+type RecorderCall = 'mode' | 'prepare' | 'record' | 'stop' | 'write';
 type EndReport = Pick<RecordingStatus, 'hasError'>;
 
 const CACHE = 'file:///cache';
@@ -17,7 +17,7 @@ const newPhone = () => ({
   mode: {} as Partial<AudioMode>,
   isSpeakerphoneOn: false,
   levelDb: -20,
-  failing: null as Step | null,
+  failing: null as RecorderCall | null,
   /** The size of each file, by its address. */
   files: new Map<string, number>(),
   filesMade: 0,

@@ -3,7 +3,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
-import type { OutsideFile } from '../FileStore';
+import type { ExternalFile } from '../FileStore';
 import { phoneFiles } from '../phoneFiles';
 
 // expo-file-system itself runs over the in-memory disk that it ships for Jest.
@@ -20,7 +20,7 @@ const PATH = 'films/1/video.mp4';
 async function pickOn(
   system: System,
   details: { size?: number } = { size: FILM.length },
-): Promise<OutsideFile> {
+): Promise<ExternalFile> {
   const source = new File(Paths.cache, 'My Film.mp4');
   source.write(FILM);
   jest.replaceProperty(Platform, 'OS', system);
@@ -42,7 +42,7 @@ function copyWith(copy: (target: File) => Promise<void>) {
     .mockImplementation(target => copy(new File(target.uri)));
 }
 
-const isThere = (file: OutsideFile) => new File(file.uri).exists;
+const isThere = (file: ExternalFile) => new File(file.uri).exists;
 const wait = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
 
 afterEach(() => {
@@ -85,7 +85,7 @@ describe('on iOS', () => {
   it("moves the picker's copy in, so the film takes its space once", async () => {
     const picked = await pickOn('ios');
 
-    await phoneFiles.bringIn(picked, PATH);
+    await phoneFiles.importFile(picked, PATH);
 
     expect(await phoneFiles.read(PATH)).toEqual(FILM);
     expect(isThere(picked)).toBe(false);
@@ -101,7 +101,7 @@ describe('on iOS', () => {
 
   it('keeps a film that is discarded after it was moved in', async () => {
     const picked = await pickOn('ios');
-    await phoneFiles.bringIn(picked, PATH);
+    await phoneFiles.importFile(picked, PATH);
 
     await phoneFiles.discard(picked);
 
@@ -120,7 +120,7 @@ describe('on Android', () => {
   it("never touches the learner's original", async () => {
     const picked = await pickOn('android');
 
-    await phoneFiles.bringIn(picked, PATH);
+    await phoneFiles.importFile(picked, PATH);
     await phoneFiles.discard(picked);
 
     expect(await phoneFiles.read(PATH)).toEqual(FILM);
@@ -130,7 +130,7 @@ describe('on Android', () => {
   it('copies a file whose provider gives no size', async () => {
     const picked = await pickOn('android', {});
 
-    await phoneFiles.bringIn(picked, PATH);
+    await phoneFiles.importFile(picked, PATH);
 
     expect(picked.sizeBytes).toBeNull();
     expect(await phoneFiles.read(PATH)).toEqual(FILM);
@@ -145,7 +145,11 @@ describe('on Android', () => {
     });
     const onProgress = jest.fn();
 
-    const copy = phoneFiles.bringIn(await pickOn('android'), PATH, onProgress);
+    const copy = phoneFiles.importFile(
+      await pickOn('android'),
+      PATH,
+      onProgress,
+    );
     await jest.advanceTimersByTimeAsync(5000);
     await copy;
 
@@ -158,7 +162,7 @@ describe('on Android', () => {
       throw new Error('ENOSPC');
     });
 
-    const copy = phoneFiles.bringIn(await pickOn('android'), PATH);
+    const copy = phoneFiles.importFile(await pickOn('android'), PATH);
 
     await expect(copy).rejects.toThrow('ENOSPC');
     expect(await phoneFiles.exists(PATH)).toBe(false);
@@ -167,7 +171,7 @@ describe('on Android', () => {
   it('fails a copy that ends short without an error', async () => {
     copyWith(async target => target.write(FILM.slice(0, 9)));
 
-    const copy = phoneFiles.bringIn(await pickOn('android'), PATH);
+    const copy = phoneFiles.importFile(await pickOn('android'), PATH);
 
     await expect(copy).rejects.toThrow('9 of 10 bytes');
     expect(await phoneFiles.exists(PATH)).toBe(false);
@@ -179,7 +183,7 @@ describe('on Android', () => {
       throw new Error('Illegal seek');
     });
 
-    expect(await phoneFiles.readOutside(picked, 100)).toEqual(FILM);
+    expect(await phoneFiles.readExternal(picked, 100)).toEqual(FILM);
   });
 });
 
@@ -187,7 +191,7 @@ describe.each<System>(['ios', 'android'])('on %s alike', system => {
   it("reads a film's header through a read-only handle, and closes it", async () => {
     const open = jest.spyOn(File.prototype, 'open');
 
-    const header = await phoneFiles.readOutside(await pickOn(system), 3);
+    const header = await phoneFiles.readExternal(await pickOn(system), 3);
 
     expect(header).toEqual(Uint8Array.of(0, 1, 2));
     expect(open).toHaveBeenCalledWith(FileMode.ReadOnly);
@@ -197,7 +201,7 @@ describe.each<System>(['ios', 'android'])('on %s alike', system => {
   it('replaces the file at the path', async () => {
     await phoneFiles.write(PATH, new Uint8Array(20));
 
-    await phoneFiles.bringIn(await pickOn(system), PATH);
+    await phoneFiles.importFile(await pickOn(system), PATH);
 
     expect(await phoneFiles.read(PATH)).toEqual(FILM);
   });

@@ -2,33 +2,33 @@ import { pausedFilm, playingFilm, SYSTEMS } from './phone';
 
 describe.each(SYSTEMS)('motion on %s', system => {
   it('calls a stall buffering', async () => {
-    const { native, motions } = await playingFilm(system);
+    const { native, states } = await playingFilm(system);
 
     native.stall();
     native.recover();
     await native.settle();
 
-    expect(motions()).toEqual(['buffering', 'playing']);
+    expect(states()).toEqual(['buffering', 'playing']);
   });
 
   it('reports a pause that the app did not ask for', async () => {
-    const { native, motions } = await playingFilm(system);
+    const { native, states } = await playingFilm(system);
 
     native.request(false);
     await native.settle();
 
-    expect(motions()).toEqual(['paused']);
+    expect(states()).toEqual(['paused']);
   });
 
   it('reports a pause that comes during a stall', async () => {
-    const { native, motions } = await playingFilm(system);
+    const { native, states } = await playingFilm(system);
 
     native.stall();
     native.request(false);
     native.recover();
     await native.settle();
 
-    expect(motions()).toEqual(['buffering', 'paused']);
+    expect(states()).toEqual(['buffering', 'paused']);
   });
 
   it('pauses at the end, and stays paused through the next seek', async () => {
@@ -41,7 +41,7 @@ describe.each(SYSTEMS)('motion on %s', system => {
 
     expect(events).toEqual([
       { type: 'ended' },
-      { type: 'motion', motion: 'paused' },
+      { type: 'stateChange', state: 'paused' },
     ]);
     expect(player.readPositionMs()).toBe(10_000);
   });
@@ -52,13 +52,13 @@ describe.each(SYSTEMS)('motion on %s', system => {
     native.tick(1.2346);
     await native.settle();
 
-    expect(events).toEqual([{ type: 'tick', positionMs: 1235 }]);
+    expect(events).toEqual([{ type: 'timeUpdate', positionMs: 1235 }]);
   });
 
   it('keeps a 20 ms tick interval for the next film', async () => {
     const { native, player, load } = await pausedFilm(system);
 
-    player.setTickInterval(20);
+    player.setUpdateInterval(20);
     player.unload();
     load('twins.mp4');
 
@@ -69,7 +69,7 @@ describe.each(SYSTEMS)('motion on %s', system => {
     const { native, player } = await playingFilm(system);
     const onFree = jest.fn();
 
-    void player.giveUpAudio().then(onFree);
+    void player.releaseAudio().then(onFree);
     await jest.advanceTimersByTimeAsync(400);
     await native.settle();
     await jest.advanceTimersByTimeAsync(149);
@@ -86,7 +86,7 @@ describe.each(SYSTEMS)('motion on %s', system => {
     const { player } = await start(system);
     const onFree = jest.fn();
 
-    void player.giveUpAudio().then(onFree);
+    void player.releaseAudio().then(onFree);
     await jest.advanceTimersByTimeAsync(waitMs);
 
     expect(onFree).toHaveBeenCalled();
@@ -95,28 +95,28 @@ describe.each(SYSTEMS)('motion on %s', system => {
 
 describe('motion on Android alone', () => {
   it('does not call the halt of a seek a pause', async () => {
-    const { native, player, motions } = await playingFilm('android');
+    const { native, player, states } = await playingFilm('android');
 
     player.seekTo(30_000);
     await native.settle();
 
-    expect(motions()).toEqual(['buffering', 'playing']);
+    expect(states()).toEqual(['buffering', 'playing']);
   });
 
   it('stays paused when told to play at the end', async () => {
-    const { native, player, motions } = await playingFilm('android');
+    const { native, player, states } = await playingFilm('android');
     native.reachEnd();
     await native.settle();
 
     player.play();
     await native.settle();
 
-    expect(motions()).toEqual(['paused']);
+    expect(states()).toEqual(['paused']);
     expect(native.playWhenReady).toBe(false);
   });
 
   it('plays when the lock screen rewinds from the end', async () => {
-    const { native, motions } = await playingFilm('android');
+    const { native, states } = await playingFilm('android');
     native.reachEnd();
     await native.settle();
 
@@ -126,6 +126,6 @@ describe('motion on Android alone', () => {
     native.recover();
     await native.settle();
 
-    expect(motions()).toEqual(['paused', 'buffering', 'playing']);
+    expect(states()).toEqual(['paused', 'buffering', 'playing']);
   });
 });

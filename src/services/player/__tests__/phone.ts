@@ -46,8 +46,10 @@ export function newPlayer(system: PhoneSystem) {
       player.load({ uri, title: 'The Last Ferry', caption }, event =>
         events.push(event),
       ),
-    motions: () =>
-      events.flatMap(event => (event.type === 'motion' ? event.motion : [])),
+    states: () =>
+      events.flatMap(event =>
+        event.type === 'stateChange' ? event.state : [],
+      ),
   };
 }
 

@@ -58,7 +58,7 @@ describe.each(SYSTEMS)('the lock screen on %s', system => {
 it('draws the whole picture, with no controls, on a view that can be clipped', () => {
   const { native, player } = newPlayer('android');
 
-  render(<player.Picture />);
+  render(<player.VideoView />);
 
   expect(screen.UNSAFE_getByProps({ player: native }).props).toMatchObject({
     contentFit: 'contain',

@@ -28,7 +28,7 @@ function move<T>(
   }));
 }
 
-function trouble(flag: 'isHeldUp' | 'isSilent' | 'isStalled') {
+function playerFault(flag: 'delaysEvents' | 'skipsTimeUpdates' | 'isStalled') {
   return move(flag, ms(100, 4000), async ({ phone, watch }, lastsMs) => {
     phone.player[flag] = true;
     await watch(lastsMs);
@@ -69,8 +69,8 @@ const HONEST_MOVES = [
     phone.player.lockScreen.skip(-10_000);
   }),
   move('restart', fc.constant(''), viewer => viewer.restart()),
-  trouble('isHeldUp'),
-  trouble('isSilent'),
+  playerFault('delaysEvents'),
+  playerFault('skipsTimeUpdates'),
 ];
 
 const nudges = fc.tuple(ms(20, 900), ms(1, 30), ms(10, 400));
@@ -142,7 +142,7 @@ it('never credits more film than really played at 1.5x or less', async () => {
 });
 
 it('gives an honest viewing exactly one lap, whatever interrupts it', async () => {
-  const moves = fc.array(fc.oneof(...HONEST_MOVES, trouble('isStalled')), {
+  const moves = fc.array(fc.oneof(...HONEST_MOVES, playerFault('isStalled')), {
     minLength: 5,
     maxLength: 25,
   });
@@ -162,11 +162,11 @@ it('gives an honest viewing exactly one lap, whatever interrupts it', async () =
 it('does not credit film that played at 2x with no ticks, once the speed drops', async () => {
   const viewer = await startViewing();
   viewer.do(setSpeed(2));
-  viewer.phone.player.isSilent = true;
+  viewer.phone.player.skipsTimeUpdates = true;
   await viewer.watch(20_000);
 
   viewer.do(setSpeed(1));
-  viewer.phone.player.isSilent = false;
+  viewer.phone.player.skipsTimeUpdates = false;
   await viewer.watch(1000);
 
   expect(viewer.session().coveredIntervals).toEqual([[40_000, 41_000]]);

@@ -108,12 +108,12 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
 
   it('does not take a held-up tick from before a loop for a skip', async () => {
     const { watch, loop, playback, phone } = await startListening();
-    phone.player.isHeldUp = true;
+    phone.player.delaysEvents = true;
     await watch(500);
     loop(3);
     await watch(1000);
 
-    phone.player.isHeldUp = false;
+    phone.player.delaysEvents = false;
     await watch(100);
 
     expect(playback().loop).not.toBeNull();

@@ -30,9 +30,9 @@ describe.each(['ios', 'android'] as const)('on %s', system => {
     await watch(1500);
     phone.player.seeks = [];
 
-    phone.player.isHeldUp = true;
+    phone.player.delaysEvents = true;
     await watch(3000);
-    phone.player.isHeldUp = false;
+    phone.player.delaysEvents = false;
     await watch(1000);
 
     expect(phone.player.seeks).toMatchObject([{ toMs: 2000 }]);
@@ -43,7 +43,7 @@ describe.each(['ios', 'android'] as const)('on %s', system => {
       english: [[99, 103, 'Goodbye.']],
       native: null,
     });
-    phone.player.isSilent = true;
+    phone.player.skipsTimeUpdates = true;
 
     loop(0);
     await watch(2500);

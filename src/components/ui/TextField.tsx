@@ -10,7 +10,7 @@ interface Props extends TextInputProps {
   type?: TypeStyle;
 }
 
-export function Field({
+export function TextField({
   label,
   type = 'body',
   style,

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-const ARRIVAL = { duration: 180, easing: Easing.out(Easing.cubic) };
+const TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
 
 interface Props extends ViewProps {
   /** How far below its place it starts. */
@@ -15,14 +15,14 @@ interface Props extends ViewProps {
 }
 
 /** Fades and slides into place. With Reduce Motion on, Reanimated skips to the end. */
-export function Arriving({ fromY = 0, style, ...rest }: Props): ReactElement {
+export function FadeIn({ fromY = 0, style, ...rest }: Props): ReactElement {
   const progress = useSharedValue(0);
-  const motion = useAnimatedStyle(() => ({
+  const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * fromY }],
   }));
 
-  useEffect(() => progress.set(withTiming(1, ARRIVAL)), [progress]);
+  useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
 
-  return <Animated.View style={[style, motion]} {...rest} />;
+  return <Animated.View style={[style, animatedStyle]} {...rest} />;
 }

@@ -9,7 +9,7 @@ interface Props extends ViewProps {
 }
 
 /** The black box that holds a film's picture and whatever lies over it. */
-export function PictureFrame({
+export function VideoFrame({
   isRounded = false,
   style,
   ...rest

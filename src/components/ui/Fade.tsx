@@ -12,7 +12,7 @@ interface Props extends ViewProps {
 }
 
 /** Stays mounted while it is hidden, but out of reach of fingers and screen readers. */
-export function Fading({ isShown, style, ...rest }: Props): ReactElement {
+export function Fade({ isShown, style, ...rest }: Props): ReactElement {
   const fade = useAnimatedStyle(() => ({
     opacity: withTiming(isShown ? 1 : 0),
   }));
@@ -20,7 +20,7 @@ export function Fading({ isShown, style, ...rest }: Props): ReactElement {
   return (
     <Animated.View
       aria-hidden={!isShown}
-      style={[style, fade, !isShown && layout.untouchable]}
+      style={[style, fade, !isShown && layout.ignoreTouches]}
       {...rest}
     />
   );

@@ -13,12 +13,12 @@ export interface Recording {
 }
 
 /** Reports the peaks and the interruption of a recorder that has just started. */
-export function followRecording(
+export function monitorRecording(
   native: AudioRecorder,
   listener: RecorderListener,
 ): Recording {
   const meter = createPeakMeter(peak => listener.onPeak(peak));
-  let isFollowing = true;
+  let isMonitoring = true;
   let isFinishing = false;
   let isBroken = false;
 
@@ -40,21 +40,21 @@ export function followRecording(
     });
   });
 
-  function stopFollowing(): void {
-    isFollowing = false;
+  function stopMonitoring(): void {
+    isMonitoring = false;
     clearInterval(poller);
   }
 
   function interrupt(): void {
-    if (!isFollowing) return;
-    stopFollowing();
+    if (!isMonitoring) return;
+    stopMonitoring();
     listener.onInterrupted();
   }
 
   return {
     async finish() {
       isFinishing = true;
-      stopFollowing();
+      stopMonitoring();
       // Stopping zeroes the duration, so the last reading comes first.
       meter.add(native.getStatus());
       await native.stop();

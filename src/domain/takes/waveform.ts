@@ -8,7 +8,7 @@ import type { Take } from './take';
 export const MARGIN_MS = 100;
 
 /** A voice as it is drawn: from just before it starts, at its own loudness. */
-export interface Trace {
+export interface Waveform {
   frameMs: number;
   levels: number[];
   /** In semitones around the speaker's middle. */
@@ -18,20 +18,20 @@ export interface Trace {
   voiceMs: number;
 }
 
-export function traceOfSpeech(speech: Speech): Trace {
+export function speechWaveform(speech: Speech): Waveform {
   const { frameMs, levels, voice } = speech;
-  return fromVoiceOn(wholeClip(frameMs, levels, melodyOf(speech)), voice);
+  return trimToVoice(wholeClip(frameMs, levels, melodyOf(speech)), voice);
 }
 
 /** A take is drawn from its metering peaks until it has been analysed. */
-export function traceOfTake({ speech, peaks }: Take): Trace {
+export function takeWaveform({ speech, peaks }: Take): Waveform {
   return speech
-    ? traceOfSpeech(speech)
-    : fromVoiceOn(liveTrace(peaks), voiceInPeaks(peaks));
+    ? speechWaveform(speech)
+    : trimToVoice(liveWaveform(peaks), voiceInPeaks(peaks));
 }
 
 /** A take that is still growing keeps its start, so that the bars stand still. */
-export function liveTrace(peaks: number[]): Trace {
+export function liveWaveform(peaks: number[]): Waveform {
   // Until the voice comes, the room's hum must not be blown up to full height.
   const loudest = voiceInPeaks(peaks) ? Math.max(...peaks) : 1;
   const levels = peaks.map(peak => peak / loudest);
@@ -41,13 +41,13 @@ export function liveTrace(peaks: number[]): Trace {
 export function wholeClip(
   frameMs: number,
   levels: number[],
-  melody: Trace['melody'],
-): Trace {
+  melody: Waveform['melody'],
+): Waveform {
   const voiceMs = levels.length * frameMs;
   return { frameMs, levels, melody, startMs: 0, voiceMs };
 }
 
-function fromVoiceOn(clip: Trace, voice: Span | null): Trace {
+function trimToVoice(clip: Waveform, voice: Span | null): Waveform {
   if (!voice) return clip;
 
   const firstFrame = Math.round((voice.startMs - MARGIN_MS) / clip.frameMs);

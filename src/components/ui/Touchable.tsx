@@ -9,7 +9,7 @@ import {
 
 import { useDevice } from '../../hooks/services';
 
-export interface TouchProps {
+export interface TouchableProps {
   /** What a screen reader calls it. */
   label: string;
   role?: 'button' | 'radio' | 'switch';
@@ -22,14 +22,14 @@ export interface TouchProps {
   onPressOut?(): void;
 }
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   style?: StyleProp<ViewStyle>;
   /** A function draws its own pressed state. Anything else dims. */
   children: PressableProps['children'];
 }
 
 /** Everything that can be tapped is one of these. */
-export function Touch({
+export function Touchable({
   label,
   role = 'button',
   isOn,

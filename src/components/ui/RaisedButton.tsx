@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const EDGE = 4;
 const SINK = 3;
@@ -17,7 +17,7 @@ export const COLOUR_ON_TONE = {
   record: 'onRecord',
 } as const;
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   tone: Tone;
   radius?: number;
   style?: StyleProp<ViewStyle>;
@@ -26,7 +26,7 @@ interface Props extends TouchProps {
 }
 
 /** A face over a darker edge. The face sinks under the finger. */
-export function Raised({
+export function RaisedButton({
   tone,
   radius: borderRadius = RADIUS.card,
   style,
@@ -43,7 +43,7 @@ export function Raised({
   };
 
   return (
-    <Touch {...touch} style={[styles.slot, style]}>
+    <Touchable {...touch} style={[styles.slot, style]}>
       {({ pressed }) => (
         <>
           <View style={[styles.edge, edge]} />
@@ -52,7 +52,7 @@ export function Raised({
           </View>
         </>
       )}
-    </Touch>
+    </Touchable>
   );
 }
 

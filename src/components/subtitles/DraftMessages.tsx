@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { SubtitleDraft } from '../../domain/lines/drafts';
 import { seemsEnglish } from '../../domain/subtitles/seemsEnglish';
-import { Remark } from '../common/Remark';
+import { InlineMessage } from '../common/InlineMessage';
 
 /** What reading a file did to it. */
-export function DraftRemarks({
+export function DraftMessages({
   draft,
 }: {
   draft: SubtitleDraft;
@@ -16,21 +16,21 @@ export function DraftRemarks({
   return (
     <>
       {draft.language === 'en' && !seemsEnglish(draft.cues) && (
-        <Remark
+        <InlineMessage
           icon="warning-outline"
           colour="error"
           text={t('subtitles.notEnglish')}
         />
       )}
       {draft.isHalf && (
-        <Remark
+        <InlineMessage
           icon="language"
           colour="tealText"
           text={t('subtitles.bilingual')}
         />
       )}
       {draft.brokenCount > 0 && (
-        <Remark
+        <InlineMessage
           icon="information-circle-outline"
           text={t('subtitles.leftOut', { count: draft.brokenCount })}
         />

@@ -8,7 +8,7 @@ import { StageSquare } from './StageSquare';
 const COLUMN_HEIGHTS: Record<Stage, number> = { 1: 1, 2: 3, 3: 5, 4: 2, 5: 4 };
 
 /** A lap grid that is also a waveform. */
-export function Mark({ squareSize }: { squareSize: number }): ReactElement {
+export function Logo({ squareSize }: { squareSize: number }): ReactElement {
   const gap = squareSize / 5;
 
   return (

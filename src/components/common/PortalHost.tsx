@@ -8,22 +8,22 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { useSettled } from '../../hooks/useSettled';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { layout } from '../ui/layout';
 
 type SetLayer = (id: string, layer: ReactElement | null) => void;
 
-export const OverlayContext = createContext<SetLayer | null>(null);
+export const PortalContext = createContext<SetLayer | null>(null);
 
 /**
  * Draws sheets and dialogs above every screen. They are not native modals,
  * because iOS drops a modal, or the file picker, that opens while another closes.
  */
-export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactElement>());
   // The second half of a double tap must not land on whatever has just appeared.
   const layerIds = [...layers.keys()].join();
-  const hasJustChanged = useSettled(layerIds) !== layerIds;
+  const hasJustChanged = useDebouncedValue(layerIds) !== layerIds;
 
   const setLayer = useCallback<SetLayer>((id, layer) => {
     setLayers(before => {
@@ -35,7 +35,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <OverlayContext value={setLayer}>
+    <PortalContext value={setLayer}>
       <View
         collapsable={false}
         aria-hidden={layers.size > 0}
@@ -46,7 +46,9 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       {[...layers].map(([id, layer]) => (
         <Fragment key={id}>{layer}</Fragment>
       ))}
-      {hasJustChanged && <View collapsable={false} style={layout.cover} />}
-    </OverlayContext>
+      {hasJustChanged && (
+        <View collapsable={false} style={layout.absoluteFill} />
+      )}
+    </PortalContext>
   );
 }

@@ -7,7 +7,7 @@ interface Props extends ComponentProps<typeof ScrollView> {
 }
 
 /** A page's body, which scrolls only when it has to. */
-export function Scroll({ gap = 12, ...rest }: Props): ReactElement {
+export function ScrollArea({ gap = 12, ...rest }: Props): ReactElement {
   return (
     <ScrollView
       alwaysBounceVertical={false}

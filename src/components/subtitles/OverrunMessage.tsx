@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { lastStartedIndex } from '../../domain/lines/timeline';
 import type { Cue } from '../../domain/subtitles/cue';
-import { Remark } from '../common/Remark';
+import { InlineMessage } from '../common/InlineMessage';
 
 interface Props {
   cues: Cue[];
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Cues past the film's end are in no list, and often mean the wrong file. */
-export function OverrunRemark({
+export function OverrunMessage({
   cues,
   durationMs,
 }: Props): ReactElement | null {
@@ -20,7 +20,7 @@ export function OverrunRemark({
   if (count === 0) return null;
 
   return (
-    <Remark
+    <InlineMessage
       icon="information-circle-outline"
       colour={count > cues.length / 2 ? 'error' : 'quiet'}
       text={t('subtitles.overrun', { count })}

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { lengthOf, type Span } from '../../domain/span';
 import {
-  liveTrace,
-  traceOfSpeech,
-  traceOfTake,
-} from '../../domain/takes/trace';
+  liveWaveform,
+  speechWaveform,
+  takeWaveform,
+} from '../../domain/takes/waveform';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectLivePeaks,
@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** The actor's voice over the learner's, on one time axis. */
-export function VoicesCard({ span, sound }: Props): ReactElement {
+export function WaveformCard({ span, sound }: Props): ReactElement {
   const { t } = useTranslation();
   const take = useAppSelector(selectTake);
   const hasNoTakes = useAppSelector(
@@ -39,11 +39,11 @@ export function VoicesCard({ span, sound }: Props): ReactElement {
   const livePeaks = useAppSelector(selectLivePeaks);
 
   const original = useMemo(
-    () => (typeof sound === 'string' ? undefined : traceOfSpeech(sound)),
+    () => (typeof sound === 'string' ? undefined : speechWaveform(sound)),
     [sound],
   );
   const mine = useMemo(
-    () => (livePeaks ? liveTrace(livePeaks) : take && traceOfTake(take)),
+    () => (livePeaks ? liveWaveform(livePeaks) : take && takeWaveform(take)),
     [livePeaks, take],
   );
   const ticksMs = axisTicksMs(
@@ -56,15 +56,15 @@ export function VoicesCard({ span, sound }: Props): ReactElement {
       <OriginalLane
         span={span}
         sound={sound}
-        trace={original}
+        waveform={original}
         axisMs={axisMs}
       />
       <Divider />
-      {mine && livePeaks && <LiveLane trace={mine} axisMs={axisMs} />}
+      {mine && livePeaks && <LiveLane waveform={mine} axisMs={axisMs} />}
       {mine && !livePeaks && take && (
         <TakeLane
           take={take}
-          trace={mine}
+          waveform={mine}
           original={original}
           axisMs={axisMs}
         />

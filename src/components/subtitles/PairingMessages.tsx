@@ -5,8 +5,8 @@ import type { Match } from '../../domain/lines/drafts';
 import { pairsPoorly } from '../../domain/subtitles/alignCues';
 import type { Cue } from '../../domain/subtitles/cue';
 import { retime } from '../../domain/subtitles/timing';
-import { useSettled } from '../../hooks/useSettled';
-import { Remark } from '../common/Remark';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { InlineMessage } from '../common/InlineMessage';
 import { Chip } from '../ui/Chip';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** How the native file sits against the English one. */
-export function PairingRemarks({
+export function PairingMessages({
   english,
   native,
   onUndo,
@@ -24,7 +24,7 @@ export function PairingRemarks({
   const { t } = useTranslation();
   const { cues, isMatched } = native;
   // Too slow to judge again at each of several quick taps.
-  const timing = useSettled(native.timing);
+  const timing = useDebouncedValue(native.timing);
   const isPoor = useMemo(
     () => pairsPoorly(english, retime(cues, timing)),
     [english, cues, timing],
@@ -33,16 +33,16 @@ export function PairingRemarks({
   return (
     <>
       {isMatched && (
-        <Remark
+        <InlineMessage
           icon="checkmark-circle"
           colour="tealText"
           text={t('subtitles.matched')}
         >
           <Chip label={t('common.undo')} onPress={onUndo} />
-        </Remark>
+        </InlineMessage>
       )}
       {isPoor && (
-        <Remark
+        <InlineMessage
           icon="warning-outline"
           colour="error"
           text={t('subtitles.pairsPoorly')}

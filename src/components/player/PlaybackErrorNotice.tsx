@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { retryPlaying } from '../../stores/playback/lapPlayer';
 import { countLap, saveProgress } from '../../stores/playback/saving';
 import { selectPlayback } from '../../stores/playback/selectors';
-import type { State } from '../../stores/store';
+import type { RootState } from '../../stores/store';
 import { Notice } from '../common/Notice';
 import { Chip } from '../ui/Chip';
 
@@ -15,24 +15,24 @@ const RETRIES = {
   progressFailed: saveProgress,
 };
 
-export function TroubleNotice(): ReactElement | null {
+export function PlaybackErrorNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const trouble = useAppSelector(selectTrouble);
-  if (!trouble) return null;
+  const error = useAppSelector(selectPlaybackError);
+  if (!error) return null;
 
   return (
-    <Notice icon="alert-circle" colour="error" message={t(`player.${trouble}`)}>
+    <Notice icon="alert-circle" colour="error" message={t(`player.${error}`)}>
       <Chip
         isGold
         label={t('common.retry')}
-        onPress={() => void dispatch(RETRIES[trouble]())}
+        onPress={() => void dispatch(RETRIES[error]())}
       />
     </Notice>
   );
 }
 
-function selectTrouble(state: State): keyof typeof RETRIES | null {
+function selectPlaybackError(state: RootState): keyof typeof RETRIES | null {
   const { status, saving } = selectPlayback(state);
   if (saving === 'lapFailed') return saving;
   if (status === 'failed') return 'playerFailed';

@@ -5,7 +5,7 @@ import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { layout } from './layout';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface Segment<Value> {
   value: Value;
@@ -23,7 +23,7 @@ interface Props<Value> {
   onChoose(value: Value): void;
 }
 
-export function Segmented<Value extends string | number>({
+export function SegmentedControl<Value extends string | number>({
   label,
   segments,
   chosen,
@@ -34,7 +34,7 @@ export function Segmented<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ value, text, badge, ...touch }) => (
-        <Touch
+        <Touchable
           {...touch}
           key={value}
           role="radio"
@@ -54,7 +54,7 @@ export function Segmented<Value extends string | number>({
               {text ?? touch.label}
             </Text>
           </View>
-        </Touch>
+        </Touchable>
       ))}
     </View>
   );

@@ -1,13 +1,13 @@
-import { type VideoPlayer, VideoView } from 'expo-video';
+import { type VideoPlayer, VideoView as ExpoVideoView } from 'expo-video';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** A view bound to one player: on Android, swapping it drops the lock screen. */
-export function createPicture(native: VideoPlayer): ComponentType {
-  return function Picture() {
+export function createVideoView(native: VideoPlayer): ComponentType {
+  return function VideoView() {
     return (
       <View style={styles.frame}>
-        <VideoView
+        <ExpoVideoView
           player={native}
           style={styles.video}
           contentFit="contain"

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A line of small print with an icon, and perhaps a chip at its end. */
-export function Remark({
+export function InlineMessage({
   icon,
   text,
   colour = 'quiet',

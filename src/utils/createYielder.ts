@@ -4,7 +4,7 @@ const SLICE_MS = 10;
  * Long work awaits the returned function between its steps. It gives the
  * thread away every few milliseconds, so that a loop's time updates get through.
  */
-export function createPacer(): () => Promise<void> {
+export function createYielder(): () => Promise<void> {
   let sliceStartMs = performance.now();
 
   return async () => {

@@ -11,7 +11,7 @@ interface Props {
   onRetry(): void;
 }
 
-export function Failure({ what, header, onRetry }: Props): ReactElement {
+export function ErrorPage({ what, header, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
