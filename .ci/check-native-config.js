@@ -93,6 +93,34 @@ async function mergedPermissions(buildType) {
   return names;
 }
 
+test('iOS starts in a scene, which iOS 27 requires', () => {
+  const manifest = info.UIApplicationSceneManifest;
+  assert.ok(manifest, 'Info.plist has no scene manifest');
+  const scenes =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.deepEqual(
+    scenes.map(scene => scene.UISceneDelegateClassName),
+    ['EXExpoAppSceneDelegate'],
+  );
+  // A second window would start a second player.
+  assert.equal(manifest.UIApplicationSupportsMultipleScenes, false);
+});
+
+test('iOS leaves starting React Native to the scene', () => {
+  const appDelegate = readIosFile('AppDelegate.swift');
+
+  assert.match(
+    appDelegate,
+    /class AppDelegate:.*ExpoReactNativeFactoryProvider/,
+  );
+  assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(/);
+});
+
+test('iOS lets each screen set the status bar', () => {
+  assert.equal(info.UIViewControllerBasedStatusBarAppearance, true);
+});
+
 test('iOS plays audio in the background, and does nothing else there', () => {
   assert.deepEqual(info.UIBackgroundModes, ['audio']);
 });
@@ -135,7 +163,11 @@ test('iOS follows the light or dark setting', () => {
 });
 
 test('iOS backs up neither documents nor preferences', () => {
-  assert.match(readIosFile('AppDelegate.swift'), /isExcludedFromBackup = true/);
+  const [atLaunch] = readIosFile('AppDelegate.swift').match(
+    /didFinishLaunchingWithOptions.*?return /s,
+  );
+
+  assert.match(atLaunch, /isExcludedFromBackup = true/);
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
 });
 
