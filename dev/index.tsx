@@ -17,16 +17,15 @@ const SAMPLE_ADDED = 'sampleAdded';
 const isEmpty = new URLSearchParams(location.search).has('empty');
 const library = isEmpty ? 'empty' : 'sample';
 
-const services: Services = {
-  device: previewDevice,
-  files: createPreviewFiles(library),
-  openDatabase: () => openPhoneDatabase(`${library}.db`),
-  preferences: createPhonePreferences(`${library}.settings`),
-  video: previewVideo,
-  ...createPreviewAudio(),
-};
-
 async function start(): Promise<void> {
+  const services: Services = {
+    device: previewDevice,
+    files: await createPreviewFiles(library),
+    openDatabase: () => openPhoneDatabase(`${library}.db`),
+    preferences: createPhonePreferences(`${library}.settings`),
+    video: previewVideo,
+    ...createPreviewAudio(),
+  };
   if (!isEmpty && !localStorage.getItem(SAMPLE_ADDED)) {
     await addSampleFilm(services);
     localStorage.setItem(SAMPLE_ADDED, 'yes');

@@ -1,7 +1,7 @@
 import type {
+  ExternalFile,
   FileStore,
   OpenFile,
-  ExternalFile,
 } from '../src/services/files/FileStore';
 
 const PLENTY_OF_BYTES = 64e9;
@@ -92,7 +92,7 @@ export function createMemoryFiles(): MemoryFiles {
     write,
     read: async path => find(stored, path).slice(),
     open: async path => openBytes(find(stored, path)),
-    uriOf: async path => `memory:///${path}`,
+    uriOf: path => `memory:///${path}`,
     exists: async path => pathsAt(path).length > 0,
     async list(folder) {
       const names = pathsAt(folder).map(path =>

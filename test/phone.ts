@@ -4,6 +4,7 @@ import { fakeClipSamples, fakeClipWav } from '../dev/standIns/fakeClip';
 import { createFakeRecorder } from '../dev/standIns/fakeRecorder';
 import type { PhoneSystem, VideoFacts } from '../src/domain/films/video';
 import type { RecorderListener } from '../src/services/audio/Recorder';
+import type { AppStatus } from '../src/services/device/Device';
 import { inspectVideo } from '../src/services/media/inspectVideo';
 import type { Services } from '../src/services/Services';
 import { createMemoryDatabase } from './memoryDatabase';
@@ -28,7 +29,10 @@ export async function createPhone({
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const database = await createMemoryDatabase();
   const files = createMemoryFiles();
-  const leaveListeners = new Set<(how: 'covered' | 'left') => void>();
+  const appStateListeners = new Set<(appState: AppStatus) => void>();
+  const uprightListeners = new Set<() => void>();
+  const setAppState = (appState: AppStatus) =>
+    appStateListeners.forEach(listener => listener(appState));
   const recorder = createFakeRecorder(() =>
     files.putTemporary('take.wav', fakeClipWav()),
   );
@@ -68,12 +72,16 @@ export async function createPhone({
       nowMs: () => nowMs,
       keepAwake: isOn => void (state.isAwake = isOn),
       setOrientation: to => void (state.orientation = to),
+      onHeldUpright(listener) {
+        uprightListeners.add(listener);
+        return () => uprightListeners.delete(listener);
+      },
       hapticTick: () => {},
       hideSplash: () => {},
       openSettings: jest.fn(),
-      onLeave(listener) {
-        leaveListeners.add(listener);
-        return () => leaveListeners.delete(listener);
+      onAppStateChange(listener) {
+        appStateListeners.add(listener);
+        return () => appStateListeners.delete(listener);
       },
     },
     preferences: {
@@ -144,15 +152,20 @@ export async function createPhone({
       await settle();
     },
 
-    leaveApp: () => leaveListeners.forEach(listener => listener('left')),
-    coverApp: () => leaveListeners.forEach(listener => listener('covered')),
+    /** The clock moves on while nothing runs, as when iOS suspends the app. */
+    suspend: (ms: number) => void (nowMs += ms),
+
+    leaveApp: () => setAppState('background'),
+    coverApp: () => setAppState('inactive'),
+    returnToApp: () => setAppState('active'),
+    holdUpright: () => uprightListeners.forEach(listener => listener()),
 
     /** Ends the app with no chance to save. */
     kill() {
       database.kill();
       players.forEach(player => player.unload());
       players = [];
-      leaveListeners.clear();
+      appStateListeners.clear();
     },
   };
 }

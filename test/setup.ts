@@ -8,6 +8,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Tests cause failures on purpose, and some check what was logged.
+jest.mock('../src/utils/logError');
+
 // Jest lays nothing out, so lists are told that twelve rows fit.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const list = { x: 0, y: 0, width: 390, height: 720 };

@@ -3,9 +3,9 @@ import { Asset } from 'expo-asset';
 import { recordPlay } from '../../src/domain/laps/session';
 import type { Stage } from '../../src/domain/laps/stages';
 import {
+  type Drafts,
   fillSlots,
   UNMATCHED,
-  type Drafts,
 } from '../../src/domain/lines/drafts';
 import type { SubtitleSlot } from '../../src/domain/lines/tracks';
 import { readSubtitles } from '../../src/domain/subtitles/readSubtitles';
@@ -15,7 +15,7 @@ import { launch } from '../../src/stores/launch';
 import { addFilm } from '../../src/stores/library/addFilm';
 import { restartFilm } from '../../src/stores/library/changeFilm';
 import { importVideo } from '../../src/stores/library/importVideo';
-import { selectEntry } from '../../src/stores/library/selectors';
+import { selectViewing } from '../../src/stores/playback/selectors';
 import english from './The.Last.Ferry.en.srt';
 import spanish from './The.Last.Ferry.es.srt';
 import video from './The.Last.Ferry.mp4';
@@ -54,7 +54,7 @@ export async function addSampleFilm(services: Services): Promise<void> {
   const { durationMs } = imported.video;
   for (const currentStage of LAPS) {
     await store.dispatch(restartFilm(FILM_ID, { currentStage }));
-    const { session } = selectEntry(store.getState(), FILM_ID);
+    const { session } = selectViewing(store.getState(), FILM_ID);
     const watched = recordPlay(session, [0, durationMs], 1, durationMs);
     await dependencies.repository.write(db =>
       insertLap(db, watched, session.startedAt),

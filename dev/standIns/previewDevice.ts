@@ -16,6 +16,15 @@ export const previewDevice: Device = {
     }
   },
 
+  // The frame is upright as soon as the lock has turned it.
+  onHeldUpright(listener) {
+    const timer = setInterval(
+      () => innerHeight > innerWidth && listener(),
+      200,
+    );
+    return () => clearInterval(timer);
+  },
+
   openSettings() {
     alert("Allow the microphone in the browser's settings for this site.");
   },

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type {
-  FileStore,
   ExternalFile,
+  FileStore,
 } from '../../src/services/files/FileStore';
+import { FILMS_FOLDER } from '../../src/services/files/paths';
 
 type Entry = FileSystemFileHandle | FileSystemDirectoryHandle;
 
@@ -11,7 +12,24 @@ type Entry = FileSystemFileHandle | FileSystemDirectoryHandle;
 export const filesByUri = new Map<string, File>();
 
 /** Keeps each library in its own folder of the browser's private file system. */
-export function createPreviewFiles(library: string): FileStore {
+export async function createPreviewFiles(library: string): Promise<FileStore> {
+  // The browser gives out files asynchronously, so each one gets its address in advance.
+  const urisByPath = new Map<string, string>();
+
+  async function registerUris(
+    path: string,
+    entry: Entry | undefined,
+  ): Promise<void> {
+    if (entry?.kind === 'file') {
+      const file = await entry.getFile();
+      const uri = URL.createObjectURL(file);
+      urisByPath.set(path, uri);
+      filesByUri.set(uri, file);
+    }
+    for (const child of await childrenOf(entry)) {
+      await registerUris(`${path}/${child.name}`, child);
+    }
+  }
   const namesIn = (path: string) => [
     library,
     ...path.split('/').filter(Boolean),
@@ -51,11 +69,14 @@ export function createPreviewFiles(library: string): FileStore {
       const { parent, name } = await locate(path, { create: true });
       const target = await parent.getFileHandle(name, { create: true });
       await content.pipeTo(await target.createWritable());
+      await registerUris(path, target);
     } catch (error) {
       await remove(path);
       throw error;
     }
   }
+
+  await registerUris(FILMS_FOLDER, await entryAt(FILMS_FOLDER));
 
   return {
     async pick() {
@@ -87,12 +108,7 @@ export function createPreviewFiles(library: string): FileStore {
         close() {},
       };
     },
-    async uriOf(path) {
-      const file = await fileAt(path);
-      const uri = URL.createObjectURL(file);
-      filesByUri.set(uri, file);
-      return uri;
-    },
+    uriOf: path => urisByPath.get(path) ?? 'blob:missing',
     exists: async path => (await entryAt(path)) !== undefined,
     async list(folder) {
       const children = await childrenOf(await entryAt(folder));

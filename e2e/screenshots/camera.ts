@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { i18n } from '../../src/i18n';
+import { i18n } from '../../src/i18n/index';
 
 const SETTLE_MS = 500;
 

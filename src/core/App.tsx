@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,8 +10,8 @@ import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { ErrorPage } from '../components/common/ErrorPage';
 import { PortalHost } from '../components/common/PortalHost';
 import { Toast } from '../components/common/Toast';
-import { DeviceContext, DependenciesContext } from '../hooks/services';
-import { i18n } from '../i18n';
+import { DependenciesContext, DeviceContext } from '../hooks/services';
+import { i18n } from '../i18n/index';
 import type { Services } from '../services/Services';
 import type { RunningApp } from '../stores/launch';
 import { FONT_FILES } from '../theme/fonts';

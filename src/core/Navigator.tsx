@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { Header } from '../components/common/Header';
@@ -15,6 +15,7 @@ import { SentencesScreen } from '../components/screens/SentencesScreen';
 import { SettingsScreen } from '../components/screens/SettingsScreen';
 import { ShadowingScreen } from '../components/screens/ShadowingScreen';
 import { SubtitlesScreen } from '../components/screens/SubtitlesScreen';
+import { BlockTapsContext } from '../components/ui/Touchable';
 import { usePalette } from '../theme/useTheme';
 import type { Routes } from './routes';
 
@@ -32,10 +33,14 @@ interface LayoutProps {
 }
 
 export function Navigator(): ReactElement {
+  const blockTaps = useContext(BlockTapsContext);
   const colors = { ...DefaultTheme.colors, background: usePalette().page };
 
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors }}>
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors }}
+      onStateChange={blockTaps}
+    >
       <Stack.Navigator screenOptions={OPTIONS} screenLayout={withErrorBoundary}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="AddFilm" component={AddFilmScreen} />

@@ -8,7 +8,7 @@ export type Routes = {
   AddFilm: undefined;
   Settings: undefined;
   FilmHome: undefined;
-  Player: { undoesSkip: boolean } | undefined;
+  Player: undefined;
   Sentences: undefined;
   Shadowing: { lineId: string; filter?: LineFilter };
   Subtitles: undefined;

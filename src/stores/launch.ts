@@ -1,16 +1,17 @@
 import { listFilePaths } from '../services/database/films';
 import { openRepository } from '../services/database/repository';
 import { deleteOrphanedFiles } from '../services/files/deleteOrphanedFiles';
+import { createLoopEngine } from '../services/player/loopEngine';
+import { createPracticePlayer } from '../services/player/practicePlayer';
 import { createAnalyser } from '../services/practice/analyser';
-import { createPracticePlayer } from '../services/practice/practicePlayer';
 import type { Services } from '../services/Services';
+import { logError } from '../utils/logError';
 import { checkVideos, readLibrary } from './library/loadLibrary';
 import { libraryLoaded } from './library/slice';
-import { leaveApp } from './playback/controls';
-import { closePlayer } from './playback/lapPlayer';
+import { closePlayer, setAppState } from './playback/controls';
 import { loadSettings, settingsLoaded } from './settings';
 import { interruptShadowing } from './shadowing/visit';
-import { createStore, type AppStore, type Dependencies } from './store';
+import { type AppStore, createStore, type Dependencies } from './store';
 
 export interface RunningApp {
   store: AppStore;
@@ -24,26 +25,27 @@ export async function launch(services: Services): Promise<RunningApp> {
   const repository = await openRepository(await services.openDatabase());
   const library = await repository.read(readLibrary);
 
+  const lapPlayer = services.video.createPlayer();
   const dependencies: Dependencies = {
     ...services,
     repository,
-    lapPlayer: services.video.createPlayer(),
+    lapPlayer,
+    lapLoop: createLoopEngine(lapPlayer, services.device.nowMs),
     practicePlayer: createPracticePlayer(services),
     analyser: createAnalyser(services),
     orphanCleanup: repository
       .read(listFilePaths)
       .then(paths => deleteOrphanedFiles(services.files, paths))
-      // A file that will not go is tried again at the next launch.
-      .catch(() => {}),
+      .catch(error => logError('Deleting orphaned files', error)),
   };
   const store = createStore(dependencies);
   store.dispatch(libraryLoaded(library));
   store.dispatch(settingsLoaded(settings));
   void store.dispatch(checkVideos());
 
-  const stopListening = services.device.onLeave(how => {
-    store.dispatch(interruptShadowing());
-    if (how === 'left') store.dispatch(leaveApp());
+  const stopListening = services.device.onAppStateChange(appState => {
+    if (appState !== 'active') store.dispatch(interruptShadowing());
+    store.dispatch(setAppState(appState));
   });
 
   return {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { defaultSettings, type Settings } from '../domain/settings';
-import { i18n } from '../i18n';
+import { i18n } from '../i18n/index';
 import type { Services } from '../services/Services';
 import type { AsyncThunk } from './store';
 import { trySaving } from './trySaving';

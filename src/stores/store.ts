@@ -1,20 +1,20 @@
 import {
+  type Action,
   combineSlices,
   configureStore,
-  type Action,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
 
 import type { Repository } from '../services/database/repository';
+import type { LoopEngine } from '../services/player/loopEngine';
 import type { Player } from '../services/player/Player';
+import type { PracticePlayer } from '../services/player/practicePlayer';
 import type { Analyser } from '../services/practice/analyser';
-import type { PracticePlayer } from '../services/practice/practicePlayer';
 import type { Services } from '../services/Services';
 import { librarySlice } from './library/slice';
 import { openFilmSlice } from './openFilm/slice';
-import { playerMiddleware } from './playback/followPlayer';
 import { playbackSlice } from './playback/slice';
 import { settingsSlice } from './settings';
 import { shadowingSlice } from './shadowing/slice';
@@ -24,9 +24,10 @@ import { toastSlice } from './toast';
 export interface Dependencies extends Services {
   repository: Repository;
   lapPlayer: Player;
+  lapLoop: LoopEngine;
   practicePlayer: PracticePlayer;
   analyser: Analyser;
-  /** Launch's search for stray files. A new file waits for it, or would look like one. */
+  /** Launch deletes files that no row names. A new file waits for that, or would be deleted too. */
   orphanCleanup: Promise<void>;
 }
 
@@ -59,6 +60,6 @@ export function createStore(dependencies: Dependencies): AppStore {
         // Both checks would walk every cue of the film at every time update.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(playerMiddleware),
+      }),
   });
 }

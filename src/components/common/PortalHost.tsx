@@ -1,15 +1,17 @@
 import {
   createContext,
   Fragment,
-  useCallback,
-  useState,
   type PropsWithChildren,
   type ReactElement,
+  useCallback,
+  useReducer,
+  useState,
 } from 'react';
 import { View } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { layout } from '../ui/layout';
+import { BlockTapsContext } from '../ui/Touchable';
 
 type SetLayer = (id: string, layer: ReactElement | null) => void;
 
@@ -21,9 +23,11 @@ export const PortalContext = createContext<SetLayer | null>(null);
  */
 export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactElement>());
-  // The second half of a double tap must not land on whatever has just appeared.
-  const layerIds = [...layers.keys()].join();
-  const hasJustChanged = useDebouncedValue(layerIds) !== layerIds;
+  const [blockCount, blockTaps] = useReducer((count: number) => count + 1, 0);
+
+  // Taps are blocked on request, and whenever a layer comes or goes.
+  const change = [blockCount, ...layers.keys()].join();
+  const areTapsBlocked = useDebouncedValue(change) !== change;
 
   const setLayer = useCallback<SetLayer>((id, layer) => {
     setLayers(before => {
@@ -41,13 +45,17 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
         aria-hidden={layers.size > 0}
         style={layout.fill}
       >
-        {children}
+        <BlockTapsContext value={blockTaps}>{children}</BlockTapsContext>
       </View>
       {[...layers].map(([id, layer]) => (
         <Fragment key={id}>{layer}</Fragment>
       ))}
-      {hasJustChanged && (
-        <View collapsable={false} style={layout.absoluteFill} />
+      {areTapsBlocked && (
+        <View
+          testID="tap-blocker"
+          collapsable={false}
+          style={layout.absoluteFill}
+        />
       )}
     </PortalContext>
   );

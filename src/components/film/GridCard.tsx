@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STAGES } from '../../domain/laps/stages';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useLapSummary } from '../../hooks/store';
 import { selectLaps } from '../../stores/openFilm/selectors';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
 import { LapGrid } from './LapGrid';
-import { useLapSummary } from './useLapSummary';
 
 export function GridCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useLapSummary,
+} from '../../hooks/store';
 import { restartFilm } from '../../stores/library/changeFilm';
 import { selectFilmId } from '../../stores/openFilm/selectors';
+import { undoSkip } from '../../stores/playback/controls';
 import { Button } from '../ui/Button';
 import { MinutesLeftNotice } from './MinutesLeftNotice';
 import { NextLapGuard } from './NextLapGuard';
 import { SkipNotice } from './SkipNotice';
-import { useLapSummary } from './useLapSummary';
-
-interface Props {
-  onPlay(): void;
-  onUndoSkip(): void;
-}
 
 /** Film home's main action, under whatever the learner should know about the lap. */
-export function LapAction({ onPlay, onUndoSkip }: Props): ReactElement {
+export function LapAction({ onPlay }: { onPlay(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const filmId = useAppSelector(selectFilmId);
   const { status, hasStarted, percent, minutesLeft } = useLapSummary();
+
+  function undoAndPlay(): void {
+    dispatch(undoSkip());
+    onPlay();
+  }
 
   async function restartAndPlay(): Promise<void> {
     if (await dispatch(restartFilm(filmId))) onPlay();
@@ -28,7 +32,7 @@ export function LapAction({ onPlay, onUndoSkip }: Props): ReactElement {
 
   return (
     <>
-      {status === 'void' && <SkipNotice onUndo={onUndoSkip} />}
+      {status === 'void' && <SkipNotice onUndo={undoAndPlay} />}
       {minutesLeft > 0 && <MinutesLeftNotice minutes={minutesLeft} />}
       {status === 'active' ? (
         <Button

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLapSummary } from '../../hooks/store';
 import { Dialog } from '../common/Dialog';
 import type { TouchableProps } from '../ui/Touchable';
-import { useLapSummary } from './useLapSummary';
 
 interface Props {
   onStart(): void;

@@ -1,20 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { missingForStage, STAGES, type Stage } from '../../domain/laps/stages';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { stageChange } from '../../domain/films/film';
+import { missingForStage, type Stage, STAGES } from '../../domain/laps/stages';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useLapSummary,
+} from '../../hooks/store';
 import { restartFilm } from '../../stores/library/changeFilm';
 import {
-  selectFilmId,
   selectAvailableSubtitles,
+  selectFilmId,
 } from '../../stores/openFilm/selectors';
 import { Dialog } from '../common/Dialog';
 import { InlineMessage } from '../common/InlineMessage';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
-import { useLapSummary } from './useLapSummary';
 
 export function StagePicker(): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +28,9 @@ export function StagePicker(): ReactElement {
   const lap = useLapSummary();
   const [askedStage, setAskedStage] = useState<Stage | null>(null);
 
-  function changeTo(currentStage: Stage): void {
+  function changeTo(stage: Stage): void {
     setAskedStage(null);
-    void dispatch(restartFilm(filmId, { currentStage }));
+    void dispatch(restartFilm(filmId, stageChange(stage)));
   }
 
   return (

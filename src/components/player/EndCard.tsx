@@ -3,49 +3,89 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  coveragePercent,
+  finalCoveragePercent,
   outcomeOf,
   skippedPercent,
 } from '../../domain/laps/progress';
-import { LAP_GOAL } from '../../domain/laps/session';
-import { useAppSelector } from '../../hooks/store';
+import { earnsLap, LAP_GOAL } from '../../domain/laps/session';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useLapSummary,
+  useViewing,
+} from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
-import { selectShownViewing } from '../../stores/playback/selectors';
+import {
+  startNextLap,
+  undoSkip,
+  watchMissed,
+} from '../../stores/playback/controls';
+import { selectSpeed } from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { ScrollArea } from '../common/ScrollArea';
 import { overflowLabel } from '../film/LapCount';
 import { LapGrid } from '../film/LapGrid';
+import { NextLapGuard } from '../film/NextLapGuard';
+import { SkipNotice } from '../film/SkipNotice';
+import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { EndActions } from './EndActions';
+import { PlaybackErrorNotice } from './PlaybackErrorNotice';
+import { useAudioTracks } from './useAudioTracks';
 
 export function EndCard(): ReactElement {
+  const { t } = useTranslation();
+  const { isShort } = useScreenShape();
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
-  const { session, durationMs } = useAppSelector(selectShownViewing);
-  const { isShort } = useScreenShape();
-  const isCounted = session.status === 'counted';
+  const viewing = useViewing();
+  const { session, durationMs } = viewing;
+  const percent = finalCoveragePercent(viewing);
+  const outcome = outcomeOf(session, durationMs);
+  const status = earnsLap(session, durationMs) ? 'unsaved' : session.status;
+  const isEarned = outcome === 'earned';
 
   return (
     <View style={layout.absoluteFill}>
-      <Page header={<Header title={title} />} footer={<EndActions />}>
+      <Page
+        header={<Header title={title} />}
+        footer={status === 'unsaved' ? <PlaybackErrorNotice /> : <EndActions />}
+      >
         <ScrollArea>
           <View style={[layout.centre, styles.middle]}>
-            <Verdict />
+            <Text
+              type="label"
+              role="heading"
+              colour={isEarned ? 'goldText' : 'coral'}
+            >
+              {t(`player.end.${status}`)}
+            </Text>
+            <Text type="display" isCentred>
+              {t('player.end.lapsDone', {
+                done: Math.min(laps.length, LAP_GOAL),
+              })}
+              {overflowLabel(laps.length)}
+            </Text>
             <View
-              style={[styles.grid, (isShort || !isCounted) && styles.smallGrid]}
+              style={[styles.grid, (isShort || !isEarned) && styles.smallGrid]}
             >
               <LapGrid
                 laps={laps}
-                landsLastLap={isCounted}
+                landsLastLap={status === 'counted'}
                 status={session.status}
                 stage={session.stage}
-                percent={coveragePercent(session, durationMs)}
+                percent={percent}
               />
             </View>
-            <Reason />
+            <Text colour="quiet" isCentred>
+              {t(`player.end.reasons.${outcome}`, {
+                percent,
+                skipped: skippedPercent(session, durationMs),
+                stage: session.stage,
+              })}
+            </Text>
           </View>
         </ScrollArea>
       </Page>
@@ -53,39 +93,51 @@ export function EndCard(): ReactElement {
   );
 }
 
-function Verdict(): ReactElement {
+function EndActions(): ReactElement {
   const { t } = useTranslation();
-  const count = useAppSelector(selectLaps).length;
-  const { status } = useAppSelector(selectShownViewing).session;
+  const dispatch = useAppDispatch();
+  const { status } = useLapSummary();
+  const isOpen = status === 'active';
 
   return (
     <>
-      <Text
-        type="label"
-        role="heading"
-        colour={status === 'counted' ? 'goldText' : 'coral'}
-      >
-        {t(`player.end.${status}`)}
-      </Text>
-      <Text type="display" isCentred>
-        {t('player.end.lapsDone', { done: Math.min(count, LAP_GOAL) })}
-        {overflowLabel(count)}
-      </Text>
+      {status === 'void' && <SkipNotice onUndo={() => dispatch(undoSkip())} />}
+      {isOpen ? (
+        <Button
+          icon="play"
+          label={t('player.watchMissed')}
+          onPress={() => dispatch(watchMissed())}
+        />
+      ) : (
+        <KeptSettings />
+      )}
+      <NextLapGuard onStart={() => dispatch(startNextLap())}>
+        {button => (
+          <Button
+            {...button}
+            tone={isOpen ? 'card' : 'gold'}
+            icon={isOpen ? 'refresh' : 'play'}
+          />
+        )}
+      </NextLapGuard>
     </>
   );
 }
 
-function Reason(): ReactElement {
+/** Names the speed unless it is the usual one, and the audio track if there is a choice. */
+function KeptSettings(): ReactElement | null {
   const { t } = useTranslation();
-  const { session, durationMs } = useAppSelector(selectShownViewing);
+  const speed = useAppSelector(selectSpeed);
+  const track = useAudioTracks().current?.label;
+  if (speed === 1 && !track) return null;
 
   return (
-    <Text colour="quiet" isCentred>
-      {t(`player.end.reasons.${outcomeOf(session, durationMs)}`, {
-        percent: coveragePercent(session, durationMs),
-        skipped: skippedPercent(session, durationMs),
-        stage: session.stage,
-      })}
+    <Text type="small" colour="quiet" isCentred>
+      {speed !== 1 && track
+        ? t('player.end.keepsBoth', { speed, track })
+        : t('player.end.keepsOne', {
+            setting: track ?? t('player.times', { speed }),
+          })}
     </Text>
   );
 }

@@ -3,64 +3,60 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Line } from '../../domain/lines/lines';
-import { useAppSelector } from '../../hooks/store';
+import { hasEnglish, type Line } from '../../domain/lines/lines';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSize } from '../../hooks/useSize';
 import { selectLines } from '../../stores/openFilm/selectors';
+import { loopLine } from '../../stores/playback/controls';
 import {
   selectCurrentLineIndex,
-  selectPlayback,
+  selectPlayer,
+  selectSubtitleMode,
 } from '../../stores/playback/selectors';
-import { isInView, LIST_DEFAULTS } from '../common/lists';
+import { RADIUS } from '../../theme/tokens';
+import { LIST_DEFAULTS } from '../common/lists';
+import { LineRow } from '../lines/LineRow';
 import { Chip } from '../ui/Chip';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
-import { LoopableRow } from './LoopableRow';
 
-const OWN_SCROLL_MS = 1000;
 const NEAR_ROWS = 10;
 const TWO_ROWS_HEIGHT = 160;
 
-/** The film's lines, keeping the current one in view until the learner scrolls. */
+/** The film's lines, keeping the current one in view until the learner drags the list. */
 export function FollowingList(): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Line>>(null);
-  const ownScrollEndsAtMs = useRef(Infinity);
   const lines = useAppSelector(selectLines);
   const index = Math.max(0, useAppSelector(selectCurrentLineIndex));
   const [firstIndex] = useState(index);
+  const [isLoaded, setIsLoaded] = useState(false);
   const [{ height }, onLayout] = useSize();
-  // Starting, moving or ending a loop brings the list back to the current line.
-  const watched = useAppSelector(
-    state => selectPlayback(state).loop?.line.id ?? 'lap',
-  );
-  const [scrolledFrom, setScrolledFrom] = useState<string | null>(null);
-  const isFollowing = scrolledFrom !== watched;
-  if (isFollowing && scrolledFrom !== null) setScrolledFrom(null);
   const reducesMotion = useReducedMotion();
 
+  // Starting, moving or ending a loop brings the list back to the current line.
+  const loopId = useAppSelector(
+    state => selectPlayer(state).loop?.line.id ?? 'none',
+  );
+  const [draggedInLoop, setDraggedInLoop] = useState<string | null>(null);
+  const isFollowing = draggedInLoop !== loopId;
+  if (isFollowing && draggedInLoop !== null) setDraggedInLoop(null);
+
   useEffect(() => {
-    if (!isFollowing || !list.current) return;
+    if (!isFollowing || !isLoaded || !list.current) return;
     const isNear =
       Math.abs(index - list.current.getFirstVisibleIndex()) < NEAR_ROWS;
-    ownScrollEndsAtMs.current = performance.now() + OWN_SCROLL_MS;
     void list.current.scrollToIndex({
       index,
       animated: isNear && !reducesMotion,
       viewPosition: height < TWO_ROWS_HEIGHT ? 0 : 0.5,
     });
-  }, [index, height, isFollowing, reducesMotion]);
-
-  // A screen reader or a wheel scrolls with no drag.
-  function noticeScroll(): void {
-    if (!list.current || performance.now() < ownScrollEndsAtMs.current) return;
-    if (!isInView(list.current, index)) setScrolledFrom(watched);
-  }
+  }, [index, height, isFollowing, isLoaded, reducesMotion]);
 
   return (
     <View onLayout={onLayout} style={layout.fill}>
@@ -72,8 +68,8 @@ export function FollowingList(): ReactElement {
         initialScrollIndex={firstIndex}
         ItemSeparatorComponent={Divider}
         renderItem={renderRow}
-        onScrollBeginDrag={() => setScrolledFrom(watched)}
-        onScroll={noticeScroll}
+        onLoad={() => setIsLoaded(true)}
+        onScrollBeginDrag={() => setDraggedInLoop(loopId)}
       />
       {!isFollowing && (
         <View style={styles.resumeButton}>
@@ -81,7 +77,7 @@ export function FollowingList(): ReactElement {
             isGold
             icon="locate"
             label={t('player.toCurrentLine')}
-            onPress={() => setScrolledFrom(null)}
+            onPress={() => setDraggedInLoop(null)}
           />
         </View>
       )}
@@ -93,6 +89,34 @@ const renderRow: ListRenderItem<Line> = ({ item, index }) => (
   <LoopableRow line={item} index={index} />
 );
 
+/** Each row asks whether it is current, so a change of line redraws two rows. */
+function LoopableRow({
+  line,
+  index,
+}: {
+  line: Line;
+  index: number;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const isCurrent = useAppSelector(
+    state => selectCurrentLineIndex(state) === index,
+  );
+  // A learner who has chosen English alone should not have the translation in view.
+  const hidesNative =
+    useAppSelector(selectSubtitleMode) === 'english' && hasEnglish(line);
+
+  return (
+    <View style={styles.row}>
+      <LineRow
+        line={hidesNative ? { ...line, native: '' } : line}
+        isCurrent={isCurrent}
+        onPress={() => dispatch(loopLine(line))}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { overflow: 'hidden', borderRadius: RADIUS.card },
   resumeButton: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

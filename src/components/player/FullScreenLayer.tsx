@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -6,18 +6,18 @@ import { useAppSelector } from '../../hooks/store';
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useSize } from '../../hooks/useSize';
-import { selectPlayback } from '../../stores/playback/selectors';
+import { selectPlayer } from '../../stores/playback/selectors';
 import { DARK, PAGE_MARGIN } from '../../theme/tokens';
 import { ChipRow } from '../ui/ChipRow';
 import { Fade } from '../ui/Fade';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { LapCaptions } from './LapCaptions';
+import { PlayButtons } from './PlayButtons';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
-import { PlayButtons } from './PlayButtons';
 import type { FullScreen } from './useFullScreen';
 
 const FADE_AFTER_MS = 4000;
@@ -31,20 +31,23 @@ export function FullScreenLayer({
   const { t } = useTranslation();
   const insets = usePageInsets();
   const { isTablet } = useScreenShape();
-  const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
+  const isPlaying = useAppSelector(state => selectPlayer(state).isPlaying);
   const [areControlsRequested, setAreControlsRequested] = useState(true);
   const [isTouched, setIsTouched] = useState(false);
+  // Gesture Handler cancels the touch when a drag begins, though the finger is still down.
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const isInUse = isTouched || isScrubbing;
   const [controls, onControlsLayout] = useSize();
   const showsControls = areControlsRequested || !isPlaying;
 
   useEffect(() => {
-    if (!areControlsRequested || !isPlaying || isTouched) return;
+    if (!areControlsRequested || !isPlaying || isInUse) return;
     const timer = setTimeout(
       () => setAreControlsRequested(false),
       FADE_AFTER_MS,
     );
     return () => clearTimeout(timer);
-  }, [areControlsRequested, isPlaying, isTouched]);
+  }, [areControlsRequested, isPlaying, isInUse]);
 
   return (
     <View
@@ -86,7 +89,7 @@ export function FullScreenLayer({
           onLayout={onControlsLayout}
           style={styles.controls}
         >
-          <ScrubBar />
+          <ScrubBar onScrubbingChange={setIsScrubbing} />
           <Row isSpread>
             <PlayButtons />
             <ChipRow>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { isSentence } from '../../domain/subtitles/isSentence';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { loopLineOnScreen } from '../../stores/playback/loop';
+import { loopLineOnScreen } from '../../stores/playback/controls';
 import { selectSubtitle } from '../../stores/playback/selectors';
 import { Captions } from './Captions';
 

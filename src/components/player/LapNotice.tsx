@@ -3,22 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { lacksOnlyEnding, minutesToEnding } from '../../domain/laps/progress';
 import { MAX_LAP_SPEED } from '../../domain/laps/session';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { undoSkip, watchMissed } from '../../stores/playback/controls';
-import { startNextLap } from '../../stores/playback/lapPlayer';
-import { selectShownViewing } from '../../stores/playback/selectors';
+import { useAppDispatch, useViewing } from '../../hooks/store';
+import {
+  startNextLap,
+  undoSkip,
+  watchMissed,
+} from '../../stores/playback/controls';
 import { Notice } from '../common/Notice';
 import { MinutesLeftNotice } from '../film/MinutesLeftNotice';
 import { NextLapGuard } from '../film/NextLapGuard';
 import { SkipNotice } from '../film/SkipNotice';
 import { Chip } from '../ui/Chip';
 
-/** Whatever stands between this viewing and a square. */
+/** Says that the lap is counted, or what keeps it from counting. */
 export function LapNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { session, playhead, speed, durationMs } =
-    useAppSelector(selectShownViewing);
+  const { session, playhead, durationMs } = useViewing();
+  const { positionMs, speed } = playhead;
   const nextLap = (
     <NextLapGuard onStart={() => void dispatch(startNextLap())}>
       {button => <Chip {...button} />}
@@ -42,7 +44,7 @@ export function LapNotice(): ReactElement | null {
     );
   }
   if (lacksOnlyEnding(session, durationMs)) {
-    const minutes = minutesToEnding(playhead.positionMs, speed, durationMs);
+    const minutes = minutesToEnding(positionMs, speed, durationMs);
     return minutes > 0 ? (
       <MinutesLeftNotice minutes={minutes} />
     ) : (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import { selectLines, selectSentences } from '../../stores/openFilm/selectors';
@@ -12,6 +12,7 @@ import { FollowingList } from './FollowingList';
 /** A tablet's second pane. */
 export function LinePanel(): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const hasLines = useAppSelector(selectLines).length > 0;
   const total = useAppSelector(selectSentences).length;
 
@@ -26,7 +27,8 @@ export function LinePanel(): ReactElement {
         {t('player.panel', { total })}
       </Text>
       {hasLines ? (
-        <FollowingList />
+        // A new width gives the rows new heights, so the old scroll offset would show other lines.
+        <FollowingList key={width} />
       ) : (
         <EmptyState
           icon="chatbox-ellipses-outline"

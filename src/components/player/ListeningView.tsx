@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { coveragePercent } from '../../domain/laps/progress';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useViewing } from '../../hooks/store';
 import { selectLaps, selectLines } from '../../stores/openFilm/selectors';
-import {
-  selectCurrentLineIndex,
-  selectShownViewing,
-} from '../../stores/playback/selectors';
+import { selectCurrentLineIndex } from '../../stores/playback/selectors';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { LapGrid } from '../film/LapGrid';
@@ -21,7 +18,7 @@ export function ListeningView(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const laps = useAppSelector(selectLaps);
-  const { session, durationMs } = useAppSelector(selectShownViewing);
+  const { session, durationMs } = useViewing();
   const line = useAppSelector(
     state => selectLines(state)[selectCurrentLineIndex(state)],
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectFilm, selectLines } from '../../stores/openFilm/selectors';
-import { setLockScreenButtons } from '../../stores/playback/options';
-import { selectPlayback } from '../../stores/playback/selectors';
+import { setPlayerOptions } from '../../stores/playback/controls';
+import { selectIsAudioOnly } from '../../stores/playback/selectors';
 import { Notice } from '../common/Notice';
 import { Chip } from '../ui/Chip';
 
@@ -14,9 +14,7 @@ export function LockScreenChoice(): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useDevice();
   const dispatch = useAppDispatch();
-  const isAudioOnly = useAppSelector(
-    state => selectPlayback(state).isAudioOnly,
-  );
+  const isAudioOnly = useAppSelector(selectIsAudioOnly);
   const hasLines = useAppSelector(selectLines).length > 0;
   const chosen = useAppSelector(state => selectFilm(state).lockScreenButtons);
   if (system !== 'ios' || !isAudioOnly || !hasLines) return null;
@@ -34,7 +32,9 @@ export function LockScreenChoice(): ReactElement | null {
           role="radio"
           label={t(`player.lockScreen.${buttons}`)}
           isOn={buttons === chosen}
-          onPress={() => void dispatch(setLockScreenButtons(buttons))}
+          onPress={() =>
+            dispatch(setPlayerOptions({ lockScreenButtons: buttons }))
+          }
         />
       ))}
     </Notice>

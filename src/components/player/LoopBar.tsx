@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../core/routes';
 import { hasEnglish } from '../../domain/lines/lines';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { backToLap } from '../../stores/playback/loop';
-import { setAudioOnly } from '../../stores/playback/options';
-import { selectPlayback } from '../../stores/playback/selectors';
-import { pause } from '../../stores/playback/transport';
+import { backToLap, setPlayerFocused } from '../../stores/playback/controls';
+import { selectPlayer } from '../../stores/playback/selectors';
 import { Notice } from '../common/Notice';
 import { Chip } from '../ui/Chip';
 
@@ -16,14 +14,13 @@ export function LoopBar(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Player'>['navigation']>();
   const dispatch = useAppDispatch();
-  const loop = useAppSelector(state => selectPlayback(state).loop);
+  const loop = useAppSelector(state => selectPlayer(state).loop);
   if (!loop) return null;
 
   function shadow(lineId: string): void {
-    dispatch(pause());
+    // First, so that the lap does not play for a moment before Shadowing opens.
+    dispatch(setPlayerFocused(false));
     dispatch(backToLap());
-    // Or the lock screen could start the lap in the middle of a take.
-    dispatch(setAudioOnly(false));
     navigation.navigate('Shadowing', { lineId });
   }
 

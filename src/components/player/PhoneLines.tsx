@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import { selectLines } from '../../stores/openFilm/selectors';
 import {
-  selectPlayback,
-  selectShownViewing,
+  selectSubtitleMode,
+  selectViewing,
 } from '../../stores/playback/selectors';
 import { ScrollArea } from '../common/ScrollArea';
 import { Chip } from '../ui/Chip';
@@ -19,11 +19,9 @@ export function PhoneLines(): ReactElement {
   const { t } = useTranslation();
   const hasLines = useAppSelector(selectLines).length > 0;
   const hasSubtitlesOn = useAppSelector(
-    state => selectPlayback(state).subtitleMode !== 'none',
+    state => selectSubtitleMode(state) !== 'none',
   );
-  const stage = useAppSelector(
-    state => selectShownViewing(state).session.stage,
-  );
+  const stage = useAppSelector(state => selectViewing(state).session.stage);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const toggle = hasLines && !hasSubtitlesOn && (
     <View style={layout.centre}>

@@ -4,12 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectLines } from '../../stores/openFilm/selectors';
-import {
-  skipSeconds,
-  stepLine,
-  togglePlay,
-} from '../../stores/playback/controls';
-import { selectPlayback } from '../../stores/playback/selectors';
+import { togglePlay } from '../../stores/playback/controls';
+import { skipSeconds, stepLine } from '../../stores/playback/lapPlayer';
+import { selectPlayer } from '../../stores/playback/selectors';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { RoundButton } from '../ui/RoundButton';
@@ -20,9 +17,9 @@ import { Touchable } from '../ui/Touchable';
 export function PlayButtons(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
+  const isPlaying = useAppSelector(state => selectPlayer(state).isPlaying);
   const hasFailed = useAppSelector(
-    state => selectPlayback(state).status === 'failed',
+    state => selectPlayer(state).status === 'failed',
   );
   const hasLines = useAppSelector(selectLines).length > 0;
 

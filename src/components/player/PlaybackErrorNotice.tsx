@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { retryPlaying } from '../../stores/playback/lapPlayer';
+import { retryPlaying } from '../../stores/playback/controls';
 import { countLap, saveProgress } from '../../stores/playback/saving';
-import { selectPlayback } from '../../stores/playback/selectors';
+import { selectPlayer } from '../../stores/playback/selectors';
 import type { RootState } from '../../stores/store';
 import { Notice } from '../common/Notice';
 import { Chip } from '../ui/Chip';
@@ -33,8 +33,8 @@ export function PlaybackErrorNotice(): ReactElement | null {
 }
 
 function selectPlaybackError(state: RootState): keyof typeof RETRIES | null {
-  const { status, saving } = selectPlayback(state);
-  if (saving === 'lapFailed') return saving;
+  const { status, saveStatus } = selectPlayer(state);
+  if (saveStatus === 'lapFailed') return saveStatus;
   if (status === 'failed') return 'playerFailed';
-  return saving === 'progressFailed' ? saving : null;
+  return saveStatus === 'progressFailed' ? saveStatus : null;
 }

@@ -6,7 +6,7 @@ import { useScreenShape } from '../../hooks/useScreenShape';
 import { selectFilm } from '../../stores/openFilm/selectors';
 import {
   selectLapNumber,
-  selectShownViewing,
+  selectViewing,
 } from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { IconButton } from '../ui/IconButton';
@@ -20,9 +20,7 @@ export function PlayerHeader({
   const { t } = useTranslation();
   const { isTablet } = useScreenShape();
   const title = useAppSelector(state => selectFilm(state).title);
-  const stage = useAppSelector(
-    state => selectShownViewing(state).session.stage,
-  );
+  const stage = useAppSelector(state => selectViewing(state).session.stage);
   const lap = t('player.lap', { number: useAppSelector(selectLapNumber) });
 
   return (

@@ -10,7 +10,8 @@ import { usePageInsets } from '../../hooks/usePageInsets';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import {
   selectHasEnded,
-  selectPlayback,
+  selectIsAudioOnly,
+  selectPlayer,
 } from '../../stores/playback/selectors';
 import { PAGE_MARGIN } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
@@ -23,13 +24,13 @@ import { LinePanel } from './LinePanel';
 import { ListeningView } from './ListeningView';
 import { LockScreenChoice } from './LockScreenChoice';
 import { PhoneLines } from './PhoneLines';
-import { VideoFrame } from './VideoFrame';
+import { PlayButtons } from './PlayButtons';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
-import { PlayButtons } from './PlayButtons';
 import { useFullScreen } from './useFullScreen';
+import { VideoFrame } from './VideoFrame';
 
 /** Every shape of screen is this one tree, so the picture never remounts when the device turns. */
 export function PlayerLayout(): ReactElement {
@@ -39,10 +40,8 @@ export function PlayerLayout(): ReactElement {
   const { VideoView } = useDependencies().lapPlayer;
   const { isTablet, isLandscape } = useScreenShape();
   const hasEnded = useAppSelector(selectHasEnded);
-  const isPlaying = useAppSelector(state => selectPlayback(state).isPlaying);
-  const isAudioOnly = useAppSelector(
-    state => selectPlayback(state).isAudioOnly,
-  );
+  const isPlaying = useAppSelector(state => selectPlayer(state).isPlaying);
+  const isAudioOnly = useAppSelector(selectIsAudioOnly);
   const fullScreen = useFullScreen(!hasEnded && !isAudioOnly);
   const isFramed = !fullScreen.isOn && !hasEnded;
   const hasPanel = isFramed && isTablet;

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../hooks/store';
-import { selectPlayback } from '../../stores/playback/selectors';
+import { selectPlayer } from '../../stores/playback/selectors';
 import { LapNotice } from './LapNotice';
 import { LoopBar } from './LoopBar';
 import { PlaybackErrorNotice } from './PlaybackErrorNotice';
 
 export function PlayerNotices(): ReactElement {
-  const isLooping = useAppSelector(
-    state => selectPlayback(state).loop !== null,
-  );
+  const isLooping = useAppSelector(state => selectPlayer(state).loop !== null);
 
   return (
     <>

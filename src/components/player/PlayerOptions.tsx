@@ -5,13 +5,12 @@ import { SPEEDS } from '../../domain/films/film';
 import { missingForMode, SUBTITLE_MODES } from '../../domain/laps/stages';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectAvailableSubtitles } from '../../stores/openFilm/selectors';
+import { setPlayerOptions, setSpeed } from '../../stores/playback/controls';
 import {
-  setAudioOnly,
-  setAudioTrack,
-  setSpeed,
-} from '../../stores/playback/options';
-import { selectPlayback, selectSpeed } from '../../stores/playback/selectors';
-import { playbackChanged } from '../../stores/playback/slice';
+  selectIsAudioOnly,
+  selectSpeed,
+  selectSubtitleMode,
+} from '../../stores/playback/selectors';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { Chip } from '../ui/Chip';
 import { SpeedChip } from './SpeedChip';
@@ -23,10 +22,8 @@ export function PlayerOptions(): ReactElement {
   const dispatch = useAppDispatch();
   const speed = useAppSelector(selectSpeed);
   const audio = useAudioTracks();
-  const mode = useAppSelector(state => selectPlayback(state).subtitleMode);
-  const isAudioOnly = useAppSelector(
-    state => selectPlayback(state).isAudioOnly,
-  );
+  const mode = useAppSelector(selectSubtitleMode);
+  const isAudioOnly = useAppSelector(selectIsAudioOnly);
   const available = useAppSelector(selectAvailableSubtitles);
 
   return (
@@ -43,7 +40,7 @@ export function PlayerOptions(): ReactElement {
           text={audio.current.label}
           choices={audio.choices}
           chosen={audio.current.value}
-          onChoose={id => void dispatch(setAudioTrack(id))}
+          onChoose={id => dispatch(setPlayerOptions({ audioTrackId: id }))}
         />
       )}
       <ChoiceChip
@@ -62,14 +59,16 @@ export function PlayerOptions(): ReactElement {
           };
         })}
         chosen={mode}
-        onChoose={subtitleMode => dispatch(playbackChanged({ subtitleMode }))}
+        onChoose={subtitleMode => dispatch(setPlayerOptions({ subtitleMode }))}
       />
       <Chip
         role="switch"
         icon="headset-outline"
         label={t('player.audioOnly')}
         isOn={isAudioOnly}
-        onPress={() => dispatch(setAudioOnly(!isAudioOnly))}
+        onPress={() =>
+          dispatch(setPlayerOptions({ isAudioOnly: !isAudioOnly }))
+        }
       />
     </>
   );

@@ -1,36 +1,64 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Interval } from '../../domain/laps/intervals';
-import { ENDING_MARK } from '../../domain/laps/session';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { seekLap, skipSeconds } from '../../stores/playback/controls';
-import { selectShownViewing } from '../../stores/playback/selectors';
+import { coveragePercent } from '../../domain/laps/progress';
+import { ENDING_MARK, wouldVoid } from '../../domain/laps/session';
+import { useAppDispatch, useViewing } from '../../hooks/store';
+import { seekTo } from '../../stores/playback/controls';
+import { skipSeconds } from '../../stores/playback/lapPlayer';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/useTheme';
 import { clockTime } from '../../utils/clockTime';
-import { DragArea } from '../ui/DragArea';
+import { type Drag, DragArea } from '../ui/DragArea';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { CoverageMeter } from './CoverageMeter';
 
 const THUMB = 18;
 const TRACK_UNITS = 1000;
 
-export function ScrubBar(): ReactElement {
+const METER_COLOURS = {
+  active: 'goldText',
+  counted: 'tealText',
+  void: 'coral',
+  wouldVoid: 'coral',
+} as const;
+
+interface Props {
+  onScrubbingChange?(isScrubbing: boolean): void;
+}
+
+export function ScrubBar({ onScrubbingChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const dispatch = useAppDispatch();
-  const { session, playhead, durationMs } = useAppSelector(selectShownViewing);
+  const { session, playhead, durationMs } = useViewing();
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = draggedMs ?? playhead.positionMs;
 
-  const seekTo = (share: number): void =>
-    dispatch(seekLap(() => share * durationMs));
+  const meter = wouldVoid(
+    session,
+    [playhead.positionMs, positionMs],
+    durationMs,
+  )
+    ? 'wouldVoid'
+    : session.status;
+  const coveredPath = useMemo(
+    () => intervalsPath(session.coveredIntervals, durationMs),
+    [session.coveredIntervals, durationMs],
+  );
+
+  const seekToShare = (share: number): void =>
+    dispatch(seekTo(share * durationMs));
+
+  function handleDrag(drag: Drag | null): void {
+    setDraggedMs(drag && drag.to * durationMs);
+    onScrubbingChange?.(drag !== null);
+  }
 
   return (
     <View>
@@ -45,9 +73,9 @@ export function ScrubBar(): ReactElement {
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           dispatch(skipSeconds(actionName === 'increment' ? 1 : -1))
         }
-        onDrag={drag => setDraggedMs(drag && drag.to * durationMs)}
-        onDrop={drag => seekTo(drag.to)}
-        onTap={seekTo}
+        onDrag={handleDrag}
+        onDrop={drag => seekToShare(drag.to)}
+        onTap={seekToShare}
         style={styles.area}
       >
         <View style={styles.track}>
@@ -57,10 +85,7 @@ export function ScrubBar(): ReactElement {
             width="100%"
             height="100%"
           >
-            <Path
-              d={stretchesPath(session.coveredIntervals, durationMs)}
-              fill={palette.gold}
-            />
+            <Path d={coveredPath} fill={palette.gold} />
           </Svg>
         </View>
         <View style={styles.endingMark} />
@@ -75,7 +100,17 @@ export function ScrubBar(): ReactElement {
         <Text type="figure" colour="quiet">
           {clockTime(positionMs)}
         </Text>
-        <CoverageMeter draggedMs={draggedMs} />
+        <Text
+          type="label"
+          colour={METER_COLOURS[meter]}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={layout.shrink}
+        >
+          {t(`player.meter.${meter}`, {
+            percent: coveragePercent(session, durationMs),
+          })}
+        </Text>
         <Text type="figure" colour="quiet">
           {clockTime(durationMs)}
         </Text>
@@ -84,7 +119,7 @@ export function ScrubBar(): ReactElement {
   );
 }
 
-function stretchesPath(intervals: Interval[], durationMs: number): string {
+function intervalsPath(intervals: Interval[], durationMs: number): string {
   const xOf = (ms: number): string =>
     ((ms / durationMs) * TRACK_UNITS).toFixed(1);
   return intervals

@@ -4,7 +4,7 @@ import { languageName } from '../../domain/languages';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectAudioTrack,
-  selectPlayback,
+  selectPlayer,
 } from '../../stores/playback/selectors';
 import type { Choice } from '../common/ChoiceSheet';
 
@@ -17,7 +17,7 @@ interface AudioTracks {
 /** A track goes by its language, or by its number where that would not tell it apart. */
 export function useAudioTracks(): AudioTracks {
   const { t } = useTranslation();
-  const tracks = useAppSelector(state => selectPlayback(state).audioTracks);
+  const tracks = useAppSelector(state => selectPlayer(state).audioTracks);
   const currentId = useAppSelector(state => selectAudioTrack(state)?.id);
 
   const choices = tracks.map(({ id: value, language }, index) => {

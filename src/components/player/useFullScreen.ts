@@ -27,6 +27,12 @@ export function useFullScreen(isAllowed: boolean): FullScreen {
     if (mayTurn) return () => device.setOrientation('upright');
   }, [device, mayTurn]);
 
+  // Unlocking sooner would send a phone that is still on its side back to full screen.
+  useEffect(() => {
+    if (asked === 'upright' && !isTablet)
+      return device.onHeldUpright(() => setAsked('free'));
+  }, [device, asked, isTablet]);
+
   return {
     isAllowed,
     isOn,

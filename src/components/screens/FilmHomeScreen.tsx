@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -62,12 +62,7 @@ export function FilmHomeScreen({
           {isVideoMissing ? (
             <ReimportAction />
           ) : (
-            <LapAction
-              onPlay={() => navigation.navigate('Player')}
-              onUndoSkip={() =>
-                navigation.navigate('Player', { undoesSkip: true })
-              }
-            />
+            <LapAction onPlay={() => navigation.navigate('Player')} />
           )}
         </>
       }

@@ -1,28 +1,34 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useLayoutEffect } from 'react';
 
-import type { ScreenProps } from '../../core/routes';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectIsRestarting } from '../../stores/openFilm/selectors';
-import { undoSkip } from '../../stores/playback/controls';
-import { closePlayer, openPlayer } from '../../stores/playback/lapPlayer';
+import {
+  closePlayer,
+  openPlayer,
+  setPlayerFocused,
+} from '../../stores/playback/controls';
+import { selectIsPlayerOpen } from '../../stores/playback/selectors';
 import { AlwaysDark } from '../../theme/useTheme';
 import { PlayerLayout } from '../player/PlayerLayout';
 
-export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
+export function PlayerScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const isOpen = useAppSelector(state => state.playback !== null);
+  const isFocused = useIsFocused();
+  const isOpen = useAppSelector(selectIsPlayerOpen);
   // A stage chosen an instant ago may not have its session yet.
-  const mustWait = useAppSelector(
-    state => !state.playback && selectIsRestarting(state),
-  );
-  const undoesSkip = route.params?.undoesSkip;
+  const mustWait = useAppSelector(selectIsRestarting) && !isOpen;
 
   useLayoutEffect(() => {
     if (mustWait) return;
-    void dispatch(openPlayer());
-    if (undoesSkip) dispatch(undoSkip());
+    dispatch(openPlayer());
     return () => dispatch(closePlayer());
-  }, [dispatch, mustWait, undoesSkip]);
+  }, [dispatch, mustWait]);
+
+  useLayoutEffect(
+    () => dispatch(setPlayerFocused(isFocused)),
+    [dispatch, isFocused],
+  );
 
   return <AlwaysDark value>{isOpen && <PlayerLayout />}</AlwaysDark>;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,7 @@ import type { Line } from '../../domain/lines/lines';
 import { lastStartedIndex } from '../../domain/lines/timeline';
 import { useDependencies } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
-import { selectFilm } from '../../stores/openFilm/selectors';
+import { selectPositionMs } from '../../stores/playback/selectors';
 import { clamp } from '../../utils/clamp';
 import { required } from '../../utils/required';
 import { Captions } from '../player/Captions';
@@ -19,7 +19,7 @@ import { useTimingPreview } from './useTimingPreview';
 export function TimingPreview({ lines }: { lines: Line[] }): ReactElement {
   const { t } = useTranslation();
   const { VideoView } = useDependencies().practicePlayer;
-  const { lastPositionMs } = useAppSelector(selectFilm);
+  const lastPositionMs = useAppSelector(selectPositionMs);
   const [wanted, setWanted] = useState(lastStartedIndex(lines, lastPositionMs));
   const index = clamp(wanted, 0, lines.length - 1);
   const line = required(lines[index], 'line to preview');

@@ -41,7 +41,11 @@ export function useTimingPreview(line: Span): TimingPreview {
     if (!isPlaying) return practicePlayer.stop();
     let isCurrent = true;
     void practicePlayer
-      .play(film, { span: { startMs, endMs }, speed: 1, repeat: 'loop' })
+      .play(film, {
+        getSpan: () => ({ startMs, endMs }),
+        speed: 1,
+        repeat: 'loop',
+      })
       .catch(() => dispatch(toastShown({ kind: 'playFailed' })))
       .then(() => isCurrent && setIsPlaying(false));
     return () => {

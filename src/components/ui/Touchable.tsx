@@ -1,13 +1,25 @@
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  useContext,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {
   Pressable,
-  StyleSheet,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
 import { useDevice } from '../../hooks/services';
+
+/** A control that goes this soon after a press was removed by that press. */
+const RECENT_PRESS_MS = 500;
+
+/** Ignores taps for a moment, so that a double tap's second half cannot hit what has just appeared. */
+export const BlockTapsContext = createContext(() => {});
 
 export interface TouchableProps {
   /** What a screen reader calls it. */
@@ -39,7 +51,15 @@ export function Touchable({
   ...rest
 }: Props): ReactElement {
   const device = useDevice();
+  const blockTaps = useContext(BlockTapsContext);
+  const pressedAtMs = useRef(-Infinity);
   const dims = typeof rest.children !== 'function';
+
+  useLayoutEffect(() => {
+    return () => {
+      if (device.nowMs() - pressedAtMs.current < RECENT_PRESS_MS) blockTaps();
+    };
+  }, [device, blockTaps]);
 
   return (
     <Pressable
@@ -49,6 +69,7 @@ export function Touchable({
       aria-checked={role === 'button' ? undefined : isOn}
       disabled={isDisabled}
       onPress={() => {
+        pressedAtMs.current = device.nowMs();
         device.hapticTick();
         onPress();
       }}

@@ -1,4 +1,4 @@
-import type { Stage } from '../laps/stages';
+import { LISTENING_STAGE, type Stage, type SubtitleMode } from '../laps/stages';
 import type { SoundTrack } from './video';
 
 export const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
@@ -22,13 +22,15 @@ export interface Film extends FilmVideo {
   englishSubtitleId: string | null;
   nativeSubtitleId: string | null;
   currentStage: Stage;
-  lastPositionMs: number;
   /** The line last practised in Shadowing. */
   lastLineId: string | null;
-  speed: number;
   audioTrackId: string | null;
+  /** Null for the stage's own subtitles. */
+  subtitleMode: SubtitleMode | null;
+  isAudioOnly: boolean;
   lockScreenButtons: LockScreenButtons;
   createdAt: string;
+  /** When the film was last played or practised. */
   updatedAt: string;
 }
 
@@ -40,13 +42,22 @@ export function newFilm(
     englishSubtitleId: null,
     nativeSubtitleId: null,
     currentStage: 1,
-    lastPositionMs: 0,
     lastLineId: null,
-    speed: 1,
     audioTrackId: null,
+    subtitleMode: null,
+    isAudioOnly: false,
     lockScreenButtons: 'seconds',
     updatedAt: start.createdAt,
   };
+}
+
+/** The learner's choices in the Player last until the stage changes. */
+export function stageChange(currentStage: Stage): Partial<Film> {
+  return { currentStage, subtitleMode: null, isAudioOnly: false };
+}
+
+export function playsInBackground(film: Film): boolean {
+  return film.isAudioOnly || film.currentStage === LISTENING_STAGE;
 }
 
 export function isSameLength(a: FilmVideo, b: FilmVideo): boolean {

@@ -1,16 +1,18 @@
-import { chooseTrack, type AudioTrack } from './audioTracks';
+import { type AudioTrack, chooseTrack } from './audioTracks';
 import { playsOn } from './checkVideo';
 import type { Film } from './film';
 import type { PhoneSystem } from './video';
 
 /** Android lists tracks that it may have no decoder for, and plays them as silence. */
-export function isAudible(
+export function audibleTracks(
   film: Film,
-  track: AudioTrack,
+  tracks: AudioTrack[],
   system: PhoneSystem,
-): boolean {
-  const inFile = film.soundTracks.find(({ id }) => id === track.id);
-  return inFile === undefined || playsOn(inFile, system);
+): AudioTrack[] {
+  return tracks.filter(track => {
+    const inFile = film.soundTracks.find(({ id }) => id === track.id);
+    return inFile === undefined || playsOn(inFile, system);
+  });
 }
 
 export function trackToPlay(
@@ -18,6 +20,5 @@ export function trackToPlay(
   tracks: AudioTrack[],
   system: PhoneSystem,
 ): AudioTrack | undefined {
-  const audible = tracks.filter(track => isAudible(film, track, system));
-  return chooseTrack(audible, film.audioTrackId);
+  return chooseTrack(audibleTracks(film, tracks, system), film.audioTrackId);
 }

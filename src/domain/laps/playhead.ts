@@ -1,35 +1,44 @@
-/** How far the film may outrun the clock, in all, before that shows a seek. */
+/** How far the film may outrun the clock, in total, before that counts as a jump. */
 const SLACK_MS = 1000;
-/** How long ticks from before one of the app's own seeks may keep arriving. */
-const SETTLE_MS = 2000;
+/** How long updates from before one of the app's own seeks may keep arriving. */
+const STALE_UPDATES_MS = 2000;
+/** The most film that plays between two regular updates: 250 ms at 2x, and a margin. */
+const MAX_REGULAR_STEP_MS = 600;
+const CLOCK_TOLERANCE = 0.1;
+
+/** Where the player says that the film is, and when the app heard so. */
+export interface PositionReport {
+  positionMs: number;
+  nowMs: number;
+}
 
 /**
- * Tells playing from seeking. Players report only positions, so a step counts
- * as played when the time spent playing can pay for it.
+ * Players report positions and never seeks. A step of the playhead counts as
+ * played only if there was enough playing time for it.
  */
 export interface Playhead {
   positionMs: number;
-  /** Film time per clock time: the speed while the lap plays, and otherwise 0. */
-  playbackRate: number;
-  /** Film that playing time has paid for and no tick has claimed. Below 0, slack is in use. */
+  speed: number;
+  isMoving: boolean;
+  /** Playing time × speed that no step has used yet. Below 0, slack is in use. */
   creditMs: number;
   creditedAtMs: number;
-  /** Infinity until the first tick after a seek, since a busy thread delays stale ticks too. */
-  settledAtMs: number;
+  /** Infinity until the first update after a seek, since a busy thread delays stale ones too. */
+  staleUntilMs: number;
 }
 
-interface PlayheadMove {
-  kind: 'played' | 'jumped' | 'none';
-  playhead: Playhead;
-}
-
-export function newPlayhead(positionMs: number, slackUsedMs: number): Playhead {
+export function newPlayhead(
+  positionMs: number,
+  speed: number,
+  slackUsedMs: number,
+): Playhead {
   return {
     positionMs,
-    playbackRate: 0,
+    speed,
+    isMoving: false,
     creditMs: -slackUsedMs,
     creditedAtMs: 0,
-    settledAtMs: Infinity,
+    staleUntilMs: Infinity,
   };
 }
 
@@ -37,63 +46,76 @@ export function slackUsedMs(playhead: Playhead): number {
   return Math.max(0, -playhead.creditMs);
 }
 
-export function setPlaybackRate(
-  playhead: Playhead,
-  playbackRate: number,
-  nowMs: number,
-): Playhead {
-  return { ...addCredit(playhead, nowMs), playbackRate };
+/** Says how the film got to a reported position. The returned playhead has not moved yet. */
+export function classifyStep(
+  before: Playhead,
+  { positionMs, nowMs }: PositionReport,
+): { kind: 'played' | 'jumped' | 'ignored'; playhead: Playhead } {
+  const stepMs = positionMs - before.positionMs;
+  const staleUntilMs = Math.min(before.staleUntilMs, nowMs + STALE_UPDATES_MS);
+  if (stepMs === 0 && !before.isMoving) {
+    return { kind: 'ignored', playhead: { ...before, staleUntilMs } };
+  }
+
+  // Leftover credit is for regular updates that arrive in a bunch. A longer
+  // step must fit the time since the last update.
+  const usable = stepMs > MAX_REGULAR_STEP_MS ? dropCredit(before) : before;
+  const earnedMs = before.isMoving ? filmTimeSince(before, nowMs) : 0;
+  const creditMs = usable.creditMs + earnedMs;
+  const playhead = { ...before, creditMs, creditedAtMs: nowMs, staleUntilMs };
+
+  if (stepMs > 0 && creditMs - stepMs >= -SLACK_MS) {
+    return {
+      kind: 'played',
+      playhead: { ...playhead, creditMs: creditMs - stepMs },
+    };
+  }
+  // A real jump is still there once the stale updates have stopped.
+  if (stepMs === 0 || nowMs < staleUntilMs)
+    return { kind: 'ignored', playhead };
+  return { kind: 'jumped', playhead: dropCredit(playhead) };
 }
 
-/** Follows a seek that the app itself made. */
-export function applySeek(
+/**
+ * Play and pause events can arrive late, so the clock cannot say how long the
+ * film played around one. The credit becomes the film that is still unreported.
+ */
+export function setMoving(
   playhead: Playhead,
-  positionMs: number,
-  nowMs: number,
+  isMoving: boolean,
+  { positionMs, nowMs }: PositionReport,
 ): Playhead {
+  const unreportedMs = Math.max(0, positionMs - playhead.positionMs);
+  const creditMs = Math.min(
+    playhead.creditMs + filmTimeSince(playhead, nowMs),
+    unreportedMs - slackUsedMs(playhead),
+  );
+  return { ...playhead, isMoving, creditMs, creditedAtMs: nowMs };
+}
+
+/** Whether the film has moved as far as the clock has, since the last update. */
+export function hasPlayedThroughout(
+  playhead: Playhead,
+  { positionMs, nowMs }: PositionReport,
+): boolean {
+  const expectedMs = filmTimeSince(playhead, nowMs);
+  const errorMs = Math.abs(positionMs - playhead.positionMs - expectedMs);
+  return playhead.isMoving && errorMs <= expectedMs * CLOCK_TOLERANCE;
+}
+
+/** For the moment at which the app sends a seek of its own to the player. */
+export function expectSeek(playhead: Playhead, nowMs: number): Playhead {
   return {
     ...dropCredit(playhead),
-    positionMs,
     creditedAtMs: nowMs,
-    settledAtMs: Infinity,
+    staleUntilMs: Infinity,
   };
 }
 
-export function applyTimeUpdate(
-  before: Playhead,
-  positionMs: number,
-  nowMs: number,
-): PlayheadMove {
-  const playhead = {
-    ...addCredit(before, nowMs),
-    settledAtMs: Math.min(before.settledAtMs, nowMs + SETTLE_MS),
-  };
-  const stepMs = positionMs - playhead.positionMs;
-  const creditMs = playhead.creditMs - stepMs;
-
-  if (stepMs === 0) {
-    return { kind: 'none', playhead: dropCredit(playhead) };
-  }
-  if (stepMs > 0 && creditMs >= -SLACK_MS) {
-    return { kind: 'played', playhead: { ...playhead, positionMs, creditMs } };
-  }
-  // Likely stale. If it is a real jump, it is still there once the seek has settled.
-  if (nowMs < playhead.settledAtMs) {
-    return { kind: 'none', playhead };
-  }
-  return { kind: 'jumped', playhead: { ...dropCredit(playhead), positionMs } };
+function filmTimeSince(playhead: Playhead, nowMs: number): number {
+  return (nowMs - playhead.creditedAtMs) * playhead.speed;
 }
 
-function addCredit(playhead: Playhead, nowMs: number): Playhead {
-  const earnedMs = (nowMs - playhead.creditedAtMs) * playhead.playbackRate;
-  return {
-    ...playhead,
-    creditMs: playhead.creditMs + earnedMs,
-    creditedAtMs: nowMs,
-  };
-}
-
-// Time in which the film stood still or jumped must not pay for a later jump.
 function dropCredit(playhead: Playhead): Playhead {
   return { ...playhead, creditMs: Math.min(playhead.creditMs, 0) };
 }

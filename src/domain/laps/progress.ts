@@ -1,18 +1,17 @@
-import { gapsIn, totalMs } from './intervals';
+import { addInterval, subtractIntervals, totalMs } from './intervals';
 import {
   coverage,
   earnsLap,
   ENDING_MARK,
+  type LapSession,
   MAX_LAP_SPEED,
   MIN_COVERAGE,
   skipped,
-  type LapSession,
 } from './session';
+import type { Viewing } from './viewing';
 
 const MIN_COVERAGE_TO_CONFIRM = 0.01;
 const PRE_ROLL_MS = 3000;
-const START_SHARE = 0.01;
-const MIN_START_MS = 1500;
 const MINUTE_MS = 60_000;
 
 /** Rounded down, so that 89.9% never reads as the 90% a lap needs. */
@@ -21,6 +20,19 @@ export function coveragePercent(
   durationMs: number,
 ): number {
   return Math.floor(toPercent(coverage(session, durationMs)));
+}
+
+/** The coverage, with the film that played after the lap was counted. */
+export function finalCoveragePercent(viewing: Viewing): number {
+  const { session, coveredSinceCounted, durationMs } = viewing;
+  if (session.status !== 'counted') return coveragePercent(session, durationMs);
+
+  const covered = coveredSinceCounted.reduce(
+    addInterval,
+    session.coveredIntervals,
+  );
+  // To the nearest, since a player stops a few frames short of the end.
+  return Math.round(toPercent(totalMs(covered) / durationMs));
 }
 
 /** Rounded up, so that 10.1% never reads as the 10% a lap allows. */
@@ -84,15 +96,9 @@ export function missedPositionMs(
   if (!session.playedIntoEnding) {
     return Math.max(0, Math.floor(durationMs * ENDING_MARK) - PRE_ROLL_MS);
   }
-  const [longestGap] = gapsIn([0, durationMs], session.coveredIntervals).sort(
-    (a, b) => totalMs([b]) - totalMs([a]),
-  );
+  const gaps = subtractIntervals([[0, durationMs]], session.coveredIntervals);
+  const [longestGap] = gaps.sort((a, b) => totalMs([b]) - totalMs([a]));
   return longestGap?.[0] ?? 0;
-}
-
-/** Near enough for a thumb on the scrub bar, or for the first tick of a replay. */
-export function isAtStart(positionMs: number, durationMs: number): boolean {
-  return positionMs <= Math.max(durationMs * START_SHARE, MIN_START_MS);
 }
 
 // In floating point 0.57 × 100 falls just short of 57.

@@ -3,6 +3,9 @@ import type { SubtitleSlot } from '../lines/tracks';
 export const STAGES = [1, 2, 3, 4, 5] as const;
 export type Stage = (typeof STAGES)[number];
 
+export const SHADOWING_STAGE: Stage = 4;
+export const LISTENING_STAGE: Stage = 5;
+
 export const SUBTITLE_MODES = ['none', 'native', 'english', 'both'] as const;
 export type SubtitleMode = (typeof SUBTITLE_MODES)[number];
 

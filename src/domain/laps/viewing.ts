@@ -1,97 +1,109 @@
 import { clamp } from '../../utils/clamp';
-import { END_SLACK_MS, type Film } from '../films/film';
+import { END_SLACK_MS } from '../films/film';
 import type { Interval } from './intervals';
 import {
-  applySeek,
-  applyTimeUpdate,
+  classifyStep,
   newPlayhead,
-  slackUsedMs,
   type Playhead,
+  type PositionReport,
+  slackUsedMs,
 } from './playhead';
-import { isAtStart } from './progress';
 import {
+  addCoverage,
   earnsLap,
   ENDING_MARK,
+  type LapSession,
   recordJump,
   recordPlay,
-  type LapSession,
+  skipStartMs,
+  withoutSkip,
 } from './session';
 
-/** A session in the Player: the record so far, and where the film is. */
+/** The start is wide enough for a thumb on the scrub bar, and for a replay's first update. */
+const START_SHARE = 0.01;
+const MIN_START_MS = 1500;
+
+/** A film's current session, with its playhead. */
 export interface Viewing {
   session: LapSession;
   playhead: Playhead;
-  speed: number;
   durationMs: number;
+  /** A counted session is frozen, so the film that plays after it is kept here. */
+  coveredSinceCounted: Interval[];
 }
 
-export function resumeViewing(
-  film: Pick<Film, 'lastPositionMs' | 'speed' | 'durationMs'>,
+/** A viewing after its playhead has moved, and what the Player must do about it. */
+export interface Move {
+  viewing: Viewing;
+  outcome: 'moved' | 'voided' | 'undone' | 'nextLap';
+}
+
+export function newViewing(
   session: LapSession,
+  durationMs: number,
+  { lastPositionMs = 0, speed = 1 } = {},
 ): Viewing {
-  return {
-    session,
-    playhead: newPlayhead(film.lastPositionMs, session.slackUsedMs),
-    speed: film.speed,
-    durationMs: film.durationMs,
-  };
+  const playhead = newPlayhead(lastPositionMs, speed, session.slackUsedMs);
+  return { session, playhead, durationMs, coveredSinceCounted: [] };
 }
 
-export function afterTick(
-  viewing: Viewing,
-  positionMs: number,
-  nowMs: number,
-): Viewing {
+export function afterTimeUpdate(before: Viewing, report: PositionReport): Move {
   // A player that rests at its end may report a little less than the film's length.
-  const isResting = isAtEnd(viewing) && viewing.playhead.playbackRate === 0;
-  if (isResting && isInEnding(viewing, positionMs)) return viewing;
+  const isResting = isAtEnd(before) && !before.playhead.isMoving;
+  const positionMs =
+    isResting && isInEnding(before, report.positionMs)
+      ? before.durationMs
+      : withinFilm(before, report.positionMs);
 
-  const { session, speed, durationMs } = viewing;
-  const step = stepTo(viewing, positionMs);
-  const { kind, playhead } = applyTimeUpdate(viewing.playhead, step[1], nowMs);
-  if (kind === 'none') return { ...viewing, playhead };
-
+  const { kind, playhead } = classifyStep(before.playhead, {
+    ...report,
+    positionMs,
+  });
+  const viewing = { ...before, playhead };
+  if (kind === 'jumped') return afterJump(viewing, positionMs);
   return {
-    ...viewing,
-    playhead,
-    session:
-      kind === 'played'
-        ? recordPlay(session, step, speed, durationMs)
-        : recordJump(session, step, durationMs),
+    viewing: kind === 'played' ? afterPlaying(viewing, positionMs) : viewing,
+    outcome: 'moved',
   };
 }
 
-/** For a seek that the app itself makes. */
-export function afterSeek(
-  viewing: Viewing,
-  positionMs: number,
-  nowMs: number,
-): Viewing {
-  const jump = stepTo(viewing, positionMs);
+/** Decides what a jump of the playhead means, whether the app or the lock screen made it. */
+export function afterJump(before: Viewing, positionMs: number): Move {
+  const { session, durationMs } = before;
+  const fromMs = before.playhead.positionMs;
+  const toMs = withinFilm(before, positionMs);
+
+  const isBackAtStart =
+    toMs < fromMs && toMs <= Math.max(durationMs * START_SHARE, MIN_START_MS);
+  const isComplete =
+    session.status === 'counted' || earnsLap(session, durationMs);
+  if (isBackAtStart && isComplete)
+    return { viewing: before, outcome: 'nextLap' };
+
+  // The lock screen has no Undo, and its Play rewinds a film that has ended.
+  if (isBackAtStart && isAtEnd(before) && session.status === 'void') {
+    return { viewing: afterUndo(before), outcome: 'undone' };
+  }
+
+  const jumped = recordJump(session, [fromMs, toMs], durationMs);
+  const isVoided = session.status === 'active' && jumped.status === 'void';
   return {
-    ...viewing,
-    playhead: applySeek(viewing.playhead, jump[1], nowMs),
-    session: recordJump(viewing.session, jump, viewing.durationMs),
+    viewing: { ...moveTo(before, toMs), session: jumped },
+    outcome: isVoided ? 'voided' : 'moved',
   };
 }
 
-/** Takes back the jump that voided the session. */
+/** Restores the session and the playhead from before the jump that voided it. */
 export function afterUndo(viewing: Viewing): Viewing {
-  const { session, playhead } = viewing;
-  if (!session.voidingJump) return viewing;
-
-  return {
-    ...viewing,
-    session: { ...session, status: 'active', voidingJump: null },
-    playhead: { ...playhead, positionMs: session.voidingJump[0] },
-  };
+  const startMs = skipStartMs(viewing.session);
+  if (startMs === undefined) return viewing;
+  return { ...moveTo(viewing, startMs), session: withoutSkip(viewing.session) };
 }
 
-/** The player's end event earns nothing, and is stale unless the playhead agrees. */
+/** The player's end event adds no coverage, and is stale unless the playhead agrees. */
 export function afterEnd(viewing: Viewing): Viewing {
-  const { playhead, durationMs } = viewing;
-  return isInEnding(viewing, playhead.positionMs)
-    ? { ...viewing, playhead: { ...playhead, positionMs: durationMs } }
+  return isInEnding(viewing, viewing.playhead.positionMs)
+    ? moveTo(viewing, viewing.durationMs)
     : viewing;
 }
 
@@ -99,32 +111,34 @@ export function isAtEnd(viewing: Viewing): boolean {
   return viewing.playhead.positionMs >= viewing.durationMs;
 }
 
-/** Going back to the start of a session that has nothing left to earn opens the next lap. */
-export function opensNextLap(before: Viewing, after: Viewing): boolean {
-  const { session, playhead, durationMs } = after;
-  return (
-    (session.status !== 'active' || earnsLap(session, durationMs)) &&
-    playhead.positionMs < before.playhead.positionMs &&
-    isAtStart(playhead.positionMs, durationMs)
-  );
-}
-
-/** Whether the playhead is back on the near side of the jump that voided the session. */
-export function isBackFromSkip({ session, playhead }: Viewing): boolean {
-  if (!session.voidingJump) return false;
-  const [fromMs, toMs] = session.voidingJump;
-  return playhead.positionMs < (fromMs + toMs) / 2;
-}
-
 export function sessionToSave({ session, playhead }: Viewing): LapSession {
   return { ...session, slackUsedMs: slackUsedMs(playhead) };
 }
 
-function stepTo(viewing: Viewing, positionMs: number): Interval {
-  return [
-    viewing.playhead.positionMs,
-    clamp(Math.round(positionMs), 0, viewing.durationMs),
-  ];
+function afterPlaying(before: Viewing, toMs: number): Viewing {
+  const { session, playhead, durationMs } = before;
+  const played: Interval = [playhead.positionMs, toMs];
+  const viewing = moveTo(before, toMs);
+  if (session.status !== 'counted') {
+    return {
+      ...viewing,
+      session: recordPlay(session, played, playhead.speed, durationMs),
+    };
+  }
+  const covered = addCoverage(
+    before.coveredSinceCounted,
+    played,
+    playhead.speed,
+  );
+  return { ...viewing, coveredSinceCounted: covered };
+}
+
+function moveTo(viewing: Viewing, positionMs: number): Viewing {
+  return { ...viewing, playhead: { ...viewing.playhead, positionMs } };
+}
+
+function withinFilm(viewing: Viewing, positionMs: number): number {
+  return clamp(Math.round(positionMs), 0, viewing.durationMs);
 }
 
 function isInEnding(viewing: Viewing, positionMs: number): boolean {

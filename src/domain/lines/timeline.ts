@@ -12,12 +12,16 @@ export function lastStartedIndex(spans: Span[], positionMs: number): number {
 
 /** The text of every cue on screen at this time. */
 export function textAt(cues: Cue[], positionMs: number): string {
-  const started = lastStartedIndex(cues, positionMs) + 1;
-  return cues
-    .slice(Math.max(0, started - LOOK_BACK), started)
-    .filter(cue => positionMs < cue.endMs)
+  return spansAt(cues, positionMs)
     .map(cue => cue.text)
     .join('\n');
+}
+
+/** The index of the latest span that is running at this time, or else the last to have started. */
+export function currentIndex(spans: Span[], positionMs: number): number {
+  const started = lastStartedIndex(spans, positionMs);
+  const running = spansAt(spans, positionMs).at(-1);
+  return running ? spans.lastIndexOf(running, started) : started;
 }
 
 /** The span at this time, or else the closer of the two around it. */
@@ -25,22 +29,26 @@ export function nearestSpan<T extends Span>(
   spans: T[],
   positionMs: number,
 ): T | undefined {
-  const index = lastStartedIndex(spans, positionMs);
-  const [latest, next] = [spans[index], spans[index + 1]];
-  if (!latest || !next) return latest ?? next;
-  return positionMs - latest.endMs < next.startMs - positionMs ? latest : next;
+  const current = spans[currentIndex(spans, positionMs)];
+  const next = adjacentSpan(spans, positionMs, 1);
+  if (!current || !next) return current ?? next;
+  return positionMs - current.endMs < next.startMs - positionMs
+    ? current
+    : next;
 }
 
-/** The next span to start, or the one before whatever is being said now. */
+/** The next span to start, or the one that starts before whatever is being said now. */
 export function adjacentSpan<T extends Span>(
   spans: T[],
   positionMs: number,
   direction: 1 | -1,
 ): T | undefined {
   const index = lastStartedIndex(spans, positionMs);
+  if (direction === 1) return spans[index + 1];
+
   const latest = spans[index];
-  const hasEnded = latest !== undefined && latest.endMs <= positionMs;
-  return direction === -1 && hasEnded ? latest : spans[index + direction];
+  if (!latest || latest.endMs <= positionMs) return latest;
+  return spans[lastStartedIndex(spans, latest.startMs - 1)];
 }
 
 /** The nearest item before or after an index that passes a test. */
@@ -54,4 +62,11 @@ export function findAdjacent<T>(
     const item = items[at];
     if (item === undefined || isWanted(item)) return item;
   }
+}
+
+function spansAt<T extends Span>(spans: T[], positionMs: number): T[] {
+  const started = lastStartedIndex(spans, positionMs) + 1;
+  return spans
+    .slice(Math.max(0, started - LOOK_BACK), started)
+    .filter(span => positionMs < span.endMs);
 }

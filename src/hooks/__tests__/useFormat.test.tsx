@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
-import { i18n } from '../../i18n';
+import { i18n } from '../../i18n/index';
 import { useFormat } from '../useFormat';
 
 function formatIn(lng: string) {

@@ -1,4 +1,4 @@
-import { i18n } from '..';
+import { i18n } from '../index';
 
 it.each(['{{x}}', '{{title}}', '$t(common.back)', '<b>&', '$&'])(
   'leaves a title that contains %s as typed',

@@ -4,18 +4,21 @@ import type { Film } from '../../domain/films/film';
 import type { Db } from './repository';
 import { films, subtitleFiles, takes } from './schema';
 
-export async function listFilms(db: Db): Promise<Film[]> {
+/** A film, with the position and speed of its viewing. */
+type FilmRow = typeof films.$inferSelect;
+
+export async function listFilms(db: Db): Promise<FilmRow[]> {
   return db.select().from(films);
 }
 
 export async function insertFilm(db: Db, film: Film): Promise<void> {
-  await db.insert(films).values(film);
+  await db.insert(films).values({ ...film, lastPositionMs: 0, speed: 1 });
 }
 
 export async function updateFilm(
   db: Db,
   id: string,
-  changes: Partial<Film>,
+  changes: Partial<FilmRow>,
 ): Promise<void> {
   await db.update(films).set(changes).where(eq(films.id, id));
 }

@@ -2,6 +2,8 @@ import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { LapSession } from '../../domain/laps/session';
 import type { Stage } from '../../domain/laps/stages';
+import { sessionToSave, type Viewing } from '../../domain/laps/viewing';
+import { updateFilm } from './films';
 import type { Db } from './repository';
 import { laps, lapSessions } from './schema';
 
@@ -43,8 +45,14 @@ export async function insertSession(
   await db.insert(lapSessions).values(session);
 }
 
+export async function updateViewing(db: Db, viewing: Viewing): Promise<void> {
+  const { positionMs: lastPositionMs, speed } = viewing.playhead;
+  await updateSession(db, sessionToSave(viewing));
+  await updateFilm(db, viewing.session.filmId, { lastPositionMs, speed });
+}
+
 /** A counted session is frozen, so a late save cannot reopen it. */
-export async function updateSession(
+async function updateSession(
   db: Db,
   { id, ...session }: LapSession,
 ): Promise<void> {
@@ -54,17 +62,17 @@ export async function updateSession(
     .where(and(eq(lapSessions.id, id), ne(lapSessions.status, 'counted')));
 }
 
-/** Adds the session's lap and freezes the session. */
+/** Adds the session's lap unless it is there, freezes the session, and gives the lap's number. */
 export async function insertLap(
   db: Db,
   session: LapSession,
   completedAt: string,
-): Promise<void> {
+): Promise<number> {
   const { id: sessionId, filmId, stage } = session;
   const [earlier] = await db
     .select({ count: count() })
     .from(laps)
-    .where(eq(laps.filmId, filmId));
+    .where(and(eq(laps.filmId, filmId), ne(laps.sessionId, sessionId)));
   const number = (earlier?.count ?? 0) + 1;
 
   await db
@@ -72,4 +80,5 @@ export async function insertLap(
     .values({ filmId, number, stage, sessionId, completedAt })
     .onConflictDoNothing({ target: laps.sessionId });
   await updateSession(db, { ...session, status: 'counted' });
+  return number;
 }

@@ -1,4 +1,5 @@
 import {
+  type AnySQLiteColumn,
   index,
   integer,
   primaryKey,
@@ -6,14 +7,13 @@ import {
   sqliteTable,
   text,
   uniqueIndex,
-  type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
 import type { LockScreenButtons } from '../../domain/films/film';
 import type { SoundTrack } from '../../domain/films/video';
 import type { Interval } from '../../domain/laps/intervals';
 import type { LapSession } from '../../domain/laps/session';
-import type { Stage } from '../../domain/laps/stages';
+import type { Stage, SubtitleMode } from '../../domain/laps/stages';
 import type { Mastery } from '../../domain/lines/mastery';
 import type { Trim } from '../../domain/lines/trim';
 import type { Speech } from '../../domain/speech/speech';
@@ -40,6 +40,8 @@ export const films = sqliteTable('films', {
   lastLineId: text(),
   speed: real().notNull(),
   audioTrackId: text(),
+  subtitleMode: text().$type<SubtitleMode>(),
+  isAudioOnly: flag().default(false),
   lockScreenButtons: text().$type<LockScreenButtons>().notNull(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
@@ -91,7 +93,7 @@ export const lapSessions = sqliteTable(
     status: text().$type<LapSession['status']>().notNull(),
     coveredIntervals: json<Interval[]>().notNull(),
     forwardJumps: json<Interval[]>().notNull(),
-    voidingJump: json<Interval>(),
+    voidingJumps: json<Interval[]>().notNull().default([]),
     playedIntoEnding: flag(),
     maxSpeed: real().notNull(),
     slackUsedMs: real().notNull(),

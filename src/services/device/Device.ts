@@ -3,7 +3,10 @@ import type { PhoneSystem } from '../../domain/films/video';
 /** `upright` is portrait on a phone. Tablets always turn freely. */
 export type Orientation = 'upright' | 'landscape' | 'free';
 
-/** The small things that the phone itself does. */
+/** `inactive` is iOS's state under a call banner, Control Centre or the app switcher. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+/** The phone's own small services. */
 export interface Device {
   system: PhoneSystem;
   /** The learner's languages as BCP 47 tags, the favourite first. */
@@ -12,12 +15,11 @@ export interface Device {
   nowMs(): number;
   keepAwake(isOn: boolean): void;
   setOrientation(orientation: Orientation): void;
+  /** Tells when the phone itself is upright, whatever the screen shows. Returns a function that stops listening. */
+  onHeldUpright(listener: () => void): () => void;
   hapticTick(): void;
   openSettings(): void;
   hideSplash(): void;
-  /**
-   * `covered` is iOS's moment under a call banner or the app switcher, and
-   * `left` is the background. Returns a function that stops listening.
-   */
-  onLeave(listener: (how: 'covered' | 'left') => void): () => void;
+  /** Returns a function that stops listening. */
+  onAppStateChange(listener: (appState: AppStatus) => void): () => void;
 }

@@ -2,9 +2,11 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Accelerometer } from 'expo-sensors';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState, Dimensions, Linking, Platform } from 'react-native';
 
+import { logError } from '../../utils/logError';
 import type { Device, Orientation } from './Device';
 import { isTabletSize } from './isTabletSize';
 
@@ -13,6 +15,10 @@ const PHONE_LOCKS: Record<Orientation, OrientationLock> = {
   landscape: OrientationLock.LANDSCAPE,
   free: OrientationLock.DEFAULT,
 };
+
+const SENSOR_INTERVAL_MS = 200;
+/** In g. A phone that lies flat has none along its length. */
+const MIN_UPRIGHT_GRAVITY = 0.4;
 
 export const phoneDevice: Device = {
   system: Platform.OS === 'ios' ? 'ios' : 'android',
@@ -37,6 +43,16 @@ export const phoneDevice: Device = {
     }
   },
 
+  // A locked screen reports no change of orientation, so only gravity can tell.
+  onHeldUpright(listener) {
+    Accelerometer.setUpdateInterval(SENSOR_INTERVAL_MS);
+    const subscription = Accelerometer.addListener(({ x, y }) => {
+      if (Math.abs(y) > Math.max(MIN_UPRIGHT_GRAVITY, 2 * Math.abs(x)))
+        listener();
+    });
+    return () => subscription.remove();
+  },
+
   hapticTick() {
     // Android's own key tick obeys the touch setting and needs no permission.
     ignoreRefusal(
@@ -51,11 +67,12 @@ export const phoneDevice: Device = {
   hideSplash: () => SplashScreen.hide(),
 
   // Android reports its permission dialog and file picker exactly as it does
-  // the Home button, so `left` also comes while the app waits for their answer.
-  onLeave(listener) {
+  // the Home button, so `background` also comes while the app waits for their answer.
+  onAppStateChange(listener) {
     const subscription = AppState.addEventListener('change', state => {
-      if (state === 'inactive') listener('covered');
-      if (state === 'background') listener('left');
+      listener(
+        state === 'active' || state === 'background' ? state : 'inactive',
+      );
     });
     return () => subscription.remove();
   },
@@ -63,5 +80,5 @@ export const phoneDevice: Device = {
 
 /** Android refuses these while the app has no activity, and nothing is lost. */
 function ignoreRefusal(request: Promise<void>): void {
-  request.catch(() => {});
+  request.catch(error => logError('A request to the system', error));
 }

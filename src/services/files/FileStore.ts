@@ -34,7 +34,7 @@ export interface FileStore {
   read(path: string): Promise<Uint8Array>;
   open(path: string): Promise<OpenFile>;
   /** An address that the players can load. */
-  uriOf(path: string): Promise<string>;
+  uriOf(path: string): string;
   exists(path: string): Promise<boolean>;
   /** The names directly inside a folder; none if it is not there. */
   list(folder: string): Promise<string[]>;

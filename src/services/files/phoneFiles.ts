@@ -94,9 +94,7 @@ export const phoneFiles: FileStore = {
     };
   },
 
-  async uriOf(path) {
-    return fileAt(path).uri;
-  },
+  uriOf: path => fileAt(path).uri,
 
   async exists(path) {
     return entryAt(path).exists;

@@ -1,12 +1,13 @@
-import { newFilm, type FilmVideo } from '../../domain/films/film';
+import { type FilmVideo, newFilm } from '../../domain/films/film';
+import { newViewing } from '../../domain/laps/viewing';
 import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import type { Drafts, Match } from '../../domain/lines/drafts';
 import { NO_TRACKS, pathsOnlyIn } from '../../domain/lines/tracks';
 import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
 import { insertTracks } from '../../services/database/subtitles';
-import type { AsyncThunk } from '../store';
 import { deleteFiles } from '../deleteFiles';
+import type { AsyncThunk } from '../store';
 import { trySaving } from '../trySaving';
 import { createSession } from './changeFilm';
 import { tracksFromDrafts, writeDrafts } from './draftTracks';
@@ -42,7 +43,7 @@ export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
     );
 
     if (isSaved) {
-      const entry = { session, laps: [], isVideoMissing: false };
+      const entry = { viewing: newViewing(session, film.durationMs), laps: [] };
       dispatch(
         filmAdded({ ...entry, film: { ...film, ...subtitleIdsOf(tracks) } }),
       );

@@ -1,24 +1,27 @@
+import { newViewing } from '../../domain/laps/viewing';
 import { listFilms } from '../../services/database/films';
 import { listLaps, listLatestSessions } from '../../services/database/laps';
 import type { Db } from '../../services/database/repository';
 import { required } from '../../utils/required';
 import type { AsyncThunk } from '../store';
-import { videoChecked, type LibraryEntry } from './slice';
+import { type StoredFilm, videoChecked } from './slice';
 
-export async function readLibrary(db: Db): Promise<LibraryEntry[]> {
+export async function readLibrary(db: Db): Promise<StoredFilm[]> {
   const films = await listFilms(db);
   const sessions = await listLatestSessions(db);
   const laps = await listLaps(db);
 
-  return films.map(film => ({
-    film,
-    session: required(
-      sessions.find(session => session.filmId === film.id),
+  return films.map(({ lastPositionMs, speed, ...film }) => {
+    const session = required(
+      sessions.find(({ filmId }) => filmId === film.id),
       'session for a film',
-    ),
-    laps: laps.find(({ filmId }) => filmId === film.id)?.stages ?? [],
-    isVideoMissing: false,
-  }));
+    );
+    return {
+      film,
+      laps: laps.find(({ filmId }) => filmId === film.id)?.stages ?? [],
+      viewing: newViewing(session, film.durationMs, { lastPositionMs, speed }),
+    };
+  });
 }
 
 export function checkVideos(): AsyncThunk {

@@ -1,4 +1,4 @@
-import type { Film } from '../../domain/films/film';
+import { type Film, stageChange } from '../../domain/films/film';
 import { subtitleIdsOf } from '../../domain/lines/changeTracks';
 import { carryLineWork, type LineWork } from '../../domain/lines/successors';
 import { pathsOnlyIn, tracksOnlyIn } from '../../domain/lines/tracks';
@@ -9,10 +9,10 @@ import {
   insertTracks,
   updateSubtitleFile,
 } from '../../services/database/subtitles';
+import { deleteFiles } from '../deleteFiles';
 import { changeFilm, restartFilm } from '../library/changeFilm';
 import { writeDrafts } from '../library/draftTracks';
 import type { AsyncThunk } from '../store';
-import { deleteFiles } from '../deleteFiles';
 import { trySaving } from '../trySaving';
 import { loadContents } from './openFilm';
 import type { SubtitlePlan } from './planSubtitles';
@@ -51,7 +51,7 @@ function saveRows(plan: SubtitlePlan): AsyncThunk<boolean> {
 
     return dispatch(
       plan.resetsStage
-        ? restartFilm(id, { ...changes, currentStage: 1 }, swap)
+        ? restartFilm(id, { ...changes, ...stageChange(1) }, swap)
         : changeFilm(id, changes, swap),
     );
   };

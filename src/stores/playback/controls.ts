@@ -1,97 +1,120 @@
+import type { Film } from '../../domain/films/film';
 import { missedPositionMs } from '../../domain/laps/progress';
 import { MAX_LAP_SPEED } from '../../domain/laps/session';
-import {
-  afterSeek,
-  afterUndo,
-  isAtEnd,
-  isBackFromSkip,
-  opensNextLap,
-} from '../../domain/laps/viewing';
-import { adjacentSpan } from '../../domain/lines/timeline';
-import { selectLines } from '../openFilm/selectors';
+import type { Line } from '../../domain/lines/lines';
+import { nearestSpan } from '../../domain/lines/timeline';
+import { updateFilm } from '../../services/database/films';
+import type { AppStatus } from '../../services/device/Device';
+import { setFilmOptions } from '../library/changeFilm';
+import { filmChanged } from '../library/slice';
+import { selectFilmId, selectLines } from '../openFilm/selectors';
 import type { Thunk } from '../store';
-import { startNextLap } from './lapPlayer';
-import { backToLap, loopLine } from './loop';
-import { setSpeed } from './options';
-import { saveProgress } from './saving';
+import { tryWriting } from '../trySaving';
+import { command } from './lapPlayer';
 import {
-  selectCurrentLineIndex,
-  selectPlayback,
+  selectIsPlayerOpen,
+  selectPlayer,
+  selectPositionMs,
   selectViewing,
 } from './selectors';
-import { catchUp, syncPlayer, pause, play, showViewing } from './transport';
+import {
+  appStateChanged,
+  focusChanged,
+  loadStarted,
+  loopStarted,
+  loopStopped,
+  nextLapRequested,
+  pauseRequested,
+  playerClosed,
+  playerOpened,
+  playRequested,
+  seeked,
+  skipUndone,
+  speedChanged,
+} from './slice';
 
-const SKIP_MS = 10_000;
+export function openPlayer(): Thunk {
+  return (dispatch, _, { device }) => {
+    dispatch(command(() => playerOpened(device.nowMs())));
+    void dispatch(setFilmOptions({ updatedAt: new Date().toISOString() }));
+  };
+}
+
+export function closePlayer(): Thunk {
+  return command(state =>
+    selectIsPlayerOpen(state) ? playerClosed() : undefined,
+  );
+}
+
+export function retryPlaying(): Thunk {
+  return command(() => loadStarted({ isPlaying: true }));
+}
 
 export function togglePlay(): Thunk {
-  return (dispatch, getState) => {
-    dispatch(catchUp());
-    dispatch(selectPlayback(getState()).isPlaying ? pause() : play());
-  };
+  return command(state =>
+    selectPlayer(state).isPlaying ? pauseRequested() : playRequested(),
+  );
 }
 
-/** Seeks in the lap, leaving any loop first. `target` gets the lap's exact position. */
-export function seekLap(target: (fromMs: number) => number): Thunk {
-  return (dispatch, getState, { device }) => {
-    dispatch(catchUp());
-    dispatch(backToLap());
-    const before = selectViewing(getState());
-    const toMs = target(before.playhead.positionMs);
-    const sought = afterSeek(before, toMs, device.nowMs());
-    if (opensNextLap(before, sought)) return void dispatch(startNextLap());
-    const after = isBackFromSkip(sought)
-      ? afterSeek(afterUndo(before), toMs, device.nowMs())
-      : sought;
-
-    dispatch(showViewing(after));
-    dispatch(syncPlayer());
-    if (isAtEnd(after)) dispatch(pause());
-    else void dispatch(saveProgress());
-  };
-}
-
-export function skipSeconds(direction: 1 | -1): Thunk {
-  return seekLap(fromMs => fromMs + direction * SKIP_MS);
-}
-
-/** Moves the loop if there is one, and otherwise the lap. */
-export function stepLine(direction: 1 | -1): Thunk {
-  return (dispatch, getState) => {
-    dispatch(catchUp());
-    const { loop, viewing } = selectPlayback(getState());
-    const lines = selectLines(getState());
-
-    if (loop) {
-      const line = lines[selectCurrentLineIndex(getState()) + direction];
-      if (line) dispatch(loopLine(line));
-    } else {
-      const line = adjacentSpan(lines, viewing.playhead.positionMs, direction);
-      if (line) dispatch(seekLap(() => line.startMs));
-    }
-  };
+/** Seeks in the lap, leaving any loop. */
+export function seekTo(positionMs: number): Thunk {
+  return command(() => seeked(positionMs));
 }
 
 export function undoSkip(): Thunk {
-  return (dispatch, getState) => {
-    dispatch(backToLap());
-    dispatch(showViewing(afterUndo(selectViewing(getState()))));
-    dispatch(syncPlayer());
-    void dispatch(saveProgress());
-  };
+  return command(() => skipUndone());
+}
+
+export function startNextLap(): Thunk {
+  return command(() => nextLapRequested());
 }
 
 export function watchMissed(): Thunk {
   return (dispatch, getState) => {
-    const { session, speed, durationMs } = selectViewing(getState());
-    if (speed > MAX_LAP_SPEED) dispatch(setSpeed(MAX_LAP_SPEED));
-    dispatch(seekLap(() => missedPositionMs(session, durationMs)));
-    dispatch(play());
+    const { session, playhead, durationMs } = selectViewing(getState());
+    dispatch(setSpeed(Math.min(playhead.speed, MAX_LAP_SPEED)));
+    dispatch(seekTo(missedPositionMs(session, durationMs)));
+    dispatch(command(() => playRequested()));
   };
 }
 
-export function leaveApp(): Thunk {
+export function loopLine(line: Line): Thunk {
+  return command(() => loopStarted(line));
+}
+
+/** The nearest line, since a native cue can show a little before or after its English one. */
+export function loopLineOnScreen(): Thunk {
+  return command(state => {
+    const line =
+      selectPlayer(state).loop?.line ??
+      nearestSpan(selectLines(state), selectPositionMs(state));
+    return line && loopStarted(line);
+  });
+}
+
+export function backToLap(): Thunk {
+  return command(() => loopStopped());
+}
+
+export function setSpeed(speed: number): Thunk {
+  return command(() => speedChanged(speed));
+}
+
+/** Sets choices that are kept with the film: the audio track, subtitles and Audio only. */
+export function setPlayerOptions(changes: Partial<Film>): Thunk {
   return (dispatch, getState) => {
-    const { playback } = getState();
-    if (playback?.isPlaying && !playback.isAudioOnly) dispatch(togglePlay());
+    const filmId = selectFilmId(getState());
+    dispatch(command(() => filmChanged({ filmId, changes })));
+    void dispatch(tryWriting(db => updateFilm(db, filmId, changes)));
   };
+}
+
+export function setPlayerFocused(isFocused: boolean): Thunk {
+  return command(() => focusChanged(isFocused));
+}
+
+export function setAppState(appState: AppStatus): Thunk {
+  return command(state =>
+    selectIsPlayerOpen(state) ? appStateChanged(appState) : undefined,
+  );
 }

@@ -1,91 +1,226 @@
-import { createAction } from '@reduxjs/toolkit';
+import type { Action } from '@reduxjs/toolkit';
 
-import { MODE_OF_STAGE } from '../../domain/laps/stages';
-import { isAtEnd, resumeViewing } from '../../domain/laps/viewing';
-import { i18n } from '../../i18n';
-import type { PlayerEvent } from '../../services/player/Player';
+import { audibleTracks } from '../../domain/films/trackToPlay';
+import { hasPlayedThroughout } from '../../domain/laps/playhead';
+import type { Line } from '../../domain/lines/lines';
+import { adjacentSpan } from '../../domain/lines/timeline';
+import { i18n } from '../../i18n/index';
+import type { PlayerEvent, PlayerState } from '../../services/player/Player';
 import { restartFilm } from '../library/changeFilm';
 import {
   selectFilm,
   selectFilmId,
-  selectIsRestarting,
-  selectOpenEntry,
+  selectLines,
+  selectLineSpan,
 } from '../openFilm/selectors';
-import type { AsyncThunk, Thunk } from '../store';
-import { saveWhatIsDue } from './saving';
-import { selectLapNumber } from './selectors';
-import { playbackChanged, playerClosed, playerOpened } from './slice';
-import { catchUp, pause, play, showViewing } from './transport';
+import type { AsyncThunk, RootState, Thunk } from '../store';
+import { saveIfDue } from './saving';
+import {
+  selectAudioTrack,
+  selectCurrentLineIndex,
+  selectLapNumber,
+  selectLockScreenButtons,
+  selectMustPause,
+  selectPlayer,
+  selectPositionMs,
+  selectSpeed,
+  selectUpdateInterval,
+  selectViewing,
+} from './selectors';
+import {
+  commandsSent,
+  filmEnded,
+  filmLoaded,
+  type LapPlayerState,
+  loadStarted,
+  loopRepeated,
+  loopStarted,
+  pauseRequested,
+  playerFailed,
+  playerStateChanged,
+  seeked,
+  timeUpdated,
+} from './slice';
 
-export const playerReported = createAction<PlayerEvent>('player/reported');
+/**
+ * The only module that commands the lap's native player or hears its events.
+ * Events and the learner's commands both become actions, and `apply` does the
+ * rest. Nothing here needs a timer or a render, since Android stops both
+ * behind a locked screen.
+ */
 
-export function openPlayer(): AsyncThunk {
-  return async (dispatch, getState, { device }) => {
-    const { film, session } = selectOpenEntry(getState());
-    const viewing = resumeViewing(film, session);
-    const subtitleMode = MODE_OF_STAGE[session.stage];
-    dispatch(
-      playerOpened({ viewing, subtitleMode, savedAtMs: device.nowMs() }),
-    );
-    // A lap that was earned but never written is counted now.
-    dispatch(saveWhatIsDue());
-    if (session.status === 'active' && !isAtEnd(viewing)) dispatch(play());
-    await dispatch(loadFilm());
+const SKIP_MS = 10_000;
+
+/** Records the film played since the last time update, and then applies the action. */
+export function command(
+  toAction: (state: RootState) => Action | undefined,
+): Thunk {
+  return (dispatch, getState, { device, lapPlayer }) => {
+    const { status, loop } = selectPlayer(getState());
+    if (status === 'ready' && !loop) {
+      const positionMs = lapPlayer.readPositionMs();
+      dispatch(apply(timeUpdated({ positionMs, nowMs: device.nowMs() })));
+    }
+    const action = toAction(getState());
+    if (action) dispatch(apply(action));
   };
 }
 
-export function closePlayer(): Thunk {
-  return (dispatch, getState, { lapPlayer }) => {
-    if (!getState().playback) return;
-    dispatch(catchUp());
-    dispatch(pause());
-    lapPlayer.setBackgroundPlay(null);
-    lapPlayer.unload();
-    dispatch(playerClosed());
-  };
-}
+function handleEvent(event: PlayerEvent): Thunk {
+  return (dispatch, getState, { device, lapLoop }) => {
+    const { status, loop } = selectPlayer(getState());
+    if (event.type === 'failed') return dispatch(apply(playerFailed()));
+    if (event.type === 'loaded') {
+      const film = selectFilm(getState());
+      const tracks = audibleTracks(film, event.audioTracks, device.system);
+      return dispatch(apply(filmLoaded(tracks)));
+    }
+    if (status !== 'ready') return;
 
-export function retryPlaying(): AsyncThunk {
-  return dispatch => {
-    dispatch(play());
-    return dispatch(loadFilm());
-  };
-}
-
-export function startNextLap(): AsyncThunk {
-  return async (dispatch, getState) => {
-    if (selectIsRestarting(getState())) return;
-    dispatch(
-      playbackChanged({ status: 'loading', isPlaying: true, loop: null }),
-    );
-    const isRestarted = await dispatch(restartFilm(selectFilmId(getState())));
-    if (!getState().playback) return;
-
-    if (isRestarted) {
-      const { film, session } = selectOpenEntry(getState());
-      dispatch(showViewing(resumeViewing(film, session)));
-      dispatch(playbackChanged({ saving: 'fine' }));
+    if (event.type === 'stateChange') {
+      dispatch(handleStateChange(event.state));
+    } else if (event.type === 'lineButton') {
+      dispatch(stepLine(event.direction));
+    } else if (loop) {
+      lapLoop.handleEvent(event);
+    } else if (event.type === 'timeUpdate') {
+      const { positionMs } = event;
+      dispatch(apply(timeUpdated({ positionMs, nowMs: device.nowMs() })));
     } else {
-      dispatch(playbackChanged({ isPlaying: false }));
+      dispatch(command(() => filmEnded()));
     }
-    await dispatch(loadFilm());
   };
 }
 
-function loadFilm(): AsyncThunk {
-  return async (dispatch, getState, { files, lapPlayer }) => {
-    const { videoPath, title } = selectFilm(getState());
-    const number = selectLapNumber(getState());
-    dispatch(playbackChanged({ status: 'loading', isMoving: false }));
-    try {
-      const uri = await files.uriOf(videoPath);
-      if (!getState().playback) return;
-      const caption = i18n.t('player.lap', { number });
-      lapPlayer.load({ uri, title, caption }, event =>
-        dispatch(playerReported(event)),
+function handleStateChange(state: PlayerState): Thunk {
+  return (dispatch, getState, { device, lapPlayer }) => {
+    const { playhead } = selectViewing(getState());
+    const { loop } = selectPlayer(getState());
+    const positionMs = loop ? playhead.positionMs : lapPlayer.readPositionMs();
+    const report = { positionMs, nowMs: device.nowMs() };
+
+    // Time updates may have stopped long before a pause.
+    if (hasPlayedThroughout(playhead, report))
+      dispatch(apply(timeUpdated(report)));
+    dispatch(apply(playerStateChanged({ ...report, state })));
+  };
+}
+
+/** Dispatches the action, saves what is due, and brings the native player in line. */
+function apply(action: Action): Thunk {
+  return (dispatch, getState) => {
+    const before = getState();
+    dispatch(action);
+    if (selectMustPause(getState())) dispatch(pauseRequested());
+    dispatch(saveIfDue(before));
+    dispatch(syncPlayer(before));
+  };
+}
+
+function syncPlayer(before: RootState): Thunk {
+  return (dispatch, getState, { lapPlayer }) => {
+    const state = getState();
+    const { status } = selectPlayer(state);
+    const isNewStatus = status !== selectPlayer(before).status;
+    const hasChanged = (select: (state: RootState) => unknown): boolean =>
+      isNewStatus || select(state) !== select(before);
+
+    if (hasChanged(selectLockScreenButtons)) {
+      lapPlayer.setBackgroundPlay(selectLockScreenButtons(state));
+    }
+    if (status !== 'ready') {
+      if (isNewStatus) dispatch(enterStatus(status));
+      return;
+    }
+
+    const track = selectAudioTrack(state);
+    if (track && hasChanged(selectAudioTrack))
+      lapPlayer.selectAudioTrack(track.id);
+    if (hasChanged(selectSpeed)) lapPlayer.setSpeed(selectSpeed(state));
+    if (hasChanged(selectUpdateInterval)) {
+      lapPlayer.setUpdateInterval(selectUpdateInterval(state));
+    }
+    dispatch(sendSeekAndPlay());
+  };
+}
+
+function enterStatus(status: LapPlayerState['status']): Thunk {
+  return (dispatch, getState, { files, lapLoop, lapPlayer }) => {
+    lapLoop.stop();
+    if (status === 'closed') lapPlayer.unload();
+    if (status === 'restarting') void dispatch(restartLap());
+    if (status === 'loading') {
+      const { videoPath, title } = selectFilm(getState());
+      const caption = i18n.t('player.lap', {
+        number: selectLapNumber(getState()),
+      });
+      lapPlayer.load({ uri: files.uriOf(videoPath), title, caption }, event =>
+        dispatch(handleEvent(event)),
       );
-    } catch {
-      dispatch(playbackChanged({ status: 'failed' }));
     }
   };
+}
+
+function sendSeekAndPlay(): Thunk {
+  return (dispatch, getState, { device, lapLoop, lapPlayer }) => {
+    const { isPlaying, isNativePlaying, needsSeek, loop } =
+      selectPlayer(getState());
+    if (!needsSeek && isPlaying === isNativePlaying) return;
+    dispatch(commandsSent(device.nowMs()));
+
+    if (isNativePlaying && !isPlaying) lapPlayer.pause();
+    if (needsSeek && loop) dispatch(startLoop(loop.line, loop.speed));
+    if (needsSeek && !loop) {
+      lapLoop.stop();
+      lapPlayer.seekTo(selectPositionMs(getState()));
+    }
+    if (isPlaying && !isNativePlaying) lapPlayer.play();
+  };
+}
+
+function startLoop(line: Line, speed: number): Thunk {
+  return (dispatch, getState, { lapLoop }) => {
+    lapLoop.start({
+      getSpan: () => selectLineSpan(getState(), line),
+      speed,
+      repeat: 'loop',
+      onRepeat: () => dispatch(loopRepeated()),
+      // The lock screen's ±10 s belong to the lap. With the app in view, it is only a slow seek.
+      onJump(direction) {
+        const { appState } = selectPlayer(getState());
+        if (appState !== 'active') dispatch(skipSeconds(direction));
+      },
+    });
+  };
+}
+
+/** Loads the film again, because the lock screen's caption is set only by a load. */
+function restartLap(): AsyncThunk {
+  return async (dispatch, getState) => {
+    const isRestarted = await dispatch(restartFilm(selectFilmId(getState())));
+    const { status, isPlaying } = selectPlayer(getState());
+    if (status !== 'restarting') return;
+    dispatch(apply(loadStarted({ isPlaying: isPlaying && isRestarted })));
+  };
+}
+
+// These two commands also come from the lock screen. The others are in controls.ts.
+
+export function skipSeconds(direction: 1 | -1): Thunk {
+  return command(state =>
+    seeked(selectPositionMs(state) + direction * SKIP_MS),
+  );
+}
+
+/** Moves the loop if there is one, and otherwise the lap. */
+export function stepLine(direction: 1 | -1): Thunk {
+  return command(state => {
+    const lines = selectLines(state);
+    if (selectPlayer(state).loop) {
+      const line = lines[selectCurrentLineIndex(state) + direction];
+      return line && loopStarted(line);
+    }
+    const line = adjacentSpan(lines, selectPositionMs(state), direction);
+    return line && seeked(line.startMs);
+  });
 }

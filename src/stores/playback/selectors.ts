@@ -1,28 +1,86 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { chooseTrack, type AudioTrack } from '../../domain/films/audioTracks';
-import { SLOTS_OF_MODE } from '../../domain/laps/stages';
+import { type AudioTrack, chooseTrack } from '../../domain/films/audioTracks';
+import {
+  type LockScreenButtons,
+  playsInBackground,
+} from '../../domain/films/film';
+import {
+  coveragePercent,
+  hasProgressToLose,
+  lacksOnlyEnding,
+  minutesToEnding,
+} from '../../domain/laps/progress';
+import type { LapSession } from '../../domain/laps/session';
+import {
+  missingForMode,
+  MODE_OF_STAGE,
+  SLOTS_OF_MODE,
+  type SubtitleMode,
+} from '../../domain/laps/stages';
 import { isAtEnd, type Viewing } from '../../domain/laps/viewing';
-import { lastStartedIndex, textAt } from '../../domain/lines/timeline';
+import { LOOP_UPDATE_MS } from '../../domain/lines/loop';
+import { currentIndex, textAt } from '../../domain/lines/timeline';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { required } from '../../utils/required';
 import {
+  selectAvailableSubtitles,
   selectCues,
   selectFilm,
+  selectFilmId,
   selectLaps,
   selectLines,
 } from '../openFilm/selectors';
 import type { RootState } from '../store';
-import type { Playback } from './slice';
+import type { LapPlayerState } from './slice';
 
-export const selectPlayback = (state: RootState): Playback =>
-  required(state.playback, 'open Player');
+const WATCHING_UPDATE_MS = 100;
+/** With no picture to keep subtitles in step with, fewer updates spare the battery. */
+const LISTENING_UPDATE_MS = 250;
 
-export const selectViewing = (state: RootState): Viewing =>
-  selectPlayback(state).viewing;
+export const selectPlayer = (state: RootState): LapPlayerState =>
+  state.playback.player;
 
-export const selectShownViewing = (state: RootState): Viewing =>
-  selectPlayback(state).shown;
+export const selectIsPlayerOpen = (state: RootState): boolean =>
+  selectPlayer(state).status !== 'closed';
+
+/** This changes at every time update. Components use `useViewing` or `selectLapSummary`. */
+export function selectViewing(
+  state: RootState,
+  filmId = selectFilmId(state),
+): Viewing {
+  return required(state.playback.viewings[filmId], 'such film');
+}
+
+export const selectPositionMs = (state: RootState): number =>
+  selectViewing(state).playhead.positionMs;
+
+export interface LapSummary extends Pick<LapSession, 'status' | 'stage'> {
+  percent: number;
+  hasStarted: boolean;
+  hasProgressToLose: boolean;
+  /** 0 unless the ending is all that the lap still lacks. */
+  minutesLeft: number;
+}
+
+/** A film's session, rounded so that most time updates leave it equal. */
+export function selectLapSummary(
+  state: RootState,
+  filmId?: string,
+): LapSummary {
+  const { session, playhead, durationMs } = selectViewing(state, filmId);
+  const { positionMs, speed } = playhead;
+  return {
+    status: session.status,
+    stage: session.stage,
+    percent: coveragePercent(session, durationMs),
+    hasStarted: positionMs > 0 || session.coveredIntervals.length > 0,
+    hasProgressToLose: hasProgressToLose(session, durationMs),
+    minutesLeft: lacksOnlyEnding(session, durationMs)
+      ? minutesToEnding(positionMs, speed, durationMs)
+      : 0,
+  };
+}
 
 export function selectLapNumber(state: RootState): number {
   const isCounted = selectViewing(state).session.status === 'counted';
@@ -30,44 +88,72 @@ export function selectLapNumber(state: RootState): number {
 }
 
 export function selectHasEnded(state: RootState): boolean {
-  const { viewing, loop } = selectPlayback(state);
-  return isAtEnd(viewing) && !loop;
+  return isAtEnd(selectViewing(state)) && !selectPlayer(state).loop;
 }
 
-/** A loop's speed is its own. */
+/** A loop has its own speed. */
 export function selectSpeed(state: RootState): number {
-  const { viewing, loop } = selectPlayback(state);
-  return (loop ?? viewing).speed;
+  return (selectPlayer(state).loop ?? selectViewing(state).playhead).speed;
+}
+
+export function selectUpdateInterval(state: RootState): number {
+  if (selectPlayer(state).loop) return LOOP_UPDATE_MS;
+  return selectIsAudioOnly(state) ? LISTENING_UPDATE_MS : WATCHING_UPDATE_MS;
 }
 
 export function selectAudioTrack(state: RootState): AudioTrack | undefined {
-  const { audioTracks } = selectPlayback(state);
+  const { audioTracks } = selectPlayer(state);
   return chooseTrack(audioTracks, selectFilm(state).audioTrackId);
 }
 
-// Every row asks at every change of the store, so the search is done once.
-const selectLoopIndex = createSelector(
-  selectLines,
-  (state: RootState) => selectPlayback(state).loop?.line,
-  (lines, line) => line && lines.indexOf(line),
-);
+export const selectIsAudioOnly = (state: RootState): boolean =>
+  selectFilm(state).isAudioOnly;
 
-/** The line that is looping, or else the last one to have started; -1 before the first. */
-export function selectCurrentLineIndex(state: RootState): number {
-  const { positionMs } = selectViewing(state).playhead;
-  return (
-    selectLoopIndex(state) ?? lastStartedIndex(selectLines(state), positionMs)
-  );
+/** Null while the film may not play in the background. */
+export function selectLockScreenButtons(
+  state: RootState,
+): LockScreenButtons | null {
+  const film = selectFilm(state);
+  const { status, isCovered } = selectPlayer(state);
+  if (status === 'closed' || isCovered || !playsInBackground(film)) return null;
+  return selectLines(state).length > 0 ? film.lockScreenButtons : 'seconds';
 }
+
+/** The film is playing where the learner can neither see nor stop it. */
+export function selectMustPause(state: RootState): boolean {
+  const { isPlaying, isCovered, appState } = selectPlayer(state);
+  const isHidden = isCovered || appState === 'background';
+  return isPlaying && isHidden && selectLockScreenButtons(state) === null;
+}
+
+/** The learner's choice while its files are there, or else the stage's own. */
+export function selectSubtitleMode(state: RootState): SubtitleMode {
+  const { subtitleMode, currentStage } = selectFilm(state);
+  return subtitleMode &&
+    !missingForMode(subtitleMode, selectAvailableSubtitles(state))
+    ? subtitleMode
+    : MODE_OF_STAGE[currentStage];
+}
+
+/** The line that is looping or being said, or else the last one said. It is -1 before the first. */
+export const selectCurrentLineIndex = createSelector(
+  selectLines,
+  (state: RootState) => selectPlayer(state).loop?.line,
+  selectPositionMs,
+  (lines, loopedLine, positionMs) =>
+    loopedLine ? lines.indexOf(loopedLine) : currentIndex(lines, positionMs),
+  // The default cache would keep a result for every position.
+  { memoize: lruMemoize },
+);
 
 /** Null for a track that is off. */
 export function selectSubtitle(
   state: RootState,
   slot: SubtitleSlot,
 ): string | null {
-  const { viewing, loop, subtitleMode } = selectPlayback(state);
-  if (!SLOTS_OF_MODE[subtitleMode].includes(slot)) return null;
+  if (!SLOTS_OF_MODE[selectSubtitleMode(state)].includes(slot)) return null;
+  const { loop } = selectPlayer(state);
   return loop
     ? loop.line[slot]
-    : textAt(selectCues(state)[slot], viewing.playhead.positionMs);
+    : textAt(selectCues(state)[slot], selectPositionMs(state));
 }

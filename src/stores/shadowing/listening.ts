@@ -1,5 +1,5 @@
-import { canTransition, type AudioOwner } from '../../domain/takes/audioOwner';
-import type { Practice } from '../../services/practice/startRun';
+import { type AudioOwner, canTransition } from '../../domain/takes/audioOwner';
+import type { PracticeLoop } from '../../services/player/practicePlayer';
 import { required } from '../../utils/required';
 import {
   selectFilm,
@@ -11,9 +11,9 @@ import { toastShown } from '../toast';
 import { selectTake } from './selectors';
 import {
   audioOwnerChanged,
+  type ListeningOptions,
   optionsChanged,
   takePlaybackStarted,
-  type ListeningOptions,
 } from './slice';
 
 /** Returns false, and changes nothing, where the state machine forbids it. */
@@ -25,7 +25,9 @@ export function setAudioOwner(owner: AudioOwner): Thunk<boolean> {
   };
 }
 
-export function playOriginal(repeat?: Practice['repeat']): AsyncThunk<boolean> {
+export function playOriginal(
+  repeat?: PracticeLoop['repeat'],
+): AsyncThunk<boolean> {
   return (dispatch, getState, { practicePlayer, takePlayer }) => {
     const state = getState();
     const { lineId, phrase, speed } = state.shadowing;
@@ -35,7 +37,7 @@ export function playOriginal(repeat?: Practice['repeat']): AsyncThunk<boolean> {
       playExclusively('original', () => {
         takePlayer.stop();
         return practicePlayer.play(selectFilm(state), {
-          span: phrase ?? selectLineSpan(state, line),
+          getSpan: () => phrase ?? selectLineSpan(state, line),
           speed,
           repeat: repeat ?? chosenRepeat(state.shadowing),
         });
@@ -50,10 +52,9 @@ export function playMine(): AsyncThunk<boolean> {
     if (!take) return false;
 
     return dispatch(
-      playExclusively('mine', async isCurrent => {
+      playExclusively('mine', async () => {
         practicePlayer.stop();
-        const uri = await files.uriOf(take.path);
-        if (!isCurrent()) return;
+        const uri = files.uriOf(take.path);
         await takePlayer.play(uri, () => dispatch(takePlaybackStarted()));
       }),
     );
@@ -109,7 +110,7 @@ function playExclusively(
   };
 }
 
-function chosenRepeat(options: ListeningOptions): Practice['repeat'] {
+function chosenRepeat(options: ListeningOptions): PracticeLoop['repeat'] {
   if (!options.isLooping) return 'once';
-  return options.pausesAfterPass ? 'loopWithPause' : 'loop';
+  return options.pausesAfterPass ? 'loopWithGap' : 'loop';
 }

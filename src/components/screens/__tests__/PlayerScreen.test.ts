@@ -100,6 +100,37 @@ describe('skipping', () => {
     expect(screen.getByText('Valid coverage 40%')).toBeOnTheScreen();
   });
 
+  it('costs no lap when it follows a rewind and is dragged back', async () => {
+    await openPlayer();
+    await wait(70_000);
+    await drag('scrub-bar', 0.7, 0.2);
+    await drag('scrub-bar', 0.2, 0.85);
+
+    await drag('scrub-bar', 0.85, 0.65);
+    await wait(36_000);
+
+    expect(screen.getByText('1 of 100')).toBeOnTheScreen();
+  });
+
+  it('is undone by dragging to 0:00, which starts no new lap', async () => {
+    await openPlayer();
+    await wait(70_000);
+    await drag('scrub-bar', 0.7, 0.9);
+
+    await drag('scrub-bar', 0.9, 0);
+
+    expect(screen.getByText('Valid coverage 70%')).toBeOnTheScreen();
+  });
+
+  it('adds up four taps of +10 in a 52 s film to 77%', async () => {
+    await openPlayer({ video: { durationMs: 52_000 } });
+
+    for (let taps = 0; taps < 4; taps++) await tap('Forward 10 seconds');
+    await wait(13_000);
+
+    expect(screen.getByText(/^You skipped 77%/)).toBeOnTheScreen();
+  });
+
   it('still has coverage that the next lap asks about', async () => {
     await openPlayer();
     await wait(20_000);
@@ -188,6 +219,39 @@ describe('the ending', () => {
 
       expect(screen.getByText('Lap 1 counted')).toBeOnTheScreen();
     });
+  });
+
+  it('says 100% for a film that was watched in full', async () => {
+    await openPlayer();
+
+    await wait(FILM_MS + 1000);
+
+    expect(screen.getByText('Valid coverage 100% · Stage 1')).toBeOnTheScreen();
+  });
+
+  it('does not say "Not a lap yet" while the lap is being written', async () => {
+    await openPlayer();
+    phone.database.before(/^insert into "laps"/, phone.database.kill);
+
+    await wait(FILM_MS + 1000);
+
+    expect(
+      screen.getByRole('heading', { name: 'Lap complete' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1×', []],
+    ['1.25×', ['Next lap keeps 1.25×.']],
+  ])('at %s says what the next lap keeps: %j', async (speed, said) => {
+    await openPlayer();
+    await choose('Speed', speed);
+
+    await wait(FILM_MS + 1000);
+
+    expect(
+      screen.queryAllByText(/^Next lap keeps/).map(text => text.props.children),
+    ).toEqual(said);
   });
 
   it('offers Retry when the lap could not be written', async () => {

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { addInterval, gapsIn, totalMs, type Interval } from '../intervals';
+import {
+  addInterval,
+  type Interval,
+  subtractIntervals,
+  totalMs,
+} from '../intervals';
 
 const interval = fc
   .tuple(fc.nat(80), fc.integer({ min: 1, max: 20 }))
@@ -32,15 +37,15 @@ it('counts each moment once, however often it is added', () => {
   );
 });
 
-it('finds as gaps exactly the moments that are left out', () => {
+it('subtracts exactly the moments that are removed', () => {
   fc.assert(
-    fc.property(interval, fc.array(interval), (stretch, intervals) => {
-      const taken = momentsOf(intervals);
-      const leftOut = [...momentsOf([stretch])].filter(at => !taken.has(at));
+    fc.property(fc.array(interval), fc.array(interval), (kept, removed) => {
+      const taken = momentsOf(removed);
+      const left = [...momentsOf(merge(kept))].filter(at => !taken.has(at));
 
-      expect([...momentsOf(gapsIn(stretch, merge(intervals)))]).toEqual(
-        leftOut,
-      );
+      expect([
+        ...momentsOf(subtractIntervals(merge(kept), merge(removed))),
+      ]).toEqual(left);
     }),
   );
 });

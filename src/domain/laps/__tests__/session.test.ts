@@ -1,4 +1,11 @@
-import { coverage, earnsLap, skipped, wouldVoid } from '../session';
+import {
+  coverage,
+  earnsLap,
+  recordJump,
+  recordPlay,
+  skipped,
+  wouldVoid,
+} from '../session';
 import { FILM_MS, FRESH, jump, minutes, watch } from './sessions';
 
 describe('coverage', () => {
@@ -86,6 +93,54 @@ describe('skipping', () => {
   ])('is foreseen for a drag to minute %d: %s', (toMin, expected) => {
     expect(wouldVoid(FRESH, [0, minutes(toMin)], FILM_MS)).toBe(expected);
   });
+});
+
+describe('a slip from minute 50 to 85, with 70 watched,', () => {
+  const slipped = jump(watch(FRESH, 0, 70), 50, 85);
+
+  it.each([
+    [0, 'active'],
+    [65, 'active'],
+    [80, 'active'],
+    [81, 'void'],
+  ])('after going back to minute %d is %s', (toMin, status) => {
+    expect(jump(slipped, 85, toMin).status).toBe(status);
+  });
+
+  it('still counts as skipped the part that was not taken back', () => {
+    expect(skipped(jump(slipped, 85, 76), FILM_MS)).toBe(0.06);
+  });
+
+  it('adds a later jump to what was skipped, but not the film played in between', () => {
+    expect(skipped(jump(slipped, 90, 95), FILM_MS)).toBe(0.2);
+  });
+});
+
+it('judges a drag after 1,600 jumps in a few passes over the coverage', () => {
+  let session = FRESH;
+  for (let line = 0; line < 1600; line++) {
+    session = recordPlay(
+      session,
+      [line * 3000, line * 3000 + 2900],
+      1,
+      FILM_MS,
+    );
+    session = recordJump(
+      session,
+      [line * 3000 + 2900, (line + 1) * 3000],
+      FILM_MS,
+    );
+  }
+  const get = jest.fn(Reflect.get);
+  const coveredIntervals = new Proxy(session.coveredIntervals, { get });
+
+  wouldVoid(
+    { ...session, coveredIntervals },
+    [minutes(80), minutes(81)],
+    FILM_MS,
+  );
+
+  expect(get.mock.calls.length).toBeLessThan(3 * 1600);
 });
 
 it.each(['counted', 'void'] as const)(

@@ -1,6 +1,6 @@
-import { isPassOver, newLoop, nextPass } from '../loop';
+import { isPassOver } from '../loop';
 
-const loop = newLoop({ startMs: 10_000, endMs: 12_000 }, 1, 0);
+const loop = { startMs: 10_000, endMs: 12_000, speed: 1, startedAtMs: 0 };
 
 it('plays on 51 ms before the end', () => {
   expect(isPassOver(loop, 11_949, 1949)).toBe(false);
@@ -15,7 +15,7 @@ it('returns on a tick that is seconds late', () => {
 });
 
 it('does not return again for a tick left over from the last pass', () => {
-  expect(isPassOver(nextPass(loop, 1960), 11_980, 1980)).toBe(false);
+  expect(isPassOver({ ...loop, startedAtMs: 1960 }, 11_980, 1980)).toBe(false);
 });
 
 it('returns from far beyond the line, once the pass has had its time', () => {

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import {
-  lastStartedIndex,
   adjacentSpan,
+  lastStartedIndex,
   nearestSpan,
   textAt,
 } from '../timeline';
@@ -49,9 +49,21 @@ it.each([
   expect(adjacentSpan(cues, positionMs, direction)?.text).toBe(text);
 });
 
+it('goes back past two lines that start together', () => {
+  const duet = trackOf('en', [
+    [1, 2, 'One'],
+    [3, 5, 'Two'],
+    [3, 5, 'Three'],
+  ]);
+
+  expect(adjacentSpan(duet.cues, 3700, -1).text).toBe('One');
+});
+
 it.each([
   [3500, 'One'],
   [4500, 'Two'],
+  [6500, 'Three'],
+  [7500, 'Two'],
 ])('takes the nearest line to %d ms to be %s', (positionMs, text) => {
   expect(nearestSpan(cues, positionMs).text).toBe(text);
 });

@@ -16,14 +16,16 @@ it('opens, whole, a library that release 1.0.0 stored', async () => {
     { startMs: 2500, english: 'Is the bridge open?' },
   ]);
   expect(store.getState()).toMatchObject({
-    library: {
-      film: {
-        film: { title: 'Low Tide', lastPositionMs: 30_000, speed: 1.25 },
-        session: {
-          coveredIntervals: [[0, 25_000]],
-          forwardJumps: [[25_000, 30_000]],
+    library: { film: { film: { title: 'Low Tide' }, laps: [3] } },
+    playback: {
+      viewings: {
+        film: {
+          playhead: { positionMs: 30_000, speed: 1.25 },
+          session: {
+            coveredIntervals: [[0, 25_000]],
+            forwardJumps: [[25_000, 30_000]],
+          },
         },
-        laps: [3],
       },
     },
     openFilm: {

@@ -1,11 +1,12 @@
-import { storeFilm } from '../../../../test/films';
+import { FILM_MS, storeFilm } from '../../../../test/films';
 import { createPhone } from '../../../../test/phone';
+import { newViewing } from '../../../domain/laps/viewing';
 import { listFilms, updateFilm } from '../films';
 import {
   insertLap,
   listLaps,
   listLatestSessions,
-  updateSession,
+  updateViewing,
 } from '../laps';
 import { openRepository } from '../repository';
 import { readTracks } from '../subtitles';
@@ -33,7 +34,7 @@ it('keeps a counted session frozen against a late save', async () => {
   const { read, write, session } = await openWithFilm();
   await write(db => insertLap(db, session, NOW));
 
-  await write(db => updateSession(db, session));
+  await write(db => updateViewing(db, newViewing(session, FILM_MS)));
 
   expect(await read(listLatestSessions)).toMatchObject([{ status: 'counted' }]);
 });

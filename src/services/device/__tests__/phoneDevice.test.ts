@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Accelerometer } from 'expo-sensors';
 import { AppState, Dimensions, Platform } from 'react-native';
 
 import type { PhoneSystem } from '../../../domain/films/video';
@@ -24,6 +25,10 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
   lockAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-sensors', () => ({
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
 }));
 
 function hold(system: PhoneSystem, width = 390, height = 844) {
@@ -109,19 +114,35 @@ it('ticks on iOS as a picker does', () => {
   expect(Haptics.selectionAsync).toHaveBeenCalled();
 });
 
-it('tells being covered from being left, and says nothing on return', () => {
+it.each([
+  ['upright', { x: 0.1, y: -0.8 }, 1],
+  ['on its side', { x: 0.9, y: 0.1 }, 0],
+  ['flat', { x: 0, y: 0.1 }, 0],
+])(
+  'reports a phone that is %s as upright so many times',
+  (_, gravity, times) => {
+    const listener = jest.fn();
+    phoneDevice.onHeldUpright(listener);
+
+    jest.mocked(Accelerometer.addListener).mock.calls[0][0](gravity);
+
+    expect(listener).toHaveBeenCalledTimes(times);
+  },
+);
+
+it("reports the app's state until told to stop", () => {
   const remove = jest.fn();
   const listen = jest.spyOn(AppState, 'addEventListener');
   listen.mockReturnValue({ remove });
   const heard: string[] = [];
 
-  const stop = phoneDevice.onLeave(how => heard.push(how));
+  const stop = phoneDevice.onAppStateChange(appState => heard.push(appState));
   const [[, change]] = listen.mock.calls;
   change('inactive');
   change('background');
   change('active');
   stop();
 
-  expect(heard).toEqual(['covered', 'left']);
+  expect(heard).toEqual(['inactive', 'background', 'active']);
   expect(remove).toHaveBeenCalled();
 });

@@ -4,10 +4,9 @@ import { FILM_MS } from '../../../../test/films';
 import { SPEEDS } from '../../../domain/films/film';
 import { totalMs } from '../../../domain/laps/intervals';
 import { isAtEnd } from '../../../domain/laps/viewing';
-import { seekLap, togglePlay, undoSkip } from '../controls';
-import { backToLap } from '../loop';
-import { setSpeed } from '../options';
-import { play } from '../transport';
+import { backToLap, setSpeed, togglePlay, undoSkip } from '../controls';
+import { command } from '../lapPlayer';
+import { playRequested } from '../slice';
 import { startViewing, type Viewer } from './viewer';
 
 /** The second of slack for late ticks, and the film that plays while a last seek lands. */
@@ -42,9 +41,7 @@ const HONEST_MOVES = [
   move('speed', fc.constantFrom(0.5, 1, 1.25, 1.5), (viewer, to) =>
     viewer.do(setSpeed(to)),
   ),
-  move('rewind', ms(1, 20_000), (viewer, byMs) =>
-    viewer.do(seekLap(fromMs => fromMs - byMs)),
-  ),
+  move('rewind', ms(1, 20_000), (viewer, byMs) => viewer.seekBy(-byMs)),
   move('pause', ms(0, 5000), async (viewer, forMs) => {
     viewer.do(togglePlay());
     await viewer.watch(forMs);
@@ -68,6 +65,23 @@ const HONEST_MOVES = [
     await watch(afterMs);
     phone.player.lockScreen.skip(-10_000);
   }),
+  move('latePause', ms(100, 15_000), async ({ phone, watch }, lateMs) => {
+    phone.player.delaysEvents = true;
+    phone.player.lockScreen.pause();
+    await watch(lateMs);
+    phone.player.delaysEvents = false;
+    await watch(200);
+    phone.player.play();
+  }),
+  move('latePlay', ms(100, 8000), async ({ phone, watch }, lateMs) => {
+    phone.player.lockScreen.pause();
+    await watch(500);
+    phone.player.delaysEvents = true;
+    phone.player.play();
+    await watch(lateMs);
+    phone.player.delaysEvents = false;
+    await watch(200);
+  }),
   move('restart', fc.constant(''), viewer => viewer.restart()),
   playerFault('delaysEvents'),
   playerFault('skipsTimeUpdates'),
@@ -79,16 +93,14 @@ const CHEATING_MOVES = [
   move('speed', fc.constantFrom(...SPEEDS), (viewer, to) =>
     viewer.do(setSpeed(to)),
   ),
-  move('seek', ms(1, 12_000), (viewer, byMs) =>
-    viewer.do(seekLap(fromMs => fromMs + byMs)),
-  ),
+  move('seek', ms(1, 12_000), (viewer, byMs) => viewer.seekBy(byMs)),
   move('undo', fc.constant(''), viewer => viewer.do(undoSkip())),
   move('lockScreenSkip', ms(1, 10_000), ({ phone }, byMs) =>
     phone.player.lockScreen.skip(byMs),
   ),
   move('nudges', nudges, async (viewer, [byMs, times, everyMs]) => {
     for (let left = times; left > 0; left--) {
-      viewer.do(seekLap(fromMs => fromMs + byMs));
+      viewer.seekBy(byMs);
       await viewer.watch(everyMs);
     }
   }),
@@ -112,8 +124,8 @@ async function viewThrough(
   for (const { run } of moves) {
     if (viewer.lapCount() === 0) await run(viewer);
   }
-  while (!isAtEnd(viewer.playback().viewing)) {
-    viewer.do(play());
+  while (!isAtEnd(viewer.viewing())) {
+    viewer.do(command(() => playRequested()));
     await viewer.watch(5000);
   }
 }

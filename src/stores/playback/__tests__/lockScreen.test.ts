@@ -1,11 +1,13 @@
-import { FILM_MS } from '../../../../test/films';
-import { setAudioOnly, setSpeed } from '../options';
+import { FILM_MS, type FilmOptions } from '../../../../test/films';
+import { stageChange } from '../../../domain/films/film';
+import { restartFilm } from '../../library/changeFilm';
+import { setPlayerOptions, setSpeed } from '../controls';
 import { startViewing } from './viewer';
 
 describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
-  async function startListening() {
-    const viewer = await startViewing(system);
-    viewer.do(setAudioOnly(true));
+  async function startListening(film?: FilmOptions) {
+    const viewer = await startViewing(system, film);
+    viewer.do(setPlayerOptions({ isAudioOnly: true }));
     viewer.phone.leaveApp();
     await viewer.watch(3000);
     return { ...viewer, lockScreen: viewer.phone.player.lockScreen };
@@ -67,7 +69,7 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
     expect(lapCount()).toBe(1);
   });
 
-  it('takes going back over a voiding jump as Undo', async () => {
+  it('brings the lap back when most of a voiding jump is taken back', async () => {
     const { watch, lockScreen, session } = await startListening();
     lockScreen.skip(50_000);
     await watch(1000);
@@ -75,7 +77,70 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
     lockScreen.skip(-45_000);
     await watch(1000);
 
-    expect(session()).toMatchObject({ status: 'active', forwardJumps: [] });
+    expect(session()).toMatchObject({
+      status: 'active',
+      forwardJumps: [[expect.closeTo(3000, -3), expect.closeTo(8000, -3)]],
+    });
+  });
+
+  it('voids a scrub to 97% though a pause was reported two hours late', async () => {
+    const { watch, lockScreen, session, phone } = await startListening({
+      video: { durationMs: 6_000_000 },
+    });
+    Object.assign(phone.player, { delaysEvents: true, skipsTimeUpdates: true });
+    lockScreen.pause();
+    phone.suspend(7_200_000);
+    Object.assign(phone.player, {
+      delaysEvents: false,
+      skipsTimeUpdates: false,
+    });
+    lockScreen.play();
+    await watch(60_000);
+
+    lockScreen.skip(5_757_000);
+    await watch(1000);
+
+    expect(session().status).toBe('void');
+  });
+
+  it('counts the lap when Play, 1.5 s before the 98% mark, is reported 2.5 s late', async () => {
+    const { watch, lockScreen, lapCount, phone } = await startListening();
+    await watch(93_500);
+    lockScreen.pause();
+    await watch(5000);
+
+    phone.player.delaysEvents = true;
+    lockScreen.play();
+    await watch(2500);
+    phone.player.delaysEvents = false;
+    await watch(2000);
+
+    expect(lapCount()).toBe(1);
+  });
+
+  it('counts a minute that played with no time updates before a pause', async () => {
+    const { watch, lockScreen, session, phone } = await startListening();
+    phone.player.skipsTimeUpdates = true;
+    await watch(60_000);
+
+    lockScreen.pause();
+    await watch(100);
+
+    expect(session().coveredIntervals).toEqual([[0, 63_000]]);
+  });
+
+  it('starts lap 2 on Play, in a counted 3-minute film that was reopened at its end', async () => {
+    const { watch, restart, lapCount, phone } = await startListening({
+      video: { durationMs: 180_000 },
+    });
+    await watch(180_000);
+    await restart();
+    await watch(100);
+
+    phone.player.lockScreen.play();
+    await watch(181_000);
+
+    expect(lapCount()).toBe(2);
   });
 
   it('does not let one failed write cost that lap or the next', async () => {
@@ -92,8 +157,7 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
   it.each([-10_000, 10_000])(
     'leaves a loop to skip %d ms in the lap',
     async byMs => {
-      const { watch, loop, lockScreen, playback, phone } =
-        await startListening();
+      const { watch, loop, lockScreen, player, phone } = await startListening();
       await watch(17_000);
       loop(3);
       await watch(1000);
@@ -101,13 +165,13 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
       lockScreen.skip(byMs);
       await watch(100);
 
-      expect(playback().loop).toBeNull();
+      expect(player().loop).toBeNull();
       expect(phone.player.seeks.at(-1).toMs).toBe(20_000 + byMs);
     },
   );
 
   it('does not take a held-up tick from before a loop for a skip', async () => {
-    const { watch, loop, playback, phone } = await startListening();
+    const { watch, loop, player, phone } = await startListening();
     phone.player.delaysEvents = true;
     await watch(500);
     loop(3);
@@ -116,7 +180,7 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
     phone.player.delaysEvents = false;
     await watch(100);
 
-    expect(playback().loop).not.toBeNull();
+    expect(player().loop).not.toBeNull();
   });
 
   it('records a jump to the next line like any other', async () => {
@@ -127,6 +191,31 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
 
     expect(session().forwardJumps).toEqual([[expect.closeTo(3000, -3), 6000]]);
   });
+});
+
+it('plays on at stage 5 when the phone is locked', async () => {
+  const viewer = await startViewing();
+  await viewer.do(restartFilm('film', stageChange(5)));
+  await viewer.restart();
+
+  viewer.phone.leaveApp();
+  await viewer.watch(1000);
+
+  expect(viewer.phone.player).toMatchObject({
+    isPlaying: true,
+    backgroundButtons: 'seconds',
+  });
+});
+
+it('lets no headset restart a film that paused on leaving the app', async () => {
+  const { phone, watch } = await startViewing();
+  phone.leaveApp();
+  await watch(1000);
+
+  phone.player.lockScreen.play();
+  await watch(100);
+
+  expect(phone.player.isPlaying).toBe(false);
 });
 
 it('pauses on leaving the app without Audio only', async () => {

@@ -1,7 +1,6 @@
 import { SPEEDS } from '../../../domain/films/film';
-import { skipSeconds, stepLine } from '../controls';
-import { backToLap } from '../loop';
-import { setSpeed } from '../options';
+import { backToLap, setSpeed } from '../controls';
+import { skipSeconds, stepLine } from '../lapPlayer';
 import { startViewing } from './viewer';
 
 describe.each(['ios', 'android'] as const)('on %s', system => {
@@ -39,7 +38,7 @@ describe.each(['ios', 'android'] as const)('on %s', system => {
   });
 
   it("returns from a line that runs past the film's end, even with no last tick", async () => {
-    const { phone, loop, watch, playback } = await startViewing(system, {
+    const { phone, loop, watch, player } = await startViewing(system, {
       english: [[99, 103, 'Goodbye.']],
       native: null,
     });
@@ -48,7 +47,7 @@ describe.each(['ios', 'android'] as const)('on %s', system => {
     loop(0);
     await watch(2500);
 
-    expect(playback()).toMatchObject({ isPlaying: true, loop: { pass: 3 } });
+    expect(player()).toMatchObject({ isPlaying: true, loop: { pass: 3 } });
   });
 });
 
@@ -82,7 +81,7 @@ it('moves the loop with Next, passing over a sound caption', async () => {
 
   viewer.do(stepLine(1));
 
-  expect(viewer.playback().loop.line.english).toBe('Then we walk.');
+  expect(viewer.player().loop.line.english).toBe('Then we walk.');
 });
 
 it("skips 10 s from the lap's place, not the loop's", async () => {
@@ -93,13 +92,13 @@ it("skips 10 s from the lap's place, not the loop's", async () => {
 
   viewer.do(skipSeconds(-1));
 
-  expect(viewer.playback().loop).toBeNull();
+  expect(viewer.player().loop).toBeNull();
   expect(viewer.phone.player.seeks.at(-1).toMs).toBe(20_000);
 });
 
 it('wins no slack back for the lap', async () => {
   const viewer = await startViewing();
-  const creditMs = () => viewer.playback().viewing.playhead.creditMs;
+  const creditMs = () => viewer.viewing().playhead.creditMs;
   await viewer.watch(5000);
   viewer.phone.player.lockScreen.skip(900);
   viewer.loop(0);

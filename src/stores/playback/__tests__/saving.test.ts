@@ -1,9 +1,13 @@
 import { FILM_MS } from '../../../../test/films';
 import { totalMs } from '../../../domain/laps/intervals';
 import { restartFilm } from '../../library/changeFilm';
-import { seekLap, togglePlay, undoSkip } from '../controls';
-import { startNextLap } from '../lapPlayer';
-import { setSpeed } from '../options';
+import {
+  seekTo,
+  setSpeed,
+  startNextLap,
+  togglePlay,
+  undoSkip,
+} from '../controls';
 import { countLap } from '../saving';
 import { startViewing } from './viewer';
 
@@ -27,7 +31,7 @@ describe.each(WRITES_OF_A_LAP)('at %s', statement => {
     viewer.phone.database.failNext(statement);
 
     await viewer.watch(4000);
-    expect([viewer.lapCount(), viewer.playback().saving]).toEqual([
+    expect([viewer.lapCount(), viewer.player().saveStatus]).toEqual([
       0,
       'lapFailed',
     ]);
@@ -75,7 +79,8 @@ it.each([
   viewer.phone.database.failNext(/^insert into "laps"/);
   await viewer.watch(4000);
 
-  await viewer.do(moveOn);
+  viewer.do(moveOn);
+  await viewer.watch(0);
 
   expect(viewer.lapCount()).toBe(1);
 });
@@ -150,11 +155,11 @@ it('writes nothing while paused, though Android goes on ticking', async () => {
 
 it('adds jumps from before a restart to those after it', async () => {
   const viewer = await startViewing();
-  viewer.do(seekLap(fromMs => fromMs + 6000));
+  viewer.seekBy(6000);
   await viewer.watch(1000);
   await viewer.restart();
 
-  viewer.do(seekLap(fromMs => fromMs + 6000));
+  viewer.seekBy(6000);
 
   expect(viewer.session().status).toBe('void');
 });
@@ -167,7 +172,7 @@ it('remembers across a restart that the ending was played', async () => {
   await viewer.restart();
 
   viewer.do(setSpeed(1));
-  viewer.do(seekLap(() => 85_000));
+  viewer.do(seekTo(85_000));
   viewer.do(togglePlay());
   await viewer.watch(6000);
 
@@ -177,7 +182,7 @@ it('remembers across a restart that the ending was played', async () => {
 it('undoes a skip after a restart, and the lap can still be earned', async () => {
   const viewer = await startViewing();
   await viewer.watch(40_000);
-  viewer.do(seekLap(() => 90_000));
+  viewer.do(seekTo(90_000));
   await viewer.watch(3000);
   await viewer.restart();
 

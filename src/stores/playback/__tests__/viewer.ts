@@ -1,16 +1,17 @@
 import {
   FILM_MS,
+  type FilmOptions,
   launchStore,
   storeFilm,
-  type FilmOptions,
 } from '../../../../test/films';
 import { createPhone } from '../../../../test/phone';
 import type { PhoneSystem } from '../../../domain/films/video';
 import { selectLines } from '../../openFilm/selectors';
 import type { AppStore } from '../../store';
-import { openPlayer } from '../lapPlayer';
-import { loopLine } from '../loop';
-import { selectPlayback } from '../selectors';
+import { loopLine, openPlayer } from '../controls';
+import { command } from '../lapPlayer';
+import { selectPlayer, selectPositionMs, selectViewing } from '../selectors';
+import { seeked } from '../slice';
 
 export type Viewer = Awaited<ReturnType<typeof startViewing>>;
 
@@ -26,11 +27,11 @@ export async function startViewing(
   async function open() {
     store = await launchStore(phone);
     phone.player.onPlayed = (fromMs, toMs) => {
-      const isLap = !store.getState().playback?.loop;
+      const isLap = !selectPlayer(store.getState()).loop;
       if (isLap && phone.player.speed <= 1.5)
         reallyPlayed.fill(1, fromMs, toMs);
     };
-    await store.dispatch(openPlayer());
+    store.dispatch(openPlayer());
     await phone.pass(0);
   }
 
@@ -48,8 +49,11 @@ export async function startViewing(
       phone.kill();
       await open();
     },
-    playback: () => selectPlayback(store.getState()),
-    session: () => selectPlayback(store.getState()).viewing.session,
+    seekBy: (byMs: number) =>
+      store.dispatch(command(state => seeked(selectPositionMs(state) + byMs))),
+    player: () => selectPlayer(store.getState()),
+    viewing: () => selectViewing(store.getState()),
+    session: () => selectViewing(store.getState()).session,
     lapCount: () => phone.database.count('laps'),
     reallyPlayedMs: () => reallyPlayed.reduce((sum, played) => sum + played, 0),
   };
