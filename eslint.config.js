@@ -26,6 +26,8 @@ const forbidImports = (files, ...patterns) => ({
 
 const MISSING_ON_HERMES = [
   { property: 'toSorted' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
   { object: 'Intl', property: 'DisplayNames' },
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'RelativeTimeFormat' },

@@ -4,7 +4,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../src/core/App';
 import { openPhoneDatabase } from '../src/services/database/openPhoneDatabase';
-import { createPhonePreferences } from '../src/services/preferences/phonePreferences';
+import { createRepository } from '../src/services/database/repository';
+import { createPhonePreferences } from '../src/services/preferences';
 import type { Services } from '../src/services/Services';
 import { addSampleFilm } from './sample/addSampleFilm';
 import { createPreviewAudio } from './standIns/previewAudio';
@@ -21,7 +22,7 @@ async function start(): Promise<void> {
   const services: Services = {
     device: previewDevice,
     files: await createPreviewFiles(library),
-    openDatabase: () => openPhoneDatabase(`${library}.db`),
+    repository: createRepository(() => openPhoneDatabase(`${library}.db`)),
     preferences: createPhonePreferences(`${library}.settings`),
     video: previewVideo,
     ...createPreviewAudio(),

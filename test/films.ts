@@ -6,12 +6,11 @@ import {
   insertSession,
   listLatestSessions,
 } from '../src/services/database/laps';
-import { openRepository } from '../src/services/database/repository';
 import { launch } from '../src/stores/launch';
 import { addFilm } from '../src/stores/library/addFilm';
 import {
-  importVideo,
   type ImportedVideo,
+  importVideo,
 } from '../src/stores/library/importVideo';
 import { openFilm } from '../src/stores/openFilm/openFilm';
 import { makeVideo } from './makeVideo';
@@ -103,8 +102,7 @@ export async function storeFilm(phone: Phone, options: FilmOptions = {}) {
 }
 
 export async function storeLaps(phone: Phone, count: number) {
-  const repository = await openRepository(await phone.database.open());
-  await repository.write(async db => {
+  await phone.services.repository.write(async db => {
     const [first] = await listLatestSessions(db);
     for (let lap = 1; lap <= count; lap++) {
       const session = { ...first, id: `lap-${lap}` };

@@ -40,6 +40,7 @@ interface SoundOptions {
   /** Either the app's tag (`es`) or a file's code (`spa`). */
   language: string | null;
   codec?: keyof typeof SOUNDS;
+  isDefault?: boolean;
   /** Moves the whole track, through an edit list. */
   startMs?: number;
   /** Moves all but the first packet. */
@@ -48,6 +49,8 @@ interface SoundOptions {
 
 interface VideoOptions {
   durationMs?: number;
+  /** The first timestamp of every track. */
+  startMs?: number;
   pictureCodec?: keyof typeof PICTURES;
   soundTracks?: SoundOptions[];
   index?: 'first' | 'last' | 'fragmented';
@@ -62,6 +65,7 @@ const FAST_START = {
 /** A real MP4 container around dummy packets. */
 export async function makeVideo({
   durationMs = 100_000,
+  startMs = 0,
   pictureCodec = 'H.264',
   soundTracks = [{ language: 'eng' }],
   index = 'first',
@@ -77,7 +81,8 @@ export async function makeVideo({
   await output.start();
   const seconds = durationMs / 1000 / PACKETS_PER_TRACK;
   for (let packet = 0; packet < PACKETS_PER_TRACK; packet++) {
-    for (const write of writers) await write(packet * seconds, seconds);
+    for (const write of writers)
+      await write(startMs / 1000 + packet * seconds, seconds);
   }
   await output.finalize();
 
@@ -110,7 +115,13 @@ function addPicture(output: Output, name: keyof typeof PICTURES) {
 
 function addSound(
   output: Output,
-  { language, codec: name = 'AAC', startMs = 0, gapMs = 0 }: SoundOptions,
+  {
+    language,
+    codec: name = 'AAC',
+    isDefault = true,
+    startMs = 0,
+    gapMs = 0,
+  }: SoundOptions,
 ) {
   const { id, codec, packet } = SOUNDS[name];
   const source = new EncodedAudioPacketSource(id);
@@ -124,6 +135,7 @@ function addSound(
   const known = LANGUAGES.find(({ tag }) => tag === language);
   output.addAudioTrack(source, {
     languageCode: known?.trackCodes[0] ?? language ?? undefined,
+    disposition: { default: isDefault },
   });
 
   return (atSeconds: number, seconds: number) => {

@@ -71,8 +71,6 @@ export function createMemoryFiles(): MemoryFiles {
 
   return {
     pick: async () => offered.shift() ?? null,
-    readExternal: async (file, maxBytes) =>
-      new Uint8Array(find(externalFiles, file.uri).subarray(0, maxBytes)),
     async importFile(file, path, onProgress) {
       stored.delete(path);
       const bytes = find(externalFiles, file.uri);

@@ -4,6 +4,7 @@ import { fakeClipSamples, fakeClipWav } from '../dev/standIns/fakeClip';
 import { createFakeRecorder } from '../dev/standIns/fakeRecorder';
 import type { PhoneSystem, VideoFacts } from '../src/domain/films/video';
 import type { RecorderListener } from '../src/services/audio/Recorder';
+import { createRepository } from '../src/services/database/repository';
 import type { AppStatus } from '../src/services/device/Device';
 import { inspectVideo } from '../src/services/media/inspectVideo';
 import type { Services } from '../src/services/Services';
@@ -46,6 +47,7 @@ export async function createPhone({
     orientation: 'free',
     showsEveryPicture: true,
     allowsMic: true,
+    announcements: [] as string[],
     mic: null as RecorderListener | null,
     playingTakeUri: null as string | null,
     /** The most that ever played or recorded at one moment. */
@@ -64,7 +66,7 @@ export async function createPhone({
 
   const services = {
     files,
-    openDatabase: database.open,
+    repository: createRepository(database.open),
     decodeAudio: jest.fn(async (_, sampleRate) => fakeClipSamples(sampleRate)),
     device: {
       system,
@@ -77,6 +79,7 @@ export async function createPhone({
         return () => uprightListeners.delete(listener);
       },
       hapticTick: () => {},
+      announce: message => void state.announcements.push(message),
       hideSplash: () => {},
       openSettings: jest.fn(),
       onAppStateChange(listener) {
@@ -95,6 +98,9 @@ export async function createPhone({
         return players.at(-1)!;
       },
       canShowPicture: async () => state.showsEveryPicture,
+      captureStill: jest.fn(async (_uri: string, _positionMs: number) =>
+        files.putTemporary('still.jpg', Uint8Array.of(1)),
+      ),
     },
     recorder: {
       requestPermission: async () => state.allowsMic,
@@ -163,6 +169,7 @@ export async function createPhone({
     /** Ends the app with no chance to save. */
     kill() {
       database.kill();
+      services.repository = createRepository(database.open);
       players.forEach(player => player.unload());
       players = [];
       appStateListeners.clear();

@@ -1,6 +1,9 @@
 import type { Device } from '../../src/services/device/Device';
 import { phoneDevice } from '../../src/services/device/phoneDevice';
 
+const liveRegion = document.body.appendChild(document.createElement('div'));
+liveRegion.ariaLive = 'polite';
+
 export const previewDevice: Device = {
   ...phoneDevice,
   // Chromium decodes much the same sound as Android. `?ios` shows an iPhone's choices.
@@ -23,6 +26,10 @@ export const previewDevice: Device = {
       200,
     );
     return () => clearInterval(timer);
+  },
+
+  announce(message) {
+    liveRegion.ariaLabel = message;
   },
 
   openSettings() {

@@ -86,10 +86,6 @@ export async function createPreviewFiles(library: string): Promise<FileStore> {
       const { uri, name, size } = picked;
       return { uri, name, sizeBytes: size ?? null, isTemporary: false };
     },
-    async readExternal(file, maxBytes) {
-      const start = (await streamOf(file)).pipeThrough(stopAt(maxBytes));
-      return bytesOf(new Response(start));
-    },
     async importFile(file, path, onProgress) {
       await remove(path);
       const content = await streamOf(file);
@@ -135,19 +131,8 @@ async function discard(file: ExternalFile): Promise<void> {
   if (file.isTemporary) URL.revokeObjectURL(file.uri);
 }
 
-async function bytesOf(content: Blob | Response): Promise<Uint8Array> {
+async function bytesOf(content: Blob): Promise<Uint8Array> {
   return new Uint8Array(await content.arrayBuffer());
-}
-
-function stopAt(maxBytes: number) {
-  let wantedBytes = maxBytes;
-  return new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      stream.enqueue(chunk.subarray(0, wantedBytes));
-      wantedBytes -= chunk.length;
-      if (wantedBytes <= 0) stream.terminate();
-    },
-  });
 }
 
 function countBytes(onProgress?: (copiedBytes: number) => void) {

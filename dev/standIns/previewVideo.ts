@@ -42,6 +42,23 @@ export const previewVideo: VideoService = {
       .catch(() => false)
       .finally(() => close(video));
   },
+
+  async captureStill(videoUri, positionMs) {
+    const video = document.createElement('video');
+    await open(video, videoUri);
+    await new Promise(resolve => {
+      video.onseeked = resolve;
+      video.currentTime = positionMs / 1000;
+    });
+    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+    close(video);
+
+    const uri = URL.createObjectURL(
+      await canvas.convertToBlob({ type: 'image/jpeg' }),
+    );
+    return { uri, name: 'still.jpg', sizeBytes: null, isTemporary: true };
+  },
 };
 
 /** The web build's own version starts playing, and never sends `sourceLoad`. */

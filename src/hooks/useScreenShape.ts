@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { isTabletSize } from '../services/device/isTabletSize';
+import { isTabletSize } from '../services/device/Device';
 
 const TALL_PHONE_HEIGHT = 780;
 

@@ -1,17 +1,17 @@
 import type { DecodeAudio } from './audio/DecodeAudio';
 import type { Recorder } from './audio/Recorder';
 import type { TakePlayer } from './audio/TakePlayer';
-import type { Connection } from './database/Connection';
+import type { Repository } from './database/repository';
 import type { Device } from './device/Device';
 import type { FileStore } from './files/FileStore';
 import type { VideoService } from './player/Player';
-import type { Preferences } from './preferences/Preferences';
+import type { Preferences } from './preferences';
 
 /** Everything that the app asks of the phone. An entry point hands these to `<App>`. */
 export interface Services {
   device: Device;
   files: FileStore;
-  openDatabase(): Promise<Connection>;
+  repository: Repository;
   preferences: Preferences;
   video: VideoService;
   recorder: Recorder;

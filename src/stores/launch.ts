@@ -1,13 +1,20 @@
-import { listFilePaths } from '../services/database/films';
-import { openRepository } from '../services/database/repository';
-import { deleteOrphanedFiles } from '../services/files/deleteOrphanedFiles';
+import { newViewing } from '../domain/laps/viewing';
+import { listFilePaths, listFilms } from '../services/database/films';
+import {
+  insertSession,
+  listLaps,
+  listLatestSessions,
+} from '../services/database/laps';
+import type { Db } from '../services/database/repository';
+import { FILMS_FOLDER } from '../services/files/paths';
 import { createLoopEngine } from '../services/player/loopEngine';
 import { createPracticePlayer } from '../services/player/practicePlayer';
 import { createAnalyser } from '../services/practice/analyser';
 import type { Services } from '../services/Services';
 import { logError } from '../utils/logError';
-import { checkVideos, readLibrary } from './library/loadLibrary';
-import { libraryLoaded } from './library/slice';
+import { checkVideos, deleteOrphanedFiles } from './files';
+import { createSession } from './library/changeFilm';
+import { libraryLoaded, type StoredFilm } from './library/slice';
 import { closePlayer, setAppState } from './playback/controls';
 import { loadSettings, settingsLoaded } from './settings';
 import { interruptShadowing } from './shadowing/visit';
@@ -21,21 +28,23 @@ export interface RunningApp {
 
 /** Opens the database and builds the store. Files are checked afterwards, unawaited. */
 export async function launch(services: Services): Promise<RunningApp> {
+  const { files, repository } = services;
   const settings = await loadSettings(services);
-  const repository = await openRepository(await services.openDatabase());
-  const library = await repository.read(readLibrary);
+  // An empty database beside stored films has been lost, and those films are not orphans.
+  const expectsData = (await files.list(FILMS_FOLDER)).length > 0;
+  await repository.prepare({ expectsData });
+  const library = await repository.write(loadLibrary);
 
   const lapPlayer = services.video.createPlayer();
   const dependencies: Dependencies = {
     ...services,
-    repository,
     lapPlayer,
     lapLoop: createLoopEngine(lapPlayer, services.device.nowMs),
     practicePlayer: createPracticePlayer(services),
     analyser: createAnalyser(services),
     orphanCleanup: repository
       .read(listFilePaths)
-      .then(paths => deleteOrphanedFiles(services.files, paths))
+      .then(paths => deleteOrphanedFiles(files, paths))
       .catch(error => logError('Deleting orphaned files', error)),
   };
   const store = createStore(dependencies);
@@ -59,4 +68,34 @@ export async function launch(services: Services): Promise<RunningApp> {
       dependencies.practicePlayer.release();
     },
   };
+}
+
+/** Deletes a library that cannot be opened. The films go first, or the next launch would miss their database. */
+export async function eraseLibrary(services: Services): Promise<void> {
+  await services.files.remove(FILMS_FOLDER);
+  await services.repository.destroy();
+  await services.preferences.clear();
+}
+
+async function loadLibrary(db: Db): Promise<StoredFilm[]> {
+  const sessions = await listLatestSessions(db);
+  const laps = await listLaps(db);
+  const library: StoredFilm[] = [];
+
+  for (const { lastPositionMs, speed, ...film } of await listFilms(db)) {
+    const stored = sessions.find(({ filmId }) => filmId === film.id);
+    // A damaged or missing session costs only that film's lap in progress.
+    const session = stored ?? createSession(film);
+    if (!stored) await insertSession(db, session);
+
+    library.push({
+      film,
+      laps: laps.find(({ filmId }) => filmId === film.id)?.stages ?? [],
+      viewing: newViewing(session, film.durationMs, {
+        lastPositionMs: stored ? lastPositionMs : 0,
+        speed,
+      }),
+    });
+  }
+  return library;
 }

@@ -7,7 +7,6 @@ import {
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
 
-import type { Repository } from '../services/database/repository';
 import type { LoopEngine } from '../services/player/loopEngine';
 import type { Player } from '../services/player/Player';
 import type { PracticePlayer } from '../services/player/practicePlayer';
@@ -22,7 +21,6 @@ import { toastSlice } from './toast';
 
 /** What thunks work with: the services, and what launch builds on them. */
 export interface Dependencies extends Services {
-  repository: Repository;
   lapPlayer: Player;
   lapLoop: LoopEngine;
   practicePlayer: PracticePlayer;

@@ -1,11 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Note } from '../domain/note';
-
 interface Toast {
   kind:
     | 'lapCounted'
-    | 'noteDeleted'
+    | 'noWaveforms'
     | 'saveFailed'
     | 'playFailed'
     | 'takeSilent'
@@ -13,8 +11,6 @@ interface Toast {
     | 'takeNotSaved'
     | 'micFailed';
   lapNumber?: number;
-  /** A deleted note, which the toast offers to bring back. */
-  note?: Note;
 }
 
 export const toastSlice = createSlice({
@@ -23,7 +19,12 @@ export const toastSlice = createSlice({
   reducers: {
     toastShown: (_, { payload }: PayloadAction<Toast>) => payload,
     toastHidden: () => null,
+    /** What this kind of toast reports as failed has now worked. */
+    failureResolved: (
+      toast,
+      { payload: kind }: PayloadAction<Toast['kind']>,
+    ) => (toast?.kind === kind ? null : toast),
   },
 });
 
-export const { toastShown, toastHidden } = toastSlice.actions;
+export const { toastShown, toastHidden, failureResolved } = toastSlice.actions;

@@ -1,14 +1,17 @@
 import type { Db } from '../services/database/repository';
+import { logError } from '../utils/logError';
 import type { AsyncThunk } from './store';
-import { toastShown } from './toast';
+import { failureResolved, toastShown } from './toast';
 
 /** Resolves to whether the work succeeded, and tells the learner if it did not. */
 export function trySaving(work: () => Promise<void>): AsyncThunk<boolean> {
   return async dispatch => {
     try {
       await work();
+      dispatch(failureResolved('saveFailed'));
       return true;
-    } catch {
+    } catch (error) {
+      logError('Saving', error);
       dispatch(toastShown({ kind: 'saveFailed' }));
       return false;
     }

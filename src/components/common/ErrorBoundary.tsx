@@ -19,7 +19,7 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
 
     return (
       <ErrorPage
-        what="screen"
+        kind="screen"
         header={this.props.header}
         onRetry={() => this.setState({ hasFailed: false })}
       />

@@ -6,25 +6,35 @@ import { EmptyState } from './EmptyState';
 import { Page } from './Page';
 
 interface Props {
-  what: 'library' | 'screen';
+  kind: 'library' | 'newerLibrary' | 'screen';
   header?: ReactNode;
   onRetry(): void;
+  /** Further actions, under Retry. */
+  children?: ReactNode;
 }
 
-export function ErrorPage({ what, header, onRetry }: Props): ReactElement {
+export function ErrorPage({
+  kind,
+  header,
+  onRetry,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
     <Page
       header={header}
       footer={
-        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        <>
+          <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+          {children}
+        </>
       }
     >
       <EmptyState
         icon="cloudy-night-outline"
-        title={t(`common.failure.${what}`)}
-        body={t('common.failure.body')}
+        title={t(`common.errors.${kind}.title`)}
+        body={t(`common.errors.${kind}.body`)}
       />
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Colour } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { ChipRow } from '../ui/ChipRow';
@@ -27,15 +28,12 @@ export function Notice({
   isStatus = false,
   children,
 }: Props): ReactElement {
+  useAnnouncement(isStatus ? null : message);
   return (
     <Card isFlush outline={colour} style={styles.notice}>
       <Row gap={10} style={styles.message}>
         <Icon name={icon} colour={colour} />
-        <Text
-          type={isStatus ? 'control' : 'small'}
-          role={isStatus ? undefined : 'alert'}
-          style={layout.shrink}
-        >
+        <Text type={isStatus ? 'control' : 'small'} style={layout.shrink}>
           {message}
         </Text>
       </Row>

@@ -1,20 +1,18 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePageInsets } from '../../hooks/usePageInsets';
-import { restoreNote } from '../../stores/openFilm/notes';
 import { toastHidden } from '../../stores/toast';
 import { PAGE_MARGIN, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { FadeIn } from '../ui/FadeIn';
-import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
-const READING_MS = 4000;
-const UNDO_MS = 8000;
+const VISIBLE_MS = 4000;
 
 export function Toast(): ReactElement | null {
   const { t } = useTranslation();
@@ -25,36 +23,21 @@ export function Toast(): ReactElement | null {
   const message =
     toast && t(`common.toast.${toast.kind}`, { number: toast.lapNumber });
 
+  useAnnouncement(message);
+
   useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(
-      () => dispatch(toastHidden()),
-      toast?.note ? UNDO_MS : READING_MS,
-    );
+    if (!toast) return;
+    const timer = setTimeout(() => dispatch(toastHidden()), VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, toast, message]);
+  }, [dispatch, toast]);
 
   if (!toast) return null;
-  const { note } = toast;
-
   return (
-    <View style={[layout.absoluteFill, layout.passThrough, insets]}>
-      <FadeIn
-        key={message}
-        fromY={-12}
-        style={[styles.toast, !note && layout.ignoreTouches]}
-      >
-        <Text type="bodyStrong" colour="page" style={styles.message}>
+    <View style={[layout.absoluteFill, layout.ignoreTouches, insets]}>
+      <FadeIn key={message} fromY={-12} style={styles.toast}>
+        <Text type="bodyStrong" colour="page">
           {message}
         </Text>
-        {note && (
-          <Chip
-            isGold
-            label={t('common.undo')}
-            onPress={() => void dispatch(restoreNote(note))}
-          />
-        )}
       </FadeIn>
     </View>
   );
@@ -64,15 +47,12 @@ const useStyles = themedStyles(palette => ({
   toast: {
     maxWidth: 480,
     alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     marginTop: TOUCH_TARGET + 16,
     marginHorizontal: PAGE_MARGIN,
     paddingHorizontal: 16,
+    paddingVertical: 13,
     borderRadius: RADIUS.card,
     backgroundColor: palette.text,
     boxShadow: '0 4px 16px #00000040',
   },
-  message: { flexShrink: 1, paddingVertical: 13 },
 }));

@@ -1,17 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
+  type DeleteCounts,
   readDeleteCounts,
   removeFilm,
-  type DeleteCounts,
 } from '../../stores/library/removeFilm';
 import { selectEntry } from '../../stores/library/selectors';
 import { Dialog } from '../common/Dialog';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { Divider } from '../ui/Divider';
+import { ReimportAction } from './ReimportAction';
 import { RenameDialog } from './RenameDialog';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
   onDeleted?(): void;
 }
 
-/** Offers Rename and Delete, and then asks the question that goes with each. */
+/** Offers Re-import, Rename and Delete, and then asks the question that goes with each. */
 export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -57,6 +58,9 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
 
   return (
     <Sheet title={film.title} onClose={onClose}>
+      <ReimportAction film={film} onDone={onClose}>
+        {button => <ListRow {...button} />}
+      </ReimportAction>
       <Divider />
       <ListRow
         icon="pencil-outline"

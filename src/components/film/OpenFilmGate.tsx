@@ -12,7 +12,7 @@ interface Props {
   children: ReactElement;
 }
 
-/** Lets a screen take the open film, and its lines and notes, for granted. */
+/** Shows a screen only while a film is open and, if it needs them, its lines and notes are loaded. */
 export function OpenFilmGate({
   needsContents,
   children,
@@ -27,7 +27,7 @@ export function OpenFilmGate({
 
   return status === 'failed' ? (
     <ErrorPage
-      what="screen"
+      kind="screen"
       header={<Header />}
       onRetry={() => void dispatch(openFilm(filmId))}
     />

@@ -1,57 +1,72 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isSameLength, type FilmVideo } from '../../domain/films/film';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { replaceVideo } from '../../stores/library/replaceVideo';
-import { selectFilm } from '../../stores/openFilm/selectors';
+import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
+import {
+  type Film,
+  type FilmVideo,
+  isSameLength,
+} from '../../domain/films/film';
+import { useDevice } from '../../hooks/services';
+import { useAppDispatch } from '../../hooks/store';
+import { replaceVideo } from '../../stores/library/importVideo';
+import { toastShown } from '../../stores/toast';
 import { clockTime } from '../../utils/clockTime';
 import { Dialog } from '../common/Dialog';
-import { Notice } from '../common/Notice';
 import { useVideoImport } from '../import/useVideoImport';
 import { VideoStatus } from '../import/VideoStatus';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import type { TouchableProps } from '../ui/Touchable';
 
-/** Film home's main action while the video's file is missing. */
-export function ReimportAction(): ReactElement {
+interface Props {
+  film: Film;
+  onDone?(): void;
+  children(button: TouchableProps & { icon: IconName }): ReactElement;
+}
+
+/** "Re-import video", with its progress, and its question about a video of another length. */
+export function ReimportAction({
+  film,
+  onDone,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const { system } = useDevice();
   const dispatch = useAppDispatch();
-  const film = useAppSelector(selectFilm);
   const importing = useVideoImport(film.id);
   const [otherLength, setOtherLength] = useState<FilmVideo | null>(null);
 
   async function save(video: FilmVideo): Promise<void> {
     setOtherLength(null);
-    await importing.keepIf(dispatch(replaceVideo(film.id, video)));
+    if (!(await importing.save(replaceVideo(film.id, video)))) return;
+
+    const track = heardTrack(video.soundTracks, film.audioTrackId, system);
+    if (track && !hasWaveforms(track))
+      dispatch(toastShown({ kind: 'noWaveforms' }));
+    onDone?.();
   }
 
   async function choose(): Promise<void> {
-    const picked = await importing.choose();
-    if (!picked) return;
-    if (isSameLength(film, picked.video)) await save(picked.video);
-    else setOtherLength(picked.video);
+    const video = await importing.choose();
+    if (!video) return;
+    if (isSameLength(film, video)) await save(video);
+    else setOtherLength(video);
   }
 
   return (
     <>
-      {importing.status ? (
+      {importing.status && (
         <Card>
           <VideoStatus status={importing.status} />
         </Card>
-      ) : (
-        <Notice
-          icon="alert-circle"
-          colour="error"
-          message={t('film.videoMissing')}
-        />
       )}
-      <Button
-        icon="folder-open-outline"
-        label={t('film.reimport')}
-        isDisabled={importing.status?.kind === 'copying'}
-        onPress={choose}
-      />
+      {children({
+        icon: 'folder-open-outline',
+        label: t('film.reimport'),
+        isDisabled: importing.status?.kind === 'copying',
+        onPress: choose,
+      })}
       {otherLength && (
         <Dialog
           title={t('film.otherLength.title')}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../../domain/films/title';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Card } from '../ui/Card';
-import { TextField } from '../ui/TextField';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
 
 interface Props extends TextInputProps {
   /** What is in the field. Null until there is a title to show, which is no error yet. */
@@ -17,6 +18,7 @@ interface Props extends TextInputProps {
 export function TitleField({ title, step, ...field }: Props): ReactElement {
   const { t } = useTranslation();
   const isBlank = title?.trim() === '';
+  useAnnouncement(isBlank ? t('import.titleBlank') : null);
 
   return (
     <Card outline={isBlank ? 'error' : 'hairline'} style={styles.card}>
@@ -39,7 +41,7 @@ export function TitleField({ title, step, ...field }: Props): ReactElement {
         {...field}
       />
       {isBlank && (
-        <Text type="small" colour="error" role="alert" style={styles.error}>
+        <Text type="small" colour="error" style={styles.error}>
           {t('import.titleBlank')}
         </Text>
       )}

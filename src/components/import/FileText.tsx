@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
 
 export function FileName({ name }: { name: string }): ReactElement {
@@ -16,9 +17,10 @@ interface FileErrorProps {
 }
 
 export function FileError({ cause, remedy }: FileErrorProps): ReactElement {
+  useAnnouncement(`${cause} ${remedy}`);
   return (
     <>
-      <Text type="small" colour="error" role="alert">
+      <Text type="small" colour="error">
         {cause}
       </Text>
       <Text type="small" colour="quiet">

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { chooseTrack } from '../../domain/films/audioTracks';
+import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
+import type { SoundTrack } from '../../domain/films/video';
+import { useDevice } from '../../hooks/services';
 import { useFormat } from '../../hooks/useFormat';
 import type { ImportProblem } from '../../stores/library/importVideo';
+import { InlineMessage } from '../common/InlineMessage';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { FileName, FileError } from './FileText';
+import { FileError, FileName } from './FileText';
 import type { ImportStatus } from './useVideoImport';
 
 export function VideoStatus({
@@ -50,9 +55,37 @@ function VideoDetails({ status }: { status: ImportStatus }): ReactElement {
     format.size(status.sizeBytes),
   ];
   return (
-    <Text type="small" colour="quiet">
-      {facts.join(' · ')}
-    </Text>
+    <>
+      <Text type="small" colour="quiet">
+        {facts.join(' · ')}
+      </Text>
+      <SoundWarnings tracks={soundTracks} />
+    </>
+  );
+}
+
+function SoundWarnings({ tracks }: { tracks: SoundTrack[] }): ReactElement {
+  const { t } = useTranslation();
+  const main = chooseTrack(tracks, null);
+  const heard = heardTrack(tracks, null, useDevice().system);
+
+  return (
+    <>
+      {main && main !== heard && (
+        <InlineMessage
+          icon="warning-outline"
+          colour="error"
+          text={t('import.otherTrack', { codec: main.codec })}
+        />
+      )}
+      {heard && !hasWaveforms(heard) && (
+        <InlineMessage
+          icon="warning-outline"
+          colour="error"
+          text={t('common.toast.noWaveforms')}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +34,6 @@ import { VideoFrame } from './VideoFrame';
 export function PlayerLayout(): ReactElement {
   const styles = useStyles();
   const insets = usePageInsets();
-  const isFocused = useIsFocused();
   const { VideoView } = useDependencies().lapPlayer;
   const { isTablet, isLandscape } = useScreenShape();
   const hasEnded = useAppSelector(selectHasEnded);
@@ -51,7 +48,6 @@ export function PlayerLayout(): ReactElement {
 
   return (
     <View style={[styles.screen, isFramed && insets]}>
-      {isFocused && <StatusBar style="light" hidden={fullScreen.isOn} />}
       <View
         style={[
           layout.fill,

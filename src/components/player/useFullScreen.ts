@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import type { ScreenProps } from '../../core/routes';
 import { useDevice } from '../../hooks/services';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import type { Orientation } from '../../services/device/Device';
@@ -14,6 +15,7 @@ export interface FullScreen {
 /** A phone is full screen on its side, by turning or by the button. A tablet only by the button. */
 export function useFullScreen(isAllowed: boolean): FullScreen {
   const device = useDevice();
+  const navigation = useNavigation<ScreenProps<'Player'>['navigation']>();
   const { isTablet, isLandscape } = useScreenShape();
   const [asked, setAsked] = useState<Orientation>('free');
   const mayTurn = useIsFocused() && isAllowed;
@@ -26,6 +28,11 @@ export function useFullScreen(isAllowed: boolean): FullScreen {
   useEffect(() => {
     if (mayTurn) return () => device.setOrientation('upright');
   }, [device, mayTurn]);
+
+  useEffect(
+    () => navigation.setOptions({ statusBarHidden: isOn }),
+    [navigation, isOn],
+  );
 
   // Unlocking sooner would send a phone that is still on its side back to full screen.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
@@ -62,7 +62,7 @@ export function AddFilmScreen({
       subtitles: drafts,
       nativeMatch,
     };
-    const isSaved = await importing.keepIf(dispatch(addFilm(film)));
+    const isSaved = await importing.save(addFilm(film));
     setPhase(isSaved ? 'saved' : 'editing');
   }
 

@@ -8,11 +8,11 @@ import { useAppSelector } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import {
   selectFilm,
-  selectFilmId,
   selectIsVideoMissing,
   selectLaps,
 } from '../../stores/openFilm/selectors';
 import { Header } from '../common/Header';
+import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { ScrollArea } from '../common/ScrollArea';
 import { FilmMenu } from '../film/FilmMenu';
@@ -22,6 +22,7 @@ import { LapAction } from '../film/LapAction';
 import { LapCount } from '../film/LapCount';
 import { ReimportAction } from '../film/ReimportAction';
 import { StagePicker } from '../film/StagePicker';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
@@ -34,8 +35,8 @@ export function FilmHomeScreen({
 }: ScreenProps<'FilmHome'>): ReactElement {
   const { t } = useTranslation();
   const { analyser } = useDependencies();
-  const filmId = useAppSelector(selectFilmId);
-  const title = useAppSelector(state => selectFilm(state).title);
+  const film = useAppSelector(selectFilm);
+  const { id: filmId, title } = film;
   const laps = useAppSelector(selectLaps);
   const isVideoMissing = useAppSelector(selectIsVideoMissing);
   const isTight = useScreenShape().isShort || title.length > LONG_TITLE_LENGTH;
@@ -60,7 +61,16 @@ export function FilmHomeScreen({
         <>
           <FilmTiles onOpen={screen => navigation.navigate(screen)} />
           {isVideoMissing ? (
-            <ReimportAction />
+            <>
+              <Notice
+                icon="alert-circle"
+                colour="error"
+                message={t('film.videoMissing')}
+              />
+              <ReimportAction film={film}>
+                {button => <Button {...button} />}
+              </ReimportAction>
+            </>
           ) : (
             <LapAction onPlay={() => navigation.navigate('Player')} />
           )}

@@ -1,22 +1,23 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../core/routes';
 import { MAX_NOTE_LENGTH, type Note } from '../../domain/note';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { removeNote, saveNote } from '../../stores/openFilm/notes';
+import { removeNote, saveNote } from '../../stores/openFilm/lineWork';
 import { selectFilmId, selectLinesById } from '../../stores/openFilm/selectors';
+import { Dialog } from '../common/Dialog';
 import { Header } from '../common/Header';
 import { LeaveGuard } from '../common/LeaveGuard';
 import { Page } from '../common/Page';
 import { LineQuote } from '../notes/LineQuote';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { TextField } from '../ui/TextField';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
 
 export function NoteEditorScreen({
   navigation,
@@ -36,6 +37,7 @@ export function NoteEditorScreen({
   });
   const [typed, setTyped] = useState(note.text);
   const [isDone, setIsDone] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const text = typed.trim();
   // No maxLength, which would silently drop the end of a long paste.
   const isTooLong = text.length > MAX_NOTE_LENGTH;
@@ -59,7 +61,7 @@ export function NoteEditorScreen({
               <IconButton
                 icon="trash-outline"
                 label={t('notes.delete')}
-                onPress={() => void dispatch(removeNote(saved)).then(setIsDone)}
+                onPress={() => setIsDeleting(true)}
               />
             )
           }
@@ -100,6 +102,15 @@ export function NoteEditorScreen({
           })}
         </Text>
       </Card>
+      {isDeleting && saved && (
+        <Dialog
+          isDestructive
+          title={t('notes.deleteQuestion')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => void dispatch(removeNote(saved)).then(setIsDone)}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
       <LeaveGuard
         isOn={text !== note.text && !isDone}
         question={t('notes.discardQuestion')}

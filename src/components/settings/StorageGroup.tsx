@@ -1,12 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import {
-  measureStorage,
-  type StorageUse,
-} from '../../stores/library/measureStorage';
+import { measureStorage, type StorageUse } from '../../stores/files';
 import { removeEverything } from '../../stores/library/removeFilm';
 import { Dialog } from '../common/Dialog';
 import { ListRow } from '../common/ListRow';

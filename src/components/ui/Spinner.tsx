@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '../../theme/useTheme';
 import { layout } from './layout';
@@ -11,11 +11,13 @@ export function Spinner(): ReactElement {
   const { gold } = usePalette();
 
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={gold}
-      style={layout.absoluteFill}
-    />
+    // Fabric would flatten a view that has only layout, and touches would pass through.
+    <View collapsable={false} style={[layout.absoluteFill, layout.centre]}>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={gold}
+      />
+    </View>
   );
 }

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Row } from './Row';
@@ -31,6 +32,9 @@ export function Stepper({
   const { t } = useTranslation();
   const [heldDirection, setHeldDirection] = useState(0);
   const [heldSteps, setHeldSteps] = useState(0);
+  const [steppedTo, setSteppedTo] = useState<string | null>(null);
+
+  useAnnouncement(steppedTo);
 
   useEffect(() => {
     if (heldDirection === 0) return;
@@ -42,8 +46,13 @@ export function Stepper({
     return () => clearInterval(timer);
   }, [heldDirection]);
 
+  function step(steps: number): void {
+    setSteppedTo(valueAfter(steps));
+    onStep(steps);
+  }
+
   function release(): void {
-    if (heldDirection !== 0) onStep(heldDirection * Math.max(1, heldSteps));
+    if (heldDirection !== 0) step(heldDirection * Math.max(1, heldSteps));
     setHeldDirection(0);
     setHeldSteps(0);
   }
@@ -52,7 +61,7 @@ export function Stepper({
     <IconButton
       icon={direction === 1 ? 'add' : 'remove'}
       label={t(direction === 1 ? 'common.later' : 'common.earlier', { name })}
-      onPress={() => onStep(direction)}
+      onPress={() => step(direction)}
       onLongPress={() => setHeldDirection(direction)}
       onPressOut={release}
     />
@@ -64,12 +73,7 @@ export function Stepper({
         {label}
       </Text>
       {button(-1)}
-      <Text
-        type="figureLarge"
-        isCentred
-        accessibilityLiveRegion="polite"
-        style={styles.value}
-      >
+      <Text type="figureLarge" isCentred style={styles.value}>
         {valueAfter(heldDirection * heldSteps)}
       </Text>
       {button(1)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { TYPE, type TypeStyle } from '../../theme/fonts';
 import type { Colour } from '../../theme/tokens';
@@ -38,6 +38,7 @@ export function Text({
         { color },
         isCentred && styles.centred,
         style,
+        rest.adjustsFontSizeToFit && styles.shrinkable,
       ]}
       {...rest}
     />
@@ -46,5 +47,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
+  // iOS shrinks the font but not a fixed line height, and gives up at 4 pt if that never fits.
+  shrinkable: { lineHeight: undefined },
   systemBold: { fontFamily: 'System', fontWeight: '700' },
 });

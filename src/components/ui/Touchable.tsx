@@ -68,6 +68,8 @@ export function Touchable({
       aria-selected={role === 'button' ? isOn : undefined}
       aria-checked={role === 'button' ? undefined : isOn}
       disabled={isDisabled}
+      // Android would fade each child by itself, and show a button's edge through its face.
+      needsOffscreenAlphaCompositing={isDisabled}
       onPress={() => {
         pressedAtMs.current = device.nowMs();
         device.hapticTick();

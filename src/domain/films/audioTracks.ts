@@ -10,6 +10,8 @@ export interface AudioTrack {
    */
   id: string;
   language: string | null;
+  /** Whether the file marks it as the one to play. */
+  isDefault?: boolean;
 }
 
 /** Gives each track its id, and its language as a bare tag such as `en`. */
@@ -26,15 +28,17 @@ export function identifyTracks<Track extends { language: string | null }>(
   });
 }
 
-/** The learner's choice, or else the English track, or else the first. */
+/** The learner's choice, or else English, with the file's default track before the others. */
 export function chooseTrack<Track extends AudioTrack>(
   tracks: Track[],
   chosenId: string | null,
 ): Track | undefined {
+  const english = tracks.filter(track => track.language === 'en');
+  const candidates = english.length > 0 ? english : tracks;
   return (
     tracks.find(track => track.id === chosenId) ??
-    tracks.find(track => track.language === 'en') ??
-    tracks[0]
+    candidates.find(track => track.isDefault) ??
+    candidates[0]
   );
 }
 

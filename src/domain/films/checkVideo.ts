@@ -1,4 +1,4 @@
-import { chooseTrack } from './audioTracks';
+import { type AudioTrack, chooseTrack } from './audioTracks';
 import type {
   PhoneSystem,
   SoundTrack,
@@ -26,12 +26,14 @@ const SOUND_CODECS: Record<PhoneSystem, string[]> = {
 /** What the app can both cut from a film and decode. */
 const DRAWABLE_CODECS = ['AAC', 'MP3', 'FLAC'];
 
-/** What can be told before anything is copied. */
-export function checkHeader(
-  name: string,
-  header: Uint8Array,
-): VideoProblem | null {
-  if (!EXTENSION.test(name)) return { kind: 'format' };
+/** A shorter length comes from a broken header. */
+const MIN_DURATION_MS = 100;
+
+export function hasVideoExtension(name: string): boolean {
+  return EXTENSION.test(name);
+}
+
+export function checkHeader(header: Uint8Array): VideoProblem | null {
   if (header.length === 0) return { kind: 'empty' };
   // Some downloaders fill the whole file with zeros before they start.
   if (header.length < HEADER_BYTES || header.every(byte => byte === 0)) {
@@ -45,7 +47,7 @@ export function checkHeader(
 }
 
 export function checkPlayable(
-  { picture, soundTracks }: VideoFacts,
+  { durationMs, picture, soundTracks, hasSeekIndex }: VideoFacts,
   system: PhoneSystem,
 ): VideoProblem | null {
   if (!picture || !PICTURE_CODECS.includes(picture.codec)) {
@@ -53,6 +55,11 @@ export function checkPlayable(
   }
   if (system === 'ios' && HEVC_TAGS_BLANK_ON_IOS.includes(picture.tag)) {
     return { kind: 'hevcTag' };
+  }
+
+  // With no index, Android turns every seek into one to 0:00.
+  if (durationMs < MIN_DURATION_MS || (system === 'android' && !hasSeekIndex)) {
+    return { kind: 'timeline' };
   }
 
   const wanted = chooseTrack(soundTracks, null);
@@ -66,17 +73,31 @@ export function playsOn(track: SoundTrack, system: PhoneSystem): boolean {
   return SOUND_CODECS[system].includes(track.codec);
 }
 
-/** The index of the chosen track if it can be decoded, or else of one in its language. */
-export function trackToDraw(
+export function hasWaveforms(track: SoundTrack): boolean {
+  return DRAWABLE_CODECS.includes(track.codec) && !track.isEdited;
+}
+
+/** The track that the learner hears, and so the only one whose waveform may be drawn. */
+export function heardTrack(
   tracks: SoundTrack[],
   chosenId: string | null,
-): number | null {
-  const chosen = chooseTrack(tracks, chosenId);
-  if (!chosen) return null;
-
-  const drawn = [chosen, ...tracks].find(
-    ({ codec, language }) =>
-      DRAWABLE_CODECS.includes(codec) && language === chosen.language,
+  system: PhoneSystem,
+): SoundTrack | undefined {
+  return chooseTrack(
+    tracks.filter(track => playsOn(track, system)),
+    chosenId,
   );
-  return drawn ? tracks.indexOf(drawn) : null;
+}
+
+/** A player's tracks, as the file describes them. Android also lists some that it plays as silence. */
+export function audibleTracks(
+  listed: AudioTrack[],
+  inFile: SoundTrack[],
+  system: PhoneSystem,
+): AudioTrack[] {
+  return listed.flatMap(track => {
+    const described = inFile.find(({ id }) => id === track.id);
+    if (!described) return track;
+    return playsOn(described, system) ? described : [];
+  });
 }

@@ -14,11 +14,14 @@ export interface FilmVideo {
   videoPath: string;
   durationMs: number;
   soundTracks: SoundTrack[];
+  /** Width over height. Null for a film that release 1.0.0 stored, until it is next opened. */
+  aspectRatio: number | null;
 }
 
 export interface Film extends FilmVideo {
   id: string;
   title: string;
+  stillPath: string | null;
   englishSubtitleId: string | null;
   nativeSubtitleId: string | null;
   currentStage: Stage;
@@ -39,6 +42,7 @@ export function newFilm(
 ): Film {
   return {
     ...start,
+    stillPath: null,
     englishSubtitleId: null,
     nativeSubtitleId: null,
     currentStage: 1,

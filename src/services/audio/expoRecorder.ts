@@ -1,12 +1,13 @@
 import {
+  type AudioRecorder,
   getRecordingPermissionsAsync,
+  type RecordingOptions,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  type AudioRecorder,
-  type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { logError } from '../../utils/logError';
 import type { ExternalFile } from '../files/FileStore';
 import { setAudioMode } from './audioMode';
 import { monitorRecording, type Recording } from './monitorRecording';
@@ -76,7 +77,9 @@ export function createExpoRecorder(
       if (uri && uri !== keptUri) files.remove(uri);
     }
     // iOS may refuse during a call. Both players set the mode again to play.
-    await setAudioMode('playback').catch(() => undefined);
+    await setAudioMode('playback').catch(error =>
+      logError('Restoring playback', error),
+    );
   }
 
   return {
@@ -96,9 +99,11 @@ export function createExpoRecorder(
     },
 
     async stop() {
-      const sound = await finish().catch(() => null);
+      const sound = await finish().catch(error =>
+        logError('Finishing a take', error),
+      );
       await cleanUp(sound?.file.uri);
-      return sound;
+      return sound ?? null;
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { AudioRecorder } from 'expo-audio';
 
 import { PEAK_MS } from '../../domain/takes/peaks';
+import { withTimeout } from '../../utils/async';
 import { createPeakMeter } from './peakMeter';
 import type { RecorderListener } from './Recorder';
 
@@ -59,19 +60,9 @@ export function monitorRecording(
       meter.add(native.getStatus());
       await native.stop();
       // On Android a failed stop resolves too, and only the report tells.
-      await waitAtMost(END_REPORT_WAIT_MS, endReported);
+      await withTimeout(endReported, END_REPORT_WAIT_MS);
       if (isBroken) throw new Error('The recording could not be written.');
       return meter.recordedMs();
     },
   };
-}
-
-function waitAtMost(limitMs: number, event: Promise<void>): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, limitMs);
-    void event.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

@@ -2,6 +2,7 @@ import { AudioModule, type NativeAudioModule } from 'expo-audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { logError } from '../../utils/logError';
 import { createExpoRecorder, type RecordingFiles } from './expoRecorder';
 import type { Recorder } from './Recorder';
 
@@ -25,8 +26,8 @@ export function createPhoneRecorder(): Recorder {
 
 function deleteQuietly(entry: File | Directory): void {
   try {
-    entry.delete();
-  } catch {
-    // Either it is not there, or the next launch clears it.
+    if (entry.exists) entry.delete();
+  } catch (error) {
+    logError('Deleting a recording', error);
   }
 }

@@ -31,9 +31,10 @@ export async function deleteFilm(db: Db, id: string): Promise<void> {
 /** The path of every file that a row refers to. */
 export async function listFilePaths(db: Db): Promise<string[]> {
   const rows = await db
-    .select({ path: films.videoPath })
+    .select({ path: films.stillPath })
     .from(films)
+    .unionAll(db.select({ path: films.videoPath }).from(films))
     .unionAll(db.select({ path: subtitleFiles.path }).from(subtitleFiles))
     .unionAll(db.select({ path: takes.path }).from(takes));
-  return rows.map(row => row.path);
+  return rows.flatMap(row => row.path ?? []);
 }

@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { LapSession } from '../../domain/laps/session';
-import type { Stage } from '../../domain/laps/stages';
+import { type Stage, STAGES } from '../../domain/laps/stages';
 import { sessionToSave, type Viewing } from '../../domain/laps/viewing';
 import { updateFilm } from './films';
 import type { Db } from './repository';
@@ -20,19 +20,36 @@ export async function listLaps(
     .groupBy(laps.filmId);
 }
 
+/** Leaves out any session whose row is damaged. */
 export async function listLatestSessions(db: Db): Promise<LapSession[]> {
   // The order of insertion, since the phone's clock can be set back.
   const latest = db
     .select({ rowid: sql`max(rowid)` })
     .from(lapSessions)
     .groupBy(lapSessions.filmId);
-  return db
+  const isJson = sql`json_valid(covered_intervals) and json_valid(forward_jumps) and json_valid(voiding_jumps)`;
+  const sessions = await db
     .select()
     .from(lapSessions)
-    .where(inArray(sql`rowid`, latest));
+    .where(and(inArray(sql`rowid`, latest), isJson));
+  return sessions.filter(isWellFormed);
 }
 
-/** Voids the film's open session, if it has one, and starts this one. */
+function isWellFormed(session: LapSession): boolean {
+  const { stage, status, coveredIntervals, forwardJumps, voidingJumps } =
+    session;
+  const isInterval = (pair: unknown): boolean =>
+    Array.isArray(pair) && pair[0] <= pair[1];
+  return (
+    STAGES.includes(stage) &&
+    ['active', 'counted', 'void'].includes(status) &&
+    [coveredIntervals, forwardJumps, voidingJumps].every(
+      list => Array.isArray(list) && list.every(isInterval),
+    )
+  );
+}
+
+/** Voids the film's open session, if it has one, and starts this one from the beginning. */
 export async function insertSession(
   db: Db,
   session: LapSession,
@@ -43,6 +60,7 @@ export async function insertSession(
     .set({ status: 'void' })
     .where(and(eq(filmId, session.filmId), eq(status, 'active')));
   await db.insert(lapSessions).values(session);
+  await updateFilm(db, session.filmId, { lastPositionMs: 0 });
 }
 
 export async function updateViewing(db: Db, viewing: Viewing): Promise<void> {

@@ -1,6 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Connection } from './Connection';
+import type { Connection } from './repository';
 
 export async function openPhoneDatabase(name: string): Promise<Connection> {
   const database = await openDatabaseAsync(name);
@@ -18,6 +18,10 @@ export async function openPhoneDatabase(name: string): Promise<Connection> {
       } finally {
         await statement.finalizeAsync();
       }
+    },
+    async destroy() {
+      await database.closeAsync();
+      await deleteDatabaseAsync(name);
     },
   };
 }

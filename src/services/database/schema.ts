@@ -33,6 +33,8 @@ export const films = sqliteTable('films', {
   videoPath: text().notNull(),
   durationMs: integer().notNull(),
   soundTracks: json<SoundTrack[]>().notNull(),
+  aspectRatio: real(),
+  stillPath: text(),
   englishSubtitleId: pointsTo((): AnySQLiteColumn => subtitleFiles.id),
   nativeSubtitleId: pointsTo((): AnySQLiteColumn => subtitleFiles.id),
   currentStage: integer().$type<Stage>().notNull(),

@@ -1,5 +1,11 @@
 import type { PhoneSystem } from '../../domain/films/video';
 
+const TABLET_SHORT_SIDE_PT = 600;
+
+export function isTabletSize(size: { width: number; height: number }): boolean {
+  return Math.min(size.width, size.height) >= TABLET_SHORT_SIDE_PT;
+}
+
 /** `upright` is portrait on a phone. Tablets always turn freely. */
 export type Orientation = 'upright' | 'landscape' | 'free';
 
@@ -18,6 +24,8 @@ export interface Device {
   /** Tells when the phone itself is upright, whatever the screen shows. Returns a function that stops listening. */
   onHeldUpright(listener: () => void): () => void;
   hapticTick(): void;
+  /** Has the screen reader say this, if one is on. */
+  announce(message: string): void;
   openSettings(): void;
   hideSplash(): void;
   /** Returns a function that stops listening. */

@@ -4,11 +4,16 @@ import { getLocales } from 'expo-localization';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { Accelerometer } from 'expo-sensors';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Dimensions, Linking, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  Dimensions,
+  Linking,
+  Platform,
+} from 'react-native';
 
 import { logError } from '../../utils/logError';
-import type { Device, Orientation } from './Device';
-import { isTabletSize } from './isTabletSize';
+import { type Device, isTabletSize, type Orientation } from './Device';
 
 const PHONE_LOCKS: Record<Orientation, OrientationLock> = {
   upright: OrientationLock.PORTRAIT_UP,
@@ -61,6 +66,12 @@ export const phoneDevice: Device = {
         : Haptics.selectionAsync(),
     );
   },
+
+  // Queued, or VoiceOver would cut it off to read whatever takes the focus.
+  announce: message =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+      queue: true,
+    }),
 
   openSettings: () => ignoreRefusal(Linking.openSettings()),
 

@@ -1,4 +1,7 @@
-/** A file outside the app's storage: one the learner picked, or a fresh take. */
+/**
+ * A file outside the app's storage: one the learner picked, or a fresh take.
+ * It is only ever copied, since opening it can block while Android downloads it.
+ */
 export interface ExternalFile {
   uri: string;
   name: string;
@@ -19,8 +22,6 @@ export interface OpenFile {
 export interface FileStore {
   /** Opens the system's file picker. Resolves to null if the learner cancels. */
   pick(): Promise<ExternalFile | null>;
-  /** Reads from the file's start, stopping at `maxBytes` or at its end. */
-  readExternal(file: ExternalFile, maxBytes: number): Promise<Uint8Array>;
   /** Moves a temporary file in, or copies any other. A failure leaves nothing at `path`. */
   importFile(
     file: ExternalFile,

@@ -1,6 +1,8 @@
 export const FILMS_FOLDER = 'films';
+/** Where a picked subtitle file is kept while it is read. */
+export const PICKED_SUBTITLES_PATH = 'picked-subtitles';
 
-export const FILM_PARTS = ['video', 'subtitles', 'takes'] as const;
+export const FILM_PARTS = ['video', 'still', 'subtitles', 'takes'] as const;
 type FilmPart = (typeof FILM_PARTS)[number];
 
 export function filmFolder(filmId: string): string {

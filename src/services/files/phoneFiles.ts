@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { copyAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
+import { logError } from '../../utils/logError';
 import type { FileStore } from './FileStore';
 
 const PROGRESS_INTERVAL_MS = 200;
@@ -32,29 +33,18 @@ export const phoneFiles: FileStore = {
     };
   },
 
-  async readExternal({ uri, sizeBytes }, maxBytes) {
-    const source = new File(uri);
-    // Some Android providers only stream, which suits bytes() but not a handle.
-    if (sizeBytes && sizeBytes <= maxBytes) return source.bytes();
-
-    const handle = source.open(FileMode.ReadOnly);
-    try {
-      return handle.readBytes(maxBytes);
-    } finally {
-      handle.close();
-    }
-  },
-
   async importFile(file, path, onProgress) {
-    const source = new File(file.uri);
     const target = fileAt(path);
     // A copy reports no progress, but it writes straight to its target.
     const report = () => onProgress?.(sizeOfEntry(target));
     const timer = setInterval(report, PROGRESS_INTERVAL_MS);
 
     try {
+      // copyAsync streams. File.copy takes a cloud provider's pipe for an empty file.
       await replace(target, file.sizeBytes, () =>
-        file.isTemporary ? source.move(target) : source.copy(target),
+        file.isTemporary
+          ? new File(file.uri).move(target)
+          : copyAsync({ from: file.uri, to: target.uri }),
       );
     } finally {
       clearInterval(timer);
@@ -64,9 +54,9 @@ export const phoneFiles: FileStore = {
 
   async discard(file) {
     try {
-      if (file.isTemporary) new File(file.uri).delete();
-    } catch {
-      // It has been moved in, or else the system clears it when space is short.
+      if (file.isTemporary) deleteIfExists(new File(file.uri));
+    } catch (error) {
+      logError('Deleting a temporary file', error);
     }
   },
 

@@ -6,12 +6,23 @@ import {
 } from 'mediabunny';
 
 import { identifyTracks } from '../../domain/films/audioTracks';
+import { checkHeader, HEADER_BYTES } from '../../domain/films/checkVideo';
 import type { VideoFacts, VideoProblem } from '../../domain/films/video';
+import { logError } from '../../utils/logError';
 import type { OpenFile } from '../files/FileStore';
-import { isCutOff, listBoxes, readEditedSeconds } from './boxes';
+import {
+  type Box,
+  hasBox,
+  hasCuts,
+  isCutOff,
+  listBoxes,
+  readEditedSeconds,
+} from './boxes';
 import { openInput } from './openInput';
 
 const FRAMES_TO_PROBE = 32;
+/** Players disagree on the length of a fragmented file whose clock starts later than this. */
+const MAX_START_SECONDS = 2;
 
 const CODEC_NAMES: Partial<Record<MediaCodec, string>> = {
   avc: 'H.264',
@@ -31,7 +42,10 @@ const CODEC_NAMES: Partial<Record<MediaCodec, string>> = {
 export async function inspectVideo(
   file: OpenFile,
 ): Promise<VideoFacts | VideoProblem> {
-  if (file.sizeBytes === 0) return { kind: 'empty' };
+  const problem = checkHeader(
+    await file.read(0, Math.min(HEADER_BYTES, file.sizeBytes)),
+  );
+  if (problem) return problem;
 
   const boxes = await listBoxes(file);
   const input = openInput(file);
@@ -40,8 +54,15 @@ export async function inspectVideo(
     if (isCutOff(file, boxes) || (await hasUnwrittenFrames(input))) {
       return { kind: 'incomplete' };
     }
-    return await readFacts(input, await readEditedSeconds(file, boxes));
-  } catch {
+    if (
+      hasBox(boxes, 'moof') &&
+      (await input.getFirstTimestamp()) > MAX_START_SECONDS
+    ) {
+      return { kind: 'timeline' };
+    }
+    return await readFacts(input, file, boxes);
+  } catch (error) {
+    logError('Reading the video', error);
     // mediabunny throws plain errors at a damaged index or an encrypted frame.
     return { kind: 'format' };
   } finally {
@@ -51,8 +72,11 @@ export async function inspectVideo(
 
 async function readFacts(
   input: Input,
-  editedSeconds: number | null,
+  file: OpenFile,
+  boxes: Box[],
 ): Promise<VideoFacts> {
+  const editedSeconds = await readEditedSeconds(file, boxes);
+  const isEdited = await hasCuts(file, boxes);
   const picture = await input.getPrimaryVideoTrack();
   const sounds = await input.getAudioTracks();
   const seconds = await input.computeDuration(
@@ -62,6 +86,8 @@ async function readFacts(
     sounds.map(async track => ({
       codec: await codecOf(track),
       language: await track.getLanguageCode(),
+      isDefault: (await track.getDisposition()).default,
+      isEdited,
     })),
   );
 
@@ -70,8 +96,11 @@ async function readFacts(
     picture: picture && {
       codec: await codecOf(picture),
       tag: await tagOf(picture),
+      aspectRatio:
+        (await picture.getDisplayWidth()) / (await picture.getDisplayHeight()),
     },
     soundTracks: identifyTracks(soundTracks),
+    hasSeekIndex: !hasBox(boxes, 'moof') || hasBox(boxes, 'sidx'),
   };
 }
 

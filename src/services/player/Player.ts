@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AudioTrack } from '../../domain/films/audioTracks';
 import type { LockScreenButtons } from '../../domain/films/film';
+import type { ExternalFile } from '../files/FileStore';
 
 export interface PlayerSource {
   uri: string;
@@ -34,9 +35,9 @@ export interface Player {
   pause(): void;
   /** Pauses, and resolves once the microphone can safely take over. */
   releaseAudio(): Promise<void>;
-  /** Returns before the seek happens, so stale ticks may follow. */
+  /** Returns before the seek happens, so stale time updates may follow. */
   seekTo(positionMs: number): void;
-  /** Where the film is now, without waiting for the next tick. */
+  /** Where the film is now, without waiting for the next time update. */
   readPositionMs(): number;
   /** Keeps the pitch, and never starts playback. */
   setSpeed(speed: number): void;
@@ -51,4 +52,6 @@ export interface VideoService {
   createPlayer(): Player;
   /** Whether this very phone has a decoder for the file's picture. */
   canShowPicture(uri: string): Promise<boolean>;
+  /** A frame from near this position, as a temporary JPEG file. */
+  captureStill(uri: string, positionMs: number): Promise<ExternalFile>;
 }

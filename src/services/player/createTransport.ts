@@ -1,5 +1,6 @@
 import type { VideoPlayer } from 'expo-video';
 
+import { delay, withTimeout } from '../../utils/async';
 import type { Player } from './Player';
 
 /** iOS resets the audio session just after a pause, which would cut off a take. */
@@ -28,7 +29,7 @@ export function createTransport(native: VideoPlayer): Transport {
   }
 
   function applyPendingSpeed(): void {
-    // Our flag is the first to know of the app's pause, the player's of a call.
+    // isPlaying knows first of the app's own pause, and native.playing of a call's.
     if (isPlaying && speed !== writtenSpeed && native.playing) writeSpeed();
   }
 
@@ -47,7 +48,7 @@ export function createTransport(native: VideoPlayer): Transport {
       const paused = native.playing ? waitForPause(native) : null;
       pause();
       await paused;
-      await new Promise(resolve => setTimeout(resolve, SESSION_RESET_MS));
+      await delay(SESSION_RESET_MS);
     },
     setSpeed(newSpeed) {
       speed = newSpeed;
@@ -56,17 +57,13 @@ export function createTransport(native: VideoPlayer): Transport {
   };
 }
 
-function waitForPause(native: VideoPlayer): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(finish, PAUSE_TIMEOUT_MS);
-    const subscription = native.addListener('playingChange', event => {
-      if (!event.isPlaying) finish();
+async function waitForPause(native: VideoPlayer): Promise<void> {
+  let subscription: { remove(): void } | undefined;
+  const paused = new Promise<void>(resolve => {
+    subscription = native.addListener('playingChange', event => {
+      if (!event.isPlaying) resolve();
     });
-
-    function finish(): void {
-      clearTimeout(timer);
-      subscription.remove();
-      resolve();
-    }
   });
+  await withTimeout(paused, PAUSE_TIMEOUT_MS);
+  subscription?.remove();
 }

@@ -1,6 +1,6 @@
-import type { AudioTrack } from '../../domain/films/audioTracks';
+import { type AudioTrack, chooseTrack } from '../../domain/films/audioTracks';
+import { audibleTracks } from '../../domain/films/checkVideo';
 import { END_SLACK_MS, type Film } from '../../domain/films/film';
-import { trackToPlay } from '../../domain/films/trackToPlay';
 import { LOOP_UPDATE_MS } from '../../domain/lines/loop';
 import type { Services } from '../Services';
 import { createLoopEngine, type LoopOptions } from './loopEngine';
@@ -41,12 +41,16 @@ export function createPracticePlayer(services: Services): PracticePlayer {
     player.load({ uri, title: film.title, caption: '' }, event => {
       if (event.type === 'loaded') handleLoad(film, event.audioTracks);
       else if (event.type === 'failed') handleFailure();
-      else loopEngine.handleEvent(event);
+      else if (request) loopEngine.handleEvent(event);
+      // A headset's Play would otherwise run on through the film.
+      else if (event.type === 'stateChange' && event.state === 'playing')
+        player.pause();
     });
   }
 
   function handleLoad(film: Film, audioTracks: AudioTrack[]): void {
-    const track = trackToPlay(film, audioTracks, device.system);
+    const audible = audibleTracks(audioTracks, film.soundTracks, device.system);
+    const track = chooseTrack(audible, film.audioTrackId);
     if (track) player.selectAudioTrack(track.id);
     player.setUpdateInterval(LOOP_UPDATE_MS);
     status = 'ready';

@@ -1,13 +1,25 @@
-import type { SourceLoadEventPayload, VideoPlayer } from 'expo-video';
+import type {
+  AudioTrack as NativeTrack,
+  SourceLoadEventPayload,
+  VideoPlayer,
+} from 'expo-video';
 import { Platform } from 'react-native';
 
-import { type ChoosableTrack, choosableTracks } from './choosableTracks';
+import {
+  type AudioTrack,
+  identifyTracks,
+} from '../../domain/films/audioTracks';
+import { logError } from '../../utils/logError';
 import type { PlayerEvent, PlayerState } from './Player';
+
+interface SelectableTrack extends AudioTrack {
+  nativeTrack: NativeTrack;
+}
 
 export interface PlayerSubscription {
   readPositionMs(): number;
   selectAudioTrack(id: string): void;
-  fail(): void;
+  fail(error: unknown): void;
   stop(): void;
 }
 
@@ -21,8 +33,8 @@ export function subscribeToPlayer(
   onEvent: (event: PlayerEvent) => void,
 ): PlayerSubscription {
   let phase: 'loading' | 'loaded' | 'stopped' = 'loading';
-  let tracks: ChoosableTrack[] = [];
-  let chosenTrack: ChoosableTrack | undefined;
+  let tracks: SelectableTrack[] = [];
+  let chosenTrack: SelectableTrack | undefined;
   let lastPositionMs = 0;
   let isMoving = false;
   let isPlayRequested = false;
@@ -30,8 +42,8 @@ export function subscribeToPlayer(
 
   const subscriptions = [
     native.addListener('sourceLoad', onSourceLoad),
-    native.addListener('statusChange', ({ status }) => {
-      if (status === 'error') fail();
+    native.addListener('statusChange', ({ status, error }) => {
+      if (status === 'error') fail(error);
     }),
     native.addListener('timeUpdate', ({ currentTime }) => {
       if (phase !== 'loaded') return;
@@ -77,7 +89,7 @@ export function subscribeToPlayer(
     if (phase === 'loaded') return applyChosenTrack();
 
     phase = 'loaded';
-    tracks = choosableTracks(event.availableAudioTracks);
+    tracks = selectableTracks(event.availableAudioTracks);
     const audioTracks = tracks.map(({ id, language }) => ({ id, language }));
     send({ type: 'loaded', audioTracks });
     sendState();
@@ -105,8 +117,9 @@ export function subscribeToPlayer(
     if (chosenTrack) native.audioTrack = chosenTrack.nativeTrack;
   }
 
-  function fail(): void {
+  function fail(error: unknown): void {
     if (phase === 'stopped') return;
+    logError('Playing the film', error);
     stop();
     onEvent({ type: 'failed' });
   }
@@ -126,6 +139,23 @@ export function subscribeToPlayer(
     fail,
     stop,
   };
+}
+
+/** Ids are given before any track is left out, so that they match the file's. */
+function selectableTracks(nativeTracks: NativeTrack[]): SelectableTrack[] {
+  const tracks = identifyTracks(
+    nativeTracks.map(nativeTrack => ({
+      language: nativeTrack.language,
+      nativeTrack,
+    })),
+  );
+  if (Platform.OS !== 'ios') return tracks;
+
+  // iOS selects the first track that is equal in these three.
+  const keys = nativeTracks.map(track =>
+    [track.label, track.language, track.isDefault].join(),
+  );
+  return tracks.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
 function toMs(seconds: number): number {

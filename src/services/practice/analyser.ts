@@ -4,9 +4,9 @@ import {
   ANALYSIS_RATE,
 } from '../../domain/speech/analyseSpeech';
 import type { Speech } from '../../domain/speech/speech';
+import { createQueue } from '../../utils/async';
 import { createYielder } from '../../utils/createYielder';
-import { createQueue } from '../../utils/createQueue';
-import { openFilmSound, type FilmSound } from '../media/filmSound';
+import { type FilmSound, openFilmSound } from '../media/filmSound';
 import type { Services } from '../Services';
 
 export interface FilmClip extends Span {

@@ -6,7 +6,7 @@ import { NO_TRACKS, pathsOnlyIn } from '../../domain/lines/tracks';
 import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
 import { insertTracks } from '../../services/database/subtitles';
-import { deleteFiles } from '../deleteFiles';
+import { deleteFiles } from '../files';
 import type { AsyncThunk } from '../store';
 import { trySaving } from '../trySaving';
 import { createSession } from './changeFilm';

@@ -87,7 +87,7 @@ export function restartFilm(
           lapNumber = await insertLap(db, session, next.startedAt);
         }
         await insertSession(db, next);
-        await updateFilm(db, filmId, { ...changes, lastPositionMs: 0 });
+        await updateFilm(db, filmId, { ...changes, speed: playhead.speed });
       }),
     );
 

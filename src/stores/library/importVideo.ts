@@ -1,18 +1,22 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import {
-  checkHeader,
   checkPlayable,
-  HEADER_BYTES,
+  hasVideoExtension,
 } from '../../domain/films/checkVideo';
-import type { FilmVideo } from '../../domain/films/film';
-import type { VideoProblem } from '../../domain/films/video';
-import type { ExternalFile } from '../../services/files/FileStore';
+import { type FilmVideo, isSameLength } from '../../domain/films/film';
+import type { VideoFacts, VideoProblem } from '../../domain/films/video';
+import { deleteSounds } from '../../services/database/sounds';
+import type { ExternalFile, FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
 import { inspectVideo } from '../../services/media/inspectVideo';
+import { logError } from '../../utils/logError';
 import { required } from '../../utils/required';
+import { deleteFiles } from '../files';
 import type { AsyncThunk, Dependencies } from '../store';
-import { deleteFiles } from '../deleteFiles';
+import { changeFilm, restartFilm } from './changeFilm';
+import { selectEntry } from './selectors';
+import { videoChecked } from './slice';
 
 /** Room for laps and takes, once the video is in. */
 const HEADROOM_BYTES = 50_000_000;
@@ -29,42 +33,71 @@ export interface ImportedVideo {
   sizeBytes: number;
 }
 
-/** Checks a picked video and brings it into the film's folder. A refusal leaves nothing behind. */
+/** Copies a picked video into the film's folder and checks it. A refusal leaves nothing behind. */
 export function importVideo(
   file: ExternalFile,
   filmId: string,
   onProgress: (copiedBytes: number) => void,
 ): AsyncThunk<ImportedVideo | ImportProblem> {
   return async (dispatch, _, dependencies) => {
+    const { files, orphanCleanup } = dependencies;
     const path = filePath(filmId, 'video', { id: nanoid(), name: file.name });
+    let outcome: ImportedVideo | ImportProblem;
 
-    async function importFile(): Promise<ImportedVideo | ImportProblem> {
-      await dependencies.orphanCleanup;
-      const problem = await checkBeforeCopy(file, dependencies);
-      if (problem) return problem;
-      await dependencies.files.importFile(file, path, onProgress);
-      return checkCopy(path, dependencies);
+    try {
+      await orphanCleanup;
+      const problem = await checkBeforeCopy(file, files);
+      if (!problem) await files.importFile(file, path, onProgress);
+      outcome = problem ?? (await checkCopy(path, dependencies));
+    } catch (error) {
+      logError('Importing a video', error);
+      outcome = { kind: 'copyFailed' };
     }
 
-    const outcome = await importFile().catch((): ImportProblem => ({
-      kind: 'copyFailed',
-    }));
     if (outcome.kind !== 'imported') {
-      await dependencies.files.discard(file);
+      await files.discard(file);
       await dispatch(deleteFiles([path]));
     }
     return outcome;
   };
 }
 
-// Android may refuse to seek in a picked file, so only its header is read in place.
+/** Keeps laps, notes and takes. In a video of another length, the open lap starts again. */
+export function replaceVideo(
+  filmId: string,
+  video: FilmVideo,
+): AsyncThunk<boolean> {
+  return async (dispatch, getState) => {
+    const { film } = selectEntry(getState(), filmId);
+    const isSaved = await dispatch(
+      isSameLength(film, video)
+        ? changeFilm(filmId, { ...video, durationMs: film.durationMs }, db =>
+            deleteSounds(db, filmId),
+          )
+        : restartFilm(filmId, video, db => deleteSounds(db, filmId)),
+    );
+
+    if (isSaved) {
+      dispatch(videoChecked({ filmId, isMissing: false }));
+      await dispatch(deleteFiles([film.videoPath]));
+    }
+    return isSaved;
+  };
+}
+
+export async function inspectStoredVideo(
+  files: FileStore,
+  path: string,
+): Promise<VideoFacts | VideoProblem> {
+  const file = await files.open(path);
+  return inspectVideo(file).finally(() => file.close());
+}
+
 async function checkBeforeCopy(
   file: ExternalFile,
-  { files }: Dependencies,
+  files: FileStore,
 ): Promise<ImportProblem | null> {
-  const header = await files.readExternal(file, HEADER_BYTES);
-  const problem = checkHeader(file.name, header);
-  if (problem) return problem;
+  if (!hasVideoExtension(file.name)) return { kind: 'format' };
 
   const copiedBytes = file.isTemporary ? 0 : (file.sizeBytes ?? 0);
   const neededBytes = copiedBytes + HEADROOM_BYTES - (await files.freeBytes());
@@ -75,21 +108,24 @@ async function checkCopy(
   videoPath: string,
   { files, device, video }: Dependencies,
 ): Promise<ImportedVideo | ImportProblem> {
-  const copy = await files.open(videoPath);
-  const facts = await inspectVideo(copy).finally(() => copy.close());
+  const facts = await inspectStoredVideo(files, videoPath);
   if ('kind' in facts) return facts;
+
   const problem = checkPlayable(facts, device.system);
   if (problem) return problem;
 
   const { durationMs, soundTracks, picture } = facts;
-  const { codec } = required(picture, 'picture in a playable video');
-  if (!(await video.canShowPicture(await files.uriOf(videoPath)))) {
+  const { codec, aspectRatio } = required(
+    picture,
+    'picture in a playable video',
+  );
+  if (!(await video.canShowPicture(files.uriOf(videoPath)))) {
     return { kind: 'picture', codec };
   }
   return {
     kind: 'imported',
-    video: { videoPath, durationMs, soundTracks },
+    video: { videoPath, durationMs, soundTracks, aspectRatio },
     codec,
-    sizeBytes: copy.sizeBytes,
+    sizeBytes: await files.sizeOf(videoPath),
   };
 }

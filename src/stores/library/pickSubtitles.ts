@@ -5,6 +5,10 @@ import {
   readSubtitles,
   type SubtitleProblem,
 } from '../../domain/subtitles/readSubtitles';
+import type { ExternalFile, FileStore } from '../../services/files/FileStore';
+import { PICKED_SUBTITLES_PATH } from '../../services/files/paths';
+import { logError } from '../../utils/logError';
+import { deleteFiles } from '../files';
 import type { AsyncThunk } from '../store';
 
 export interface RefusedSubtitles {
@@ -16,27 +20,40 @@ export interface RefusedSubtitles {
 export function pickSubtitles(): AsyncThunk<
   PickedSubtitles | RefusedSubtitles | null
 > {
-  return async (_, __, { files }) => {
-    const picking = files.pick();
-    // The picker is the system's own screen, and stays smooth while this runs.
-    warmUpDecoding();
-    const file = await picking.catch(() => 'failed' as const);
-    if (file === 'failed') return { name: '', problem: 'unreadable' };
-    if (!file) return null;
-
-    const { name, sizeBytes } = file;
+  return async (dispatch, _, { files }) => {
+    let file: ExternalFile | null = null;
     try {
-      if ((sizeBytes ?? 0) > MAX_SUBTITLE_BYTES) {
-        return { name, problem: 'tooLarge' };
-      }
-      // One byte over the limit shows that a file of unknown size is too large.
-      const bytes = await files.readExternal(file, MAX_SUBTITLE_BYTES + 1);
-      const { problem, ...reading } = readSubtitles(bytes);
-      return problem ? { name, problem } : { name, bytes, ...reading };
-    } catch {
-      return { name, problem: 'unreadable' };
+      const picking = files.pick();
+      // The picker is the system's own screen, and stays smooth while this runs.
+      warmUpDecoding();
+      file = await picking;
+      return file && (await readPicked(file, files));
+    } catch (error) {
+      logError('Picking subtitles', error);
+      return { name: file?.name ?? '', problem: 'unreadable' };
     } finally {
-      await files.discard(file);
+      if (file) {
+        await files.discard(file);
+        await dispatch(deleteFiles([PICKED_SUBTITLES_PATH]));
+      }
     }
   };
+}
+
+async function readPicked(
+  file: ExternalFile,
+  files: FileStore,
+): Promise<PickedSubtitles | RefusedSubtitles> {
+  const { name, sizeBytes } = file;
+  const tooLarge = { name, problem: 'tooLarge' } as const;
+  if ((sizeBytes ?? 0) > MAX_SUBTITLE_BYTES) return tooLarge;
+
+  await files.importFile(file, PICKED_SUBTITLES_PATH);
+  // Some providers give no size, so only the copy can tell.
+  if ((await files.sizeOf(PICKED_SUBTITLES_PATH)) > MAX_SUBTITLE_BYTES)
+    return tooLarge;
+
+  const bytes = await files.read(PICKED_SUBTITLES_PATH);
+  const { problem, ...contents } = readSubtitles(bytes);
+  return problem ? { name, problem } : { name, bytes, ...contents };
 }

@@ -2,10 +2,10 @@ import { deleteFilm } from '../../services/database/films';
 import { listNotes } from '../../services/database/notes';
 import { listTakesOfFilm } from '../../services/database/takes';
 import { filmFolder, FILMS_FOLDER } from '../../services/files/paths';
+import { logError } from '../../utils/logError';
+import { deleteFiles } from '../files';
 import { loadSettings, settingsLoaded } from '../settings';
 import type { AsyncThunk } from '../store';
-import { toastHidden } from '../toast';
-import { deleteFiles } from '../deleteFiles';
 import { trySaving, tryWriting } from '../trySaving';
 import { filmDeleted } from './slice';
 
@@ -22,13 +22,15 @@ export function readDeleteCounts(filmId: string): AsyncThunk<DeleteCounts> {
     }));
 }
 
-// The rows go first: a kill in between then leaves only files, which launch sweeps up.
+// The rows go first: a kill in between then leaves only files, which launch deletes.
 export function removeFilm(filmId: string): AsyncThunk<boolean> {
-  return async dispatch => {
+  return async (dispatch, _, { repository }) => {
     const isDeleted = await dispatch(tryWriting(db => deleteFilm(db, filmId)));
     if (isDeleted) {
       dispatch(filmDeleted(filmId));
-      dispatch(toastHidden());
+      repository
+        .purge()
+        .catch(error => logError('Purging deleted rows', error));
       void dispatch(deleteFiles([filmFolder(filmId)]));
     }
     return isDeleted;

@@ -9,7 +9,7 @@ import {
   insertTracks,
   updateSubtitleFile,
 } from '../../services/database/subtitles';
-import { deleteFiles } from '../deleteFiles';
+import { deleteFiles } from '../files';
 import { changeFilm, restartFilm } from '../library/changeFilm';
 import { writeDrafts } from '../library/draftTracks';
 import type { AsyncThunk } from '../store';

@@ -1,6 +1,7 @@
 import { readLineWork } from '../../services/database/lines';
 import { listNotes } from '../../services/database/notes';
 import { readTracks } from '../../services/database/subtitles';
+import { logError } from '../../utils/logError';
 import type { AsyncThunk } from '../store';
 import { selectFilm } from './selectors';
 import { contentsFailed, contentsLoaded, filmOpened } from './slice';
@@ -23,7 +24,7 @@ export function loadContents(): AsyncThunk {
         tracks: await readTracks(db, film),
         notes: await listNotes(db, film.id),
       }))
-      .catch(() => null);
+      .catch(error => logError("Loading the film's lines", error));
 
     if (getState().openFilm.filmId !== film.id) return;
     dispatch(contents ? contentsLoaded(contents) : contentsFailed());

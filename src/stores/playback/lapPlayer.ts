@@ -1,6 +1,6 @@
 import type { Action } from '@reduxjs/toolkit';
 
-import { audibleTracks } from '../../domain/films/trackToPlay';
+import { audibleTracks } from '../../domain/films/checkVideo';
 import { hasPlayedThroughout } from '../../domain/laps/playhead';
 import type { Line } from '../../domain/lines/lines';
 import { adjacentSpan } from '../../domain/lines/timeline';
@@ -71,8 +71,12 @@ function handleEvent(event: PlayerEvent): Thunk {
     const { status, loop } = selectPlayer(getState());
     if (event.type === 'failed') return dispatch(apply(playerFailed()));
     if (event.type === 'loaded') {
-      const film = selectFilm(getState());
-      const tracks = audibleTracks(film, event.audioTracks, device.system);
+      const { soundTracks } = selectFilm(getState());
+      const tracks = audibleTracks(
+        event.audioTracks,
+        soundTracks,
+        device.system,
+      );
       return dispatch(apply(filmLoaded(tracks)));
     }
     if (status !== 'ready') return;

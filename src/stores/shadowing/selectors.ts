@@ -1,5 +1,4 @@
-import { trackToDraw } from '../../domain/films/checkVideo';
-import { trackToPlay } from '../../domain/films/trackToPlay';
+import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
 import type { PhoneSystem } from '../../domain/films/video';
 import { lengthOf, type Span } from '../../domain/span';
 import type { Speech } from '../../domain/speech/speech';
@@ -24,10 +23,10 @@ export function selectClip(
   if (isVideoMissing) return 'videoMissing';
   if (lengthOf({ startMs, endMs }) > MAX_TAKE_MS) return 'tooLong';
 
-  const heard = trackToPlay(film, film.soundTracks, system);
+  const heard = heardTrack(film.soundTracks, film.audioTrackId, system);
   if (!heard) return 'noSound';
-  const trackIndex = trackToDraw(film.soundTracks, heard.id);
-  if (trackIndex === null) return 'undecodable';
+  const trackIndex = film.soundTracks.indexOf(heard);
+  if (!hasWaveforms(heard)) return 'undecodable';
   return { videoPath: film.videoPath, trackIndex, startMs, endMs };
 }
 

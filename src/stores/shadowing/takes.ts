@@ -10,11 +10,11 @@ import {
   updateTakeSpeech,
 } from '../../services/database/takes';
 import { filePath } from '../../services/files/paths';
+import { deleteFiles } from '../files';
 import { setMastery } from '../openFilm/lineWork';
 import { selectMasteries } from '../openFilm/selectors';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
-import { deleteFiles } from '../deleteFiles';
 import { tryWriting } from '../trySaving';
 import { stopPlaying } from './listening';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { numberedLines, ENGLISH, SPANISH, srt } from '../../../../test/films';
+import { ENGLISH, numberedLines, SPANISH, srt } from '../../../../test/films';
 import {
   control,
   openEmptyLibrary,
@@ -95,6 +95,34 @@ describe('the video', () => {
       screen.getByText("This device can't show this file's HEVC picture."),
     ).toBeOnTheScreen();
   });
+
+  it('is refused aloud, for a screen reader', async () => {
+    await openAddFilm();
+
+    await pick('Choose video', 'film.mp4', new Uint8Array());
+
+    expect(phone.state.announcements).toEqual([
+      'This file is empty. Download or copy it again.',
+    ]);
+  });
+
+  it.each([
+    ['ios', /^Shadowing will have no waveforms/],
+    ['android', /main AC-3 track, so another track plays/],
+  ] as const)(
+    'with AC-3 sound and an AAC commentary is warned of on %s',
+    async (system, warning) => {
+      const soundTracks = [
+        { language: 'en', codec: 'AC-3' as const },
+        { language: 'en', isDefault: false },
+      ];
+      await openAddFilm({ system });
+
+      await pick('Choose video', 'film.mp4', await makeVideo({ soundTracks }));
+
+      expect(screen.getByText(warning)).toBeOnTheScreen();
+    },
+  );
 
   it('says how much space to free', async () => {
     await openAddFilm();

@@ -106,6 +106,19 @@ it('returns to the Library when the film is deleted', async () => {
   expect(screen.getByText('One film, a hundred times')).toBeOnTheScreen();
 });
 
+it("swaps in a better copy from the film's menu, and keeps the lap", async () => {
+  await leaveLapAt(30_000);
+  const [oldCopy] = await phone.files.list('films/film/video');
+  await tap('Film menu');
+
+  await pick('Re-import video', 'better.mp4', await makeVideo());
+
+  expect(control('Continue lap · 30%')).toBeOnTheScreen();
+  expect(await phone.files.list('films/film/video')).toEqual([
+    expect.not.stringContaining(oldCopy),
+  ]);
+});
+
 describe('with the video missing', () => {
   beforeEach(async () => {
     await leaveLapAt(30_000);

@@ -78,6 +78,14 @@ describe('skipping', () => {
     expect(screen.getByText('Too far: ends this lap')).toBeOnTheScreen();
   });
 
+  it('is announced to a screen reader once it voids the lap', async () => {
+    await openPlayer();
+
+    await drag('scrub-bar', 0, 0.8);
+
+    expect(phone.state.announcements).toEqual(["Skipping isn't a lap."]);
+  });
+
   it('is undone, with the place and the coverage from before', async () => {
     await openPlayer();
     await wait(20_000);
@@ -276,6 +284,17 @@ describe.each(['ios', 'android'] as const)('audio tracks on %s', system => {
     await openPlayer({ system, video: { soundTracks } });
 
     expect(phone.player.audioTrackId).toBe('en:1');
+  });
+
+  it('start on the default English one, not on a commentary before it', async () => {
+    const withCommentary = [
+      { language: 'en', isDefault: false },
+      { language: 'en' },
+    ];
+
+    await openPlayer({ system, video: { soundTracks: withCommentary } });
+
+    expect(phone.player.audioTrackId).toBe('en:2');
   });
 
   it('survive a restart, with the speed', async () => {

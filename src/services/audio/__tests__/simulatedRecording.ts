@@ -163,6 +163,10 @@ class SimulatedEntry {
     return this.uri.split('/').at(-1);
   }
 
+  get exists() {
+    return [...phone.files.keys()].some(uri => uri.startsWith(this.uri));
+  }
+
   get size() {
     return phone.files.get(this.uri) ?? null;
   }

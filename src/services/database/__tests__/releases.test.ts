@@ -6,7 +6,7 @@ import firstRelease from './release-1.0.0.sql';
 
 it('opens, whole, a library that release 1.0.0 stored', async () => {
   const phone = await createPhone();
-  await (await phone.database.open()).exec(firstRelease);
+  phone.database.exec(firstRelease);
 
   const store = await launchStore(phone);
   store.dispatch(enterLine('en:0'));

@@ -8,7 +8,6 @@ import {
   listLatestSessions,
   updateViewing,
 } from '../laps';
-import { openRepository } from '../repository';
 import { readTracks } from '../subtitles';
 
 const NOW = '2027-01-01T00:00:00.000Z';
@@ -16,7 +15,7 @@ const NOW = '2027-01-01T00:00:00.000Z';
 async function openWithFilm(film?: Parameters<typeof storeFilm>[1]) {
   const phone = await createPhone();
   await storeFilm(phone, film);
-  const repository = await openRepository(await phone.database.open());
+  const { repository } = phone.services;
   const [session] = await repository.read(listLatestSessions);
   return { ...repository, session };
 }

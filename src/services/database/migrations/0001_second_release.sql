@@ -1,3 +1,5 @@
+ALTER TABLE `films` ADD `aspect_ratio` real;--> statement-breakpoint
+ALTER TABLE `films` ADD `still_path` text;--> statement-breakpoint
 ALTER TABLE `films` ADD `subtitle_mode` text;--> statement-breakpoint
 ALTER TABLE `films` ADD `is_audio_only` integer DEFAULT false NOT NULL;--> statement-breakpoint
 

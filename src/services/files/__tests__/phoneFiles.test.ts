@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { File, Paths } from 'expo-file-system';
+import { copyAsync, getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { ExternalFile } from '../FileStore';
@@ -9,6 +9,7 @@ import { phoneFiles } from '../phoneFiles';
 // expo-file-system itself runs over the in-memory disk that it ships for Jest.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: jest.fn(),
   getFreeDiskStorageAsync: jest.fn(),
 }));
 
@@ -37,13 +38,13 @@ async function pickOn(
 }
 
 function copyWith(copy: (target: File) => Promise<void>) {
-  jest
-    .spyOn(File.prototype, 'copy')
-    .mockImplementation(target => copy(new File(target.uri)));
+  jest.mocked(copyAsync).mockImplementation(({ to }) => copy(new File(to)));
 }
 
 const isThere = (file: ExternalFile) => new File(file.uri).exists;
 const wait = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
+
+beforeEach(() => copyWith(async target => target.write(FILM)));
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -112,7 +113,7 @@ describe('on iOS', () => {
     const movedFolder = Paths.cache;
     jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedFolder);
 
-    expect(await phoneFiles.uriOf(PATH)).toBe(movedFolder.uri + PATH);
+    expect(phoneFiles.uriOf(PATH)).toBe(movedFolder.uri + PATH);
   });
 });
 
@@ -177,27 +178,17 @@ describe('on Android', () => {
     expect(await phoneFiles.exists(PATH)).toBe(false);
   });
 
-  it('reads a small file from a provider that cannot seek', async () => {
-    const picked = await pickOn('android');
-    jest.spyOn(File.prototype, 'open').mockImplementation(() => {
-      throw new Error('Illegal seek');
-    });
+  it("copies from a cloud provider's pipe, whose size reads as 0", async () => {
+    const picked = await pickOn('android', {});
+    new File(picked.uri).write(new Uint8Array());
 
-    expect(await phoneFiles.readExternal(picked, 100)).toEqual(FILM);
+    await phoneFiles.importFile(picked, PATH);
+
+    expect(await phoneFiles.read(PATH)).toEqual(FILM);
   });
 });
 
 describe.each<System>(['ios', 'android'])('on %s alike', system => {
-  it("reads a film's header through a read-only handle, and closes it", async () => {
-    const open = jest.spyOn(File.prototype, 'open');
-
-    const header = await phoneFiles.readExternal(await pickOn(system), 3);
-
-    expect(header).toEqual(Uint8Array.of(0, 1, 2));
-    expect(open).toHaveBeenCalledWith(FileMode.ReadOnly);
-    expect(() => open.mock.results[0]?.value.readBytes(1)).toThrow('closed');
-  });
-
   it('replaces the file at the path', async () => {
     await phoneFiles.write(PATH, new Uint8Array(20));
 

@@ -21,8 +21,17 @@ describe('a whole film', () => {
       await inspect(await makeVideo({ durationMs: 61_234, index })),
     ).toEqual({
       durationMs: 61_234,
-      picture: { codec: 'H.264', tag: 'avc1' },
-      soundTracks: [{ id: 'en:1', language: 'en', codec: 'AAC' }],
+      picture: { codec: 'H.264', tag: 'avc1', aspectRatio: 16 / 9 },
+      soundTracks: [
+        {
+          id: 'en:1',
+          language: 'en',
+          codec: 'AAC',
+          isDefault: true,
+          isEdited: false,
+        },
+      ],
+      hasSeekIndex: index !== 'fragmented',
     });
   });
 
@@ -80,6 +89,25 @@ describe('a whole film', () => {
     expect(await inspect(video)).toMatchObject({ durationMs: 45_000 });
   });
 
+  it.each([
+    ['only delays it', -1, false],
+    ['joins two pieces of it', 0, true],
+  ])(
+    "tells when a sound track's edit list %s",
+    async (_, mediaTime, isEdited) => {
+      const video = await makeVideo({
+        soundTracks: [{ language: 'en', startMs: 5000 }],
+      });
+      // mediabunny warns that it reads only the first piece.
+      jest.spyOn(console, 'warn').mockImplementation(() => {});
+      from('elst', video).writeInt32BE(mediaTime, 16);
+
+      expect(await inspect(video)).toMatchObject({
+        soundTracks: [{ isEdited }],
+      });
+    },
+  );
+
   it('may give sizes in 64 bits, as files over 4 GB do', async () => {
     const longBox = bytesOf('\0\0\0\x01mdat\0\0\0\0\0\0\0\x14four');
     const video = Uint8Array.from([...(await makeVideo()), ...longBox]);
@@ -136,6 +164,12 @@ describe('a half-downloaded film', () => {
 describe('anything else', () => {
   it('is empty when it has no bytes', async () => {
     expect(await inspect(new Uint8Array())).toEqual({ kind: 'empty' });
+  });
+
+  it('has a broken timeline when its fragments start at 10:00', async () => {
+    const video = await makeVideo({ index: 'fragmented', startMs: 600_000 });
+
+    expect(await inspect(video)).toEqual({ kind: 'timeline' });
   });
 
   it('is the wrong format when it is an AVI', async () => {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 export interface FakeFile {
   /** `null` is a track with no language. */
   languages: (string | null)[];
+  defaultTrack?: number;
   hasDecoder: boolean;
 }
 
@@ -100,9 +101,12 @@ export class FakeVideoPlayer {
     if (this.isIos) this.play();
   }
 
-  set audioTrack(track: { id?: string; language: string } | null) {
+  set audioTrack(
+    track: { id?: string; language: string; isDefault: boolean } | null,
+  ) {
     if (!track) this.audibleTrack = null;
     else if (!this.isIos) this.audibleTrack = Number(track.id);
+    else if (track.isDefault) this.audibleTrack = this.file.defaultTrack;
     else this.audibleTrack = this.languages.indexOf(track.language);
   }
 
@@ -144,6 +148,7 @@ export class FakeVideoPlayer {
           id: this.isIos ? undefined : String(index),
           language,
           label: language,
+          isDefault: this.isIos && index === this.file.defaultTrack,
         }))
         .filter(track => track.language || !this.isIos),
     });

@@ -19,6 +19,11 @@ export const SYSTEMS: PhoneSystem[] = ['ios', 'android'];
 const FILES = {
   'ferry.mp4': { languages: ['de', 'en'], hasDecoder: true },
   'twins.mp4': { languages: [null, 'en', 'en', 'en-GB'], hasDecoder: true },
+  'commentary.mp4': {
+    languages: ['en', 'en'],
+    defaultTrack: 1,
+    hasDecoder: true,
+  },
   'hevc.mp4': { languages: ['en'], hasDecoder: false },
 };
 

@@ -61,6 +61,14 @@ describe.each(SYSTEMS)('audio tracks on %s', system => {
     expect(native.audibleTrack).toBe(3);
   });
 
+  it('reaches the default track behind a commentary in the same language', async () => {
+    const { native, player } = await pausedFilm(system, 'commentary.mp4');
+
+    player.selectAudioTrack('en:2');
+
+    expect(native.audibleTrack).toBe(1);
+  });
+
   it('keeps the sound on when the id is unknown', async () => {
     const { native, player } = await pausedFilm(system);
 
