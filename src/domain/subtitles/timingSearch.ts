@@ -1,0 +1,60 @@
+import { mean } from '../../utils/statistics';
+import { AS_WRITTEN, FRAME_RATE_CHANGES, type Timing } from './timing';
+
+export const RATES = [AS_WRITTEN, ...FRAME_RATE_CHANGES].map(
+  ({ rate }) => rate,
+);
+
+/** A minute either way, with room for a change of frame rate on top. */
+export const MAX_OFFSET_MS = 64_000;
+export const OFFSET_STEP_MS = 100;
+const OFFSET_COUNT = (2 * MAX_OFFSET_MS) / OFFSET_STEP_MS + 1;
+
+/** Fewer cues than this can match a wrong timing by chance. */
+export const MIN_CUES = 12;
+/** Offsets within 1.5 s of the best one score well because of it, so they are not compared with it. */
+const PEAK_RADIUS_STEPS = 1500 / OFFSET_STEP_MS;
+
+export interface ScoredTiming extends Timing {
+  score: number;
+}
+
+/** The best offset at one rate. Its score and the runner-up's are heights above chance. */
+export interface Peak extends ScoredTiming {
+  runnerUpScore: number;
+  /** The scores of the offsets on either side of it, which show what chance gives. */
+  before: number[];
+  after: number[];
+}
+
+/** A score for each offset, in steps from -MAX_OFFSET_MS up. */
+export function emptyScores(): number[] {
+  return new Array<number>(OFFSET_COUNT).fill(0);
+}
+
+export function findPeak(rate: number, scores: number[]): Peak {
+  const highest = Math.max(...scores);
+  const step = scores.indexOf(highest);
+  const before = scores.slice(0, Math.max(0, step - PEAK_RADIUS_STEPS));
+  const after = scores.slice(step + PEAK_RADIUS_STEPS + 1);
+  const others = before.concat(after);
+  const chance = mean(others);
+  return {
+    rate,
+    offsetMs: step * OFFSET_STEP_MS - MAX_OFFSET_MS,
+    score: highest - chance,
+    runnerUpScore: Math.max(...others) - chance,
+    before,
+    after,
+  };
+}
+
+/** A change of frame rate must score `minRateGain` times more than a plain shift. */
+export function bestTiming<T extends ScoredTiming>(
+  timings: T[],
+  minRateGain: number,
+): T | undefined {
+  const merit = ({ rate, score }: T): number =>
+    rate === 1 ? score * minRateGain : score;
+  return [...timings].sort((a, b) => merit(b) - merit(a))[0];
+}
