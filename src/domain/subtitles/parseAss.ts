@@ -6,10 +6,20 @@ interface Columns {
   start: number;
   end: number;
   text: number;
+  /** -1 in a file that has no such field. */
+  effect: number;
   count: number;
 }
 
-const STANDARD_COLUMNS: Columns = { start: 1, end: 2, text: 9, count: 10 };
+const STANDARD_COLUMNS: Columns = {
+  start: 1,
+  end: 2,
+  effect: 8,
+  text: 9,
+  count: 10,
+};
+/** Aegisub marks with this effect the syllables that it generates to animate karaoke. */
+const KARAOKE_EFFECT = 'fx';
 const FORMAT = /^format ?:/i;
 // Embedded fonts and images are encoded without commas, so they never match.
 const DIALOGUE = /^dialogue ?:[^,]*,/i;
@@ -38,7 +48,9 @@ function toColumns(fields: string[]): Columns | null {
     text: names.indexOf('text'),
     count: names.length,
   };
-  return Object.values(columns).includes(-1) ? null : columns;
+  return Object.values(columns).includes(-1)
+    ? null
+    : { ...columns, effect: names.indexOf('effect') };
 }
 
 function toEntry(fields: string[], columns: Columns): Entry {
@@ -48,9 +60,11 @@ function toEntry(fields: string[], columns: Columns): Entry {
 
   const field = (column: number): string =>
     fields[column > columns.text ? column + commaCount : column] ?? '';
+  const text = fields.slice(columns.text, columns.text + commaCount + 1);
+  const isKaraoke = field(columns.effect).trim() === KARAOKE_EFFECT;
   return {
     start: field(columns.start),
     end: field(columns.end),
-    markup: fields.slice(columns.text, columns.text + commaCount + 1).join(','),
+    markup: isKaraoke ? '' : text.join(','),
   };
 }

@@ -12,9 +12,11 @@ const DRAWING_MODE = /\\p\d/g;
 /** A drawing whose tag a converter dropped: `m 0 0 l 100 0 100 50`. */
 const BARE_DRAWING = /^m -?[\d.]+ -?[\d.]+ [mnlbs] [mnlbspc\d .-]+$/;
 
+/** The pronunciation that is printed above a Japanese word, and its fallback brackets. */
+const RUBY_TEXT = /<r[tp](?: [^<>]*)?>[^<]*/gi;
 // Only what is surely a tag, so that `a < b` and `<sighs>` survive.
 const BARE_TAG =
-  /<(?:[ibuspc]|em|strong|font|span|div|center|small|big|su[bp]|ruby|rt) ?\/?>/gi;
+  /<(?:[ibuspc]|em|strong|font|span|div|center|small|big|su[bp]|ruby|rb) ?\/?>/gi;
 const CLOSING_TAG = /<\/ ?[a-z][\w.]* ?>/gi;
 const TAG_WITH_ATTRIBUTES = /<[a-z]+\s+[\w-]+ ?=[^<>]*>/gi;
 const WEBVTT_TAG = /<(?:v[ .]|c\.|\d\d:\d\d)[^<>]*>/g;
@@ -25,6 +27,7 @@ const VISIBLE = /[^\s\u200b-\u200f\u202a-\u202e]/;
 /** The words that a viewer would see, with `\n` between rows. */
 export function plainText(markup: string, format: SubtitleFormat): string {
   const untagged = withoutAssTags(markup, format)
+    .replace(RUBY_TEXT, '')
     .replace(BARE_TAG, '')
     .replace(CLOSING_TAG, '')
     .replace(TAG_WITH_ATTRIBUTES, '')

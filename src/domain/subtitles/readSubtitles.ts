@@ -7,6 +7,7 @@ import {
   kindBySignature,
 } from './foreignFiles';
 import { MAX_CUES, MAX_SUBTITLE_BYTES } from './limits';
+import { mergeRepeats } from './mergeRepeats';
 import { parseAss } from './parseAss';
 import { parseSrt } from './parseSrt';
 import { plainText } from './plainText';
@@ -77,5 +78,5 @@ function toCues(
       distinct.set(`${startMs} ${endMs} ${text}`, { startMs, endMs, text });
   }
   const cues = [...distinct.values()].sort((a, b) => a.startMs - b.startMs);
-  return { cues, brokenCount };
+  return { cues: mergeRepeats(cues), brokenCount };
 }

@@ -37,6 +37,12 @@ describe('an ASS file', () => {
     expect(read(FORMAT, comment, '; a remark', DIALOGUE)).toEqual(READING);
   });
 
+  it('leaves out the syllables of a karaoke effect', () => {
+    const syllable = 'Dialogue: 0,0:00:05.00,0:00:05.40,Song,,0,0,0,fx,la';
+
+    expect(read(FORMAT, syllable, DIALOGUE)).toEqual(READING);
+  });
+
   it('passes over fonts and images', () => {
     const attachments =
       '[Fonts]\nfontname: a.ttf\nDIALOGUE:!3%\n[Graphics]\n47*5';

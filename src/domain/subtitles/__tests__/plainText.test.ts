@@ -10,6 +10,11 @@ describe.each(['srt', 'ass'] as const)('the text of an %s cue', format => {
       "Café & 't' <b>",
     ],
     ['row breaks', 'One\\NTwo \\nThree<br/>Four', 'One\nTwo\nThree\nFour'],
+    [
+      'ruby text',
+      '<ruby>鍵<rp>(</rp><rt>かぎ</rt><rp>)</rp></ruby>です',
+      '鍵です',
+    ],
     ['hard spaces', '\\h\\hGo\\hnow', 'Go now'],
     ['a drawing', '{\\p1}m 0 0 l 9 9{\\p0}Exit{\\pos(1,2)}!', 'Exit!'],
     ['a drawing without its tag', 'm 0 0 l 10.5 0 10 -10 b 1 2 3 4 5 6', ''],
