@@ -3,6 +3,8 @@ import { mean } from '../../utils/statistics';
 import { retime } from './timing';
 
 const MIN_OVERLAP = 0.4;
+/** A cue that stays longer than this is a credit or a watermark. */
+const MAX_SPOKEN_MS = 20_000;
 /** More cues than this at once are an effect, and pairing them all would take quadratic time. */
 const MAX_AT_ONCE = 50;
 
@@ -21,7 +23,7 @@ interface TrackCue extends Span {
 
 /**
  * For each English cue, the indexes of the native cues that overlap it by at
- * least 40% of the shorter of the two, in order.
+ * least 40% of the shorter of the two, in order. A watermark pairs with no dialogue.
  */
 export function alignCues(english: Span[], native: Span[]): number[][] {
   const partners = english.map((): number[] => []);
@@ -102,5 +104,8 @@ function onTrack(cues: Span[], track: Track): TrackCue[] {
 }
 
 function overlapsEnough(a: Span, b: Span): boolean {
-  return overlapOf(a, b) / Math.min(lengthOf(a), lengthOf(b)) >= MIN_OVERLAP;
+  const shorterMs = Math.min(lengthOf(a), lengthOf(b));
+  const longerMs = Math.max(lengthOf(a), lengthOf(b));
+  const wholeMs = longerMs > MAX_SPOKEN_MS ? longerMs : shorterMs;
+  return overlapOf(a, b) / wholeMs >= MIN_OVERLAP;
 }

@@ -18,8 +18,12 @@ describe('alignCues', () => {
     );
   });
 
-  it('pairs a cue that spans the film with all 200 lines', () => {
-    expect(alignCues([cue(0, 7_200_000)], film(200))[0]).toHaveLength(200);
+  it('pairs a credit that spans the film with none of its 200 cues', () => {
+    expect(alignCues(film(200), [cue(0, 7_200_000)]).flat()).toEqual([]);
+  });
+
+  it('pairs a 30 s title with its 30 s translation', () => {
+    expect(alignCues([cue(0, 30_000)], [cue(500, 30_500)])).toEqual([[0]]);
   });
 
   it('pairs only the first 50 of the cues that are on screen together', () => {
