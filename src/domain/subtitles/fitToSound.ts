@@ -3,7 +3,7 @@ import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { deviation } from '../../utils/statistics';
 import { lengthOf, type Span } from '../span';
 import type { Cue } from './cue';
-import { isSentence } from './isSentence';
+import { spokenText } from './spokenText';
 import {
   ACTIVITY_FRAME_MS,
   prefixSums,
@@ -104,9 +104,11 @@ async function estimateUtterances(cues: Cue[]): Promise<Span[]> {
   for (const { startMs, endMs, text } of cues) {
     await pace();
     const gapMs = startMs - (utterances.at(-1)?.startMs ?? -Infinity);
-    if (gapMs < MIN_START_GAP_MS || !isSentence(text)) continue;
+    if (gapMs < MIN_START_GAP_MS) continue;
+    const words = wordsOf(spokenText(text));
+    if (words === '') continue;
 
-    const letters = wordsOf(text).replace(SYLLABIC_LETTERS, '$&$&');
+    const letters = words.replace(SYLLABIC_LETTERS, '$&$&');
     const spokenMs = UTTERANCE_BASE_MS + MS_PER_LETTER * letters.length;
     utterances.push({ startMs, endMs: Math.min(endMs, startMs + spokenMs) });
   }
