@@ -47,12 +47,32 @@ export function languageName(tag: string): string {
   return language?.ownName ?? tag.toUpperCase();
 }
 
-/** The language in a name such as `ferry.ko.srt` or `ferry.spa.ass`. */
+const TRADITIONAL_CHINESE = /^zh[-_](Hant|TW|HK|MO)/i;
+
+/** The written language of a locale: `pt-BR` gives `pt`, and `zh-TW` gives `zh-Hant`. */
+export function languageOfLocale(locale: string): string {
+  const language = locale.replace(/[-_].*/, '').toLowerCase();
+  if (language !== 'zh') return language;
+  return TRADITIONAL_CHINESE.test(locale) ? 'zh-Hant' : 'zh-Hans';
+}
+
+const LOCALE_SUFFIX = /\.([a-z]{2,3}(?:[-_][a-z\d]{2,4}){0,2})\.[^.]+$/;
+/** What Chinese subtitle sites call the two scripts. */
+const CHINESE_SUFFIXES: Record<string, string> = {
+  chs: 'zh-Hans',
+  cht: 'zh-Hant',
+};
+
+/** The language in a name such as `ferry.ko.srt`, `ferry.pt-BR.srt` or `ferry.spa.ass`. */
 export function languageOfFileName(name: string): string | undefined {
-  const code = name.toLowerCase().split('.').slice(1).at(-2) ?? '';
+  const suffix = LOCALE_SUFFIX.exec(name.toLowerCase())?.[1];
+  // Plain `zh` does not say which script the file is in.
+  if (!suffix || suffix === 'zh') return undefined;
+
+  const code = CHINESE_SUFFIXES[suffix] ?? languageOfLocale(suffix);
   return LANGUAGES.find(
     ({ tag, trackCodes }) =>
       NATIVE_LANGUAGES.includes(tag) &&
-      (tag.toLowerCase() === code || trackCodes.includes(code)),
+      (tag === code || trackCodes.includes(code)),
   )?.tag;
 }

@@ -1,4 +1,4 @@
-import { NATIVE_LANGUAGES } from './languages';
+import { languageOfLocale, NATIVE_LANGUAGES } from './languages';
 
 export const UI_LANGUAGES = [
   'en',
@@ -18,21 +18,13 @@ export interface Settings {
   nativeLanguage: string;
 }
 
-const TRADITIONAL_CHINESE = /^zh-(Hant|TW|HK|MO)\b/i;
-
 /** The settings of a first launch, from the phone's languages in order of preference. */
 export function defaultSettings(deviceTags: string[]): Settings {
-  const wanted = deviceTags.map(writtenForm);
+  const wanted = deviceTags.map(languageOfLocale);
   return {
     uiLanguage: firstOffered(wanted, UI_LANGUAGES) ?? 'en',
     nativeLanguage: firstOffered(wanted, NATIVE_LANGUAGES) ?? 'es',
   };
-}
-
-function writtenForm(tag: string): string {
-  const language = tag.replace(/-.*/, '').toLowerCase();
-  if (language !== 'zh') return language;
-  return TRADITIONAL_CHINESE.test(tag) ? 'zh-Hant' : 'zh-Hans';
 }
 
 function firstOffered<Tag extends string>(

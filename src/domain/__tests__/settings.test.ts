@@ -22,6 +22,12 @@ it.each([
   ['ferry.ko.srt', 'ko'],
   ['Ferry.SPA.ass', 'es'],
   ['ferry.zh-Hant.srt', 'zh-Hant'],
+  ['ferry.zh-CN.srt', 'zh-Hans'],
+  ['ferry.zh_TW.srt', 'zh-Hant'],
+  ['ferry.cht.ass', 'zh-Hant'],
+  ['ferry.pt-BR.srt', 'pt'],
+  ['ferry.es-419.srt', 'es'],
+  ['ferry.zh.srt', undefined],
   ['ferry.en.srt', undefined],
   ['It.srt', undefined],
 ])('reads the language of %s as %s', (name, language) => {
