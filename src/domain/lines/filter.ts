@@ -11,6 +11,21 @@ export interface LineFilter {
 
 export const NO_FILTER: LineFilter = { mastery: 'all', query: '' };
 
+/** Accents, and Hebrew and Arabic vowel points. Japanese voicing marks make another letter, so they stay. */
+const ACCENTS = /[\u0300-\u036f\u05b0-\u05bc\u064b-\u0652]/g;
+/** Unicode does not decompose these into a letter and an accent. */
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+};
+const SPECIAL_LETTERS = new RegExp(Object.keys(PLAIN_SPELLINGS).join('|'), 'g');
+const WORD_SEPARATORS = /[-–—/]|\.{2,}/g;
+const PUNCTUATION = /\p{P}/gu;
+
 // Folding every line again at each keystroke would fall behind the typing.
 const searchTexts = new WeakMap<Line, string>();
 
@@ -18,7 +33,7 @@ export function matcherOf(
   filter: LineFilter,
   masteries: Masteries,
 ): (line: Line) => boolean {
-  const query = fold(filter.query.trim());
+  const query = fold(filter.query);
 
   function hasMastery(line: Line): boolean {
     if (filter.mastery === 'all') return true;
@@ -36,13 +51,22 @@ export function matcherOf(
 function searchTextOf(line: Line): string {
   let text = searchTexts.get(line);
   if (text === undefined) {
-    text = fold(`${line.english}\n${line.native}`);
+    text = `${fold(line.english)}\n${fold(line.native)}`;
     searchTexts.set(line, text);
   }
   return text;
 }
 
-// Phone keyboards type curly apostrophes, and most subtitles have straight ones.
+/** Removes case, accents and punctuation. NFC puts kana and Hangul back together. */
 function fold(text: string): string {
-  return text.toLowerCase().replace(/[‘’]/g, "'");
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .normalize('NFC')
+    .replace(SPECIAL_LETTERS, letter => PLAIN_SPELLINGS[letter] ?? letter)
+    .replace(WORD_SEPARATORS, ' ')
+    .replace(PUNCTUATION, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
