@@ -10,6 +10,10 @@ it.each([
   ['1917.2019.720p.mp4', '1917'],
   ['Blade.Runner.2049.mp4', 'Blade Runner 2049'],
   ['【字幕组】夜船.mp4', '夜船'],
+  ['Wonder Woman 1984.mp4', 'Wonder Woman 1984'],
+  ['IMG_2031.MOV', 'IMG 2031'],
+  ['The Last Ferry (2019).mp4', 'The Last Ferry'],
+  ['The.Last.Ferry.2019.mp4', 'The Last Ferry'],
   ['[REC].mp4', '[REC]'],
 ])('tidies %s into %s', (fileName, title) => {
   expect(titleFromFileName(fileName)).toBe(title);
