@@ -14,10 +14,10 @@ const MIN_CUES_TO_RULE_OUT_CHANCE = 20;
 const WRONG_OFFSETS_MS = [-19_300, -8_700, 11_100, 23_900];
 const MIN_GAIN_OVER_CHANCE = 1.25;
 
-type Track = 'english' | 'native';
+type Side = 'english' | 'native';
 
-interface TrackCue extends Span {
-  track: Track;
+interface IndexedCue extends Span {
+  side: Side;
   index: number;
 }
 
@@ -27,18 +27,22 @@ interface TrackCue extends Span {
  */
 export function alignCues(english: Span[], native: Span[]): number[][] {
   const partners = english.map((): number[] => []);
-  const cues = [...onTrack(english, 'english'), ...onTrack(native, 'native')];
-  const showing: Record<Track, TrackCue[]> = { english: [], native: [] };
+  const cues = [
+    ...indexCues(english, 'english'),
+    ...indexCues(native, 'native'),
+  ];
+  const showing: Record<Side, IndexedCue[]> = { english: [], native: [] };
 
   // Each cue is compared only with those still on screen when it starts.
   for (const cue of cues.sort((a, b) => a.startMs - b.startMs)) {
-    const isStillOn = (earlier: Span): boolean => earlier.endMs > cue.startMs;
-    showing.english = showing.english.filter(isStillOn);
-    showing.native = showing.native.filter(isStillOn);
-    if (showing[cue.track].length === MAX_AT_ONCE) continue;
-    showing[cue.track].push(cue);
+    const isStillShowing = (earlier: Span): boolean =>
+      earlier.endMs > cue.startMs;
+    showing.english = showing.english.filter(isStillShowing);
+    showing.native = showing.native.filter(isStillShowing);
+    if (showing[cue.side].length === MAX_AT_ONCE) continue;
+    showing[cue.side].push(cue);
 
-    const isEnglish = cue.track === 'english';
+    const isEnglish = cue.side === 'english';
     for (const other of isEnglish ? showing.native : showing.english) {
       if (!overlapsEnough(cue, other)) continue;
       if (isEnglish) partners[cue.index]?.push(other.index);
@@ -58,17 +62,19 @@ export function pairsPoorly(english: Span[], native: Span[]): boolean {
   if (Math.min(english.length, native.length) < MIN_CUES_TO_RULE_OUT_CHANCE)
     return false;
 
-  const wrongFits = WRONG_OFFSETS_MS.map(offsetMs =>
-    likeness(english, retime(native, { rate: 1, offsetMs })),
+  const chanceScores = WRONG_OFFSETS_MS.map(offsetMs =>
+    overlapScore(english, retime(native, { rate: 1, offsetMs })),
   );
-  return likeness(english, native) < mean(wrongFits) * MIN_GAIN_OVER_CHANCE;
+  return (
+    overlapScore(english, native) < mean(chanceScores) * MIN_GAIN_OVER_CHANCE
+  );
 }
 
 /** The share of each track's cues that have a partner in the other. */
 export function pairedShares(
   english: Span[],
   native: Span[],
-): Record<Track, number> {
+): Record<Side, number> {
   const paired = alignCues(english, native).filter(
     indexes => indexes.length > 0,
   );
@@ -78,8 +84,8 @@ export function pairedShares(
   };
 }
 
-/** A pair with the same times scores 1, and a loose pair next to nothing. */
-function likeness(english: Span[], native: Span[]): number {
+/** The sum of each pair's squared intersection over union, so a loose pair adds little. */
+function overlapScore(english: Span[], native: Span[]): number {
   let score = 0;
   alignCues(english, native).forEach((partners, at) => {
     for (const partner of partners) {
@@ -94,11 +100,11 @@ function likeness(english: Span[], native: Span[]): number {
   return score;
 }
 
-function onTrack(cues: Span[], track: Track): TrackCue[] {
+function indexCues(cues: Span[], side: Side): IndexedCue[] {
   return cues.map(({ startMs, endMs }, index) => ({
     startMs,
     endMs,
-    track,
+    side,
     index,
   }));
 }

@@ -6,3 +6,10 @@ export interface Cue extends Span {
 }
 
 export type SubtitleFormat = 'srt' | 'ass';
+
+/** A cue as its file has it, before its times are parsed and its tags removed. */
+export interface RawCue {
+  start: string;
+  end: string;
+  markup: string;
+}

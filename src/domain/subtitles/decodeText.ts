@@ -1,8 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 
-import { MAX_SUBTITLE_BYTES } from './limits';
-
 const ENCODINGS = [
   'ascii',
   'utf-8',
@@ -28,7 +26,7 @@ export function decodeText(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     // Embedded fonts can put megabytes of ASCII before the first accent.
-    maxBytes: MAX_SUBTITLE_BYTES,
+    maxBytes: Math.max(1, bytes.length),
   });
   // The detector's `utf-16-le` is the decoder's `utf-16le`.
   return legacyHookDecode(bytes, encoding?.replace('16-', '16') ?? 'utf-8');

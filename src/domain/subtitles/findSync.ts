@@ -1,6 +1,6 @@
+import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { median, sum } from '../../utils/statistics';
 import type { Span } from '../span';
-import { firstAtLeast, nearestTo } from './binarySearch';
 import { AS_WRITTEN, type Timing } from './timing';
 import {
   bestTiming,
@@ -8,23 +8,22 @@ import {
   findPeak,
   MAX_OFFSET_MS,
   MIN_CUES,
+  MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
   RATES,
   type ScoredTiming,
 } from './timingSearch';
 
-/** Two people who time the same line start it about this close together. */
+/** Two people who time the same cue start it about this close together. */
 const TOLERANCE_MS = 400;
-/** Files made for the same release differ by up to this much, out of habit. */
+/** Files made for the same release differ by up to this much between subtitlers. */
 const IN_STEP_MS = 250;
-/** Starts closer than this are one moment: karaoke, or a sign that moves. */
-const MIN_START_GAP_MS = 250;
 /** More starts than this would cost time and change nothing. */
 const MAX_STARTS = 1000;
 /** The peak must stand this many times further above chance than the runner-up. */
 const MIN_LEAD_RATIO = 2;
-/** In a short file luck can do that, so it must also lead by seven cues' worth of votes. */
+/** In a short file chance can give that ratio, so it must also lead by seven cues' worth of votes. */
 const MIN_LEAD_VOTES = 21;
 const MIN_RATE_GAIN = 1.1;
 
@@ -71,7 +70,7 @@ function voteOnOffset(starts: number[], targets: number[]): number[] {
   const votes = emptyScores();
   for (const startMs of starts) {
     const earliestMs = startMs - MAX_OFFSET_MS;
-    const first = firstAtLeast(targets, earliestMs);
+    const first = firstIndexWhere(targets, ms => ms >= earliestMs);
     for (let at = first; at < targets.length; at++) {
       const targetMs = targets[at] ?? Infinity;
       const step = Math.round((targetMs - earliestMs) / OFFSET_STEP_MS);
@@ -107,4 +106,12 @@ function refine(peak: Peak, starts: number[], targets: number[]): ScoredTiming {
     offsets.map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs))),
   );
   return { rate: peak.rate, offsetMs, score };
+}
+
+/** The index in an ascending list of the item that is nearest to `value`. */
+export function nearestTo(ascending: number[], value: number): number {
+  const after = firstIndexWhere(ascending, item => item >= value);
+  const gapBefore = value - (ascending[after - 1] ?? -Infinity);
+  const gapAfter = (ascending[after] ?? Infinity) - value;
+  return gapBefore < gapAfter ? after - 1 : after;
 }

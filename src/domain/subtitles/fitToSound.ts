@@ -16,6 +16,7 @@ import {
   findPeak,
   MAX_OFFSET_MS,
   MIN_CUES,
+  MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
   RATES,
@@ -37,8 +38,6 @@ const UTTERANCE_BASE_MS = 300;
 const MS_PER_LETTER = 75;
 /** Kana, Han and Hangul. Each is a syllable, so it counts as two letters. */
 const SYLLABIC_LETTERS = /[\u3041-\u9fff\uac00-\ud7a3]/g;
-/** Cues that start closer together than this are a visual effect. */
-const MIN_START_GAP_MS = 250;
 
 /** The peak must stand this many standard deviations above chance. */
 const MIN_Z_SCORE = 6.2;

@@ -1,7 +1,6 @@
-import type { Entry } from './entry';
-import type { Row } from './rows';
+import type { RawCue } from './cue';
 
-/** Where each field stands in a Dialogue row. */
+/** Where each field stands in a Dialogue event. */
 interface Columns {
   start: number;
   end: number;
@@ -25,21 +24,21 @@ const FORMAT = /^format ?:/i;
 const DIALOGUE = /^dialogue ?:[^,]*,/i;
 
 /** Reads ASS and its forerunner SSA. */
-export function parseAss(rows: Row[]): Entry[] {
-  const entries: Entry[] = [];
+export function parseAss(fileLines: string[]): RawCue[] {
+  const cues: RawCue[] = [];
   let columns = STANDARD_COLUMNS;
-  for (const { text } of rows) {
-    if (DIALOGUE.test(text)) entries.push(toEntry(fieldsOf(text), columns));
+  for (const text of fileLines) {
+    if (DIALOGUE.test(text)) cues.push(toRawCue(fieldsOf(text), columns));
     else if (FORMAT.test(text)) columns = toColumns(fieldsOf(text)) ?? columns;
   }
-  return entries;
+  return cues;
 }
 
-function fieldsOf(row: string): string[] {
-  return row.slice(row.indexOf(':') + 1).split(',');
+function fieldsOf(fileLine: string): string[] {
+  return fileLine.slice(fileLine.indexOf(':') + 1).split(',');
 }
 
-/** Null for the Format row of another section, such as the styles. */
+/** Null for the Format of another section, such as the styles. */
 function toColumns(fields: string[]): Columns | null {
   const names = fields.map(field => field.trim().toLowerCase());
   const columns = {
@@ -53,7 +52,7 @@ function toColumns(fields: string[]): Columns | null {
     : { ...columns, effect: names.indexOf('effect') };
 }
 
-function toEntry(fields: string[], columns: Columns): Entry {
+function toRawCue(fields: string[], columns: Columns): RawCue {
   // Only the text can hold commas, so every field too many is part of it.
   const commaCount = fields.length - columns.count;
   if (commaCount < 0) return { start: '', end: '', markup: '' };

@@ -1,9 +1,11 @@
-import type { Entry } from './entry';
-import type { Row } from './rows';
+import type { RawCue } from './cue';
 
-type Times = Pick<Entry, 'start' | 'end'>;
+type Times = Pick<RawCue, 'start' | 'end'>;
 
-interface SrtRow extends Row {
+/** A line of the file that is not blank. */
+interface Token {
+  text: string;
+  followsBlank: boolean;
   times: Times | null;
   isNumber: boolean;
 }
@@ -18,62 +20,68 @@ const DAMAGED_TIMES = /^\d+:\d\S{0,20} ?-->|^\S{0,20} ?--> ?\d+:\d/;
 const NUMBER = /^-?\d+$/;
 const NO_TIMES: Times = { start: '', end: '' };
 
-/** Indexes and blank lines are often wrong, so a cue runs from one row of times to the next. */
-export function parseSrt(fileRows: Row[]): Entry[] {
-  const rows = fileRows.map(toSrtRow);
-  const isNumbered = hasIndexes(rows);
-  const isWebVtt = rows[0]?.text.startsWith('WEBVTT');
-  const entries: Entry[] = [];
-  let entry: Entry | undefined;
+/** Indexes and blank lines are often wrong, so a cue runs from one pair of times to the next. */
+export function parseSrt(fileLines: string[]): RawCue[] {
+  const tokens = tokenize(fileLines);
+  const isNumbered = hasIndexes(tokens);
+  const isWebVtt = tokens[0]?.text.startsWith('WEBVTT');
+  const cues: RawCue[] = [];
+  let cue: RawCue | undefined;
 
-  rows.forEach((row, at) => {
-    const next = rows[at + 1];
+  tokens.forEach((token, at) => {
+    const next = tokens[at + 1];
     const opensCue =
-      row.isNumber && isIndex(rows[at - 1], row, next, isNumbered);
+      token.isNumber && isIndex(tokens[at - 1], token, next, isNumbered);
     if (opensCue && next?.times) return;
 
     // Above the first cue, any number but 1 belongs to a title.
-    const hasLostTimes = opensCue && (entries.length > 0 || row.text === '1');
-    if (row.times || hasLostTimes) {
-      const { start, end } = row.times ?? NO_TIMES;
-      entry = { start, end, markup: '' };
-      entries.push(entry);
-    } else if (isWebVtt && row.followsBlank && entry?.markup) {
-      // WebVTT passes for SRT, but has notes and names between its cues.
-      entry = undefined;
-    } else if (entry) {
-      entry.markup += entry.markup === '' ? row.text : `\n${row.text}`;
+    const hasLostTimes = opensCue && (cues.length > 0 || token.text === '1');
+    if (token.times || hasLostTimes) {
+      const { start, end } = token.times ?? NO_TIMES;
+      cue = { start, end, markup: '' };
+      cues.push(cue);
+    } else if (isWebVtt && token.followsBlank && cue?.markup) {
+      // WebVTT is read as SRT, but has notes and names between its cues.
+      cue = undefined;
+    } else if (cue) {
+      cue.markup += cue.markup === '' ? token.text : `\n${token.text}`;
     }
   });
-  return entries;
+  return cues;
 }
 
-function toSrtRow({ text, followsBlank }: Row): SrtRow {
-  return {
-    text,
-    followsBlank,
-    times: timesIn(text),
-    isNumber: NUMBER.test(text),
-  };
+function tokenize(fileLines: string[]): Token[] {
+  const tokens: Token[] = [];
+  let followsBlank = true;
+  for (const text of fileLines) {
+    if (text !== '') {
+      const isNumber = NUMBER.test(text);
+      tokens.push({ text, followsBlank, times: parseTimes(text), isNumber });
+    }
+    followsBlank = text === '';
+  }
+  return tokens;
 }
 
-function timesIn(text: string): Times | null {
+function parseTimes(text: string): Times | null {
   const match = TIMES.exec(text);
   if (match) return { start: match[1] ?? '', end: match[2] ?? '' };
   return DAMAGED_TIMES.test(text) ? NO_TIMES : null;
 }
 
-function hasIndexes(rows: SrtRow[]): boolean {
-  const timed = rows.filter(row => row.times);
-  const indexed = rows.filter((row, at) => row.times && rows[at - 1]?.isNumber);
+function hasIndexes(tokens: Token[]): boolean {
+  const timed = tokens.filter(token => token.times);
+  const indexed = tokens.filter(
+    (token, at) => token.times && tokens[at - 1]?.isNumber,
+  );
   return indexed.length > timed.length / 2;
 }
 
 /** Tells the number that opens a cue from a number that someone says. */
 function isIndex(
-  previous: SrtRow | undefined,
-  number: SrtRow,
-  next: SrtRow | undefined,
+  previous: Token | undefined,
+  number: Token,
+  next: Token | undefined,
   isFileNumbered: boolean,
 ): boolean {
   if (!next?.times) {

@@ -10,7 +10,7 @@ interface BilingualCues {
   language: string | undefined;
 }
 
-/** Han, kana and Hangul. Each counts as a word. */
+/** Han, kana and Hangul, without the dot and dash that Chinese borrows from kana. */
 const CJK_LETTER =
   /[\u3400-\u9fff\u3041-\u3096\u30a1-\u30fa\uff66-\uff9d\u3131-\u318e\uac00-\ud7a3]/;
 /** Greek, Cyrillic, Hebrew, Arabic, and the scripts of South and South-East Asia. */

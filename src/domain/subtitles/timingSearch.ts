@@ -12,6 +12,8 @@ const OFFSET_COUNT = (2 * MAX_OFFSET_MS) / OFFSET_STEP_MS + 1;
 
 /** Fewer cues than this can match a wrong timing by chance. */
 export const MIN_CUES = 12;
+/** Cues that start closer together than this are a visual effect, and count as one. */
+export const MIN_START_GAP_MS = 250;
 /** Offsets within 1.5 s of the best one score well because of it, so they are not compared with it. */
 const PEAK_RADIUS_STEPS = 1500 / OFFSET_STEP_MS;
 

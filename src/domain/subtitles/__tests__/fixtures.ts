@@ -1,5 +1,5 @@
 import type { Cue } from '../cue';
-import { readSubtitles, type SubtitleReading } from '../readSubtitles';
+import { readSubtitles, type ParsedSubtitles } from '../readSubtitles';
 
 export function cue(startMs: number, endMs: number, text = 'Hello.'): Cue {
   return { startMs, endMs, text };
@@ -10,7 +10,7 @@ export function cuesSaying(...texts: string[]): Cue[] {
   return texts.map((text, at) => cue(at * 3000, at * 3000 + 2000, text));
 }
 
-export function read(...lines: string[]): SubtitleReading {
+export function read(...lines: string[]): ParsedSubtitles {
   return readSubtitles(Buffer.from(lines.join('\n')));
 }
 

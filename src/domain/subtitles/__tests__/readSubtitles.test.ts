@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
-import { MAX_CUES, MAX_SUBTITLE_BYTES } from '../limits';
-import { readSubtitles } from '../readSubtitles';
+import { MAX_CUES, MAX_SUBTITLE_BYTES, readSubtitles } from '../readSubtitles';
 import { cuesSaying, read, textsOf } from './fixtures';
 
 const HEAD = '1\n00:00:01,000 --> 00:00:02,000\n';

@@ -1,7 +1,7 @@
 /** What people pick in place of an SRT or ASS file. */
-export type ForeignKind = 'archive' | 'webPage' | 'otherFormat';
+export type UnsupportedType = 'archive' | 'webPage' | 'otherFormat';
 
-const SIGNATURES: [start: string, kind: ForeignKind][] = [
+const SIGNATURES: [start: string, type: UnsupportedType][] = [
   ['PK\x03\x04', 'archive'],
   ['Rar!\x1a', 'archive'],
   ['7z\xbc\xaf', 'archive'],
@@ -12,7 +12,7 @@ const SIGNATURES: [start: string, kind: ForeignKind][] = [
 ];
 const SIGNATURE_BYTES = 8;
 
-const OPENINGS: [pattern: RegExp, kind: ForeignKind][] = [
+const TEXT_PATTERNS: [pattern: RegExp, type: UnsupportedType][] = [
   [/<(?:sami|tt|tt:tt|transcript|timedtext)[\s>]/i, 'otherFormat'],
   [
     /^(?:<[?!][^>]*>\s*)*<(?:!doctype html|html|head|body|script|meta)[\s>]/i,
@@ -23,14 +23,14 @@ const OPENINGS: [pattern: RegExp, kind: ForeignKind][] = [
   [/^\[\d+:\d\d[.:]\d+\]/m, 'otherFormat'], // LRC
   [/^(?:# VobSub|Scenarist_SCC)/, 'otherFormat'],
 ];
-const OPENING_LENGTH = 2000;
+const HEAD_CHARACTERS = 2000;
 
-export function kindBySignature(bytes: Uint8Array): ForeignKind | null {
+export function sniffBinaryType(bytes: Uint8Array): UnsupportedType | null {
   const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTES));
   return SIGNATURES.find(([start]) => head.startsWith(start))?.[1] ?? null;
 }
 
-export function kindByOpening(text: string): ForeignKind | null {
-  const opening = text.trimStart().slice(0, OPENING_LENGTH);
-  return OPENINGS.find(([pattern]) => pattern.test(opening))?.[1] ?? null;
+export function sniffTextType(text: string): UnsupportedType | null {
+  const head = text.trimStart().slice(0, HEAD_CHARACTERS);
+  return TEXT_PATTERNS.find(([pattern]) => pattern.test(head))?.[1] ?? null;
 }
