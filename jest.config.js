@@ -7,11 +7,15 @@ const PACKAGES_SHIPPED_UNCOMPILED = [
   '@exodus',
   '@reduxjs',
   '@shopify',
+  'collapse-white-space',
+  'franc-min',
   'immer',
   'jschardet',
   'mediabunny',
+  'n-gram',
   'pitchy',
   'react-redux',
+  'trigram-utils',
 ];
 
 module.exports = {

@@ -1,4 +1,4 @@
-import { fillSlots, UNMATCHED } from '../src/domain/lines/drafts';
+import { fillSlots } from '../src/domain/lines/drafts';
 import type { SubtitleSlot } from '../src/domain/lines/tracks';
 import { readSubtitles } from '../src/domain/subtitles/readSubtitles';
 import {
@@ -95,9 +95,7 @@ export async function storeFilm(phone: Phone, options: FilmOptions = {}) {
     ...draftsOf('english', english),
     ...draftsOf('native', native),
   };
-  await store.dispatch(
-    addFilm({ id, title, video, subtitles, nativeMatch: UNMATCHED }),
-  );
+  await store.dispatch(addFilm({ id, title, video, subtitles }));
   phone.kill();
 }
 

@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '../src/core/App';
-import { storeFilm, type FilmOptions } from './films';
+import { type FilmOptions, storeFilm } from './films';
 import { createPhone, type Phone } from './phone';
 
 type Name = string | RegExp;
@@ -138,10 +138,17 @@ export async function addNote(text: string) {
 }
 
 /** Makes one of the file store's calls answer late, as it does for a large film. */
-export function slowDown(call: 'importFile' | 'list', ms: number) {
+export function slowDown(call: 'importFile' | 'list' | 'open', ms: number) {
   const atOnce = phone.files[call] as (...args: unknown[]) => Promise<never>;
   phone.files[call] = async (...args: unknown[]) => {
     await new Promise(resolve => setTimeout(resolve, ms));
     return atOnce(...args);
   };
+}
+
+/** Adds a line's first note from Shadowing, and comes back to it. */
+export async function addLineNote(text: string) {
+  await tap('Notes on this line');
+  await addNote(text);
+  await tap('Back');
 }

@@ -36,6 +36,9 @@ const SOUNDS = {
   },
 } as const;
 
+/** Each sound packet ends in its track and its times, for the test phone's decoder. */
+const PACKET_LABEL = /<(\d+) (\d+) (\d+)>/g;
+
 interface SoundOptions {
   /** Either the app's tag (`es`) or a file's code (`spa`). */
   language: string | null;
@@ -75,7 +78,7 @@ export async function makeVideo({
   const output = new Output({ format, target });
   const writers = [
     addPicture(output, pictureCodec),
-    ...soundTracks.map(track => addSound(output, track)),
+    ...soundTracks.map((track, index) => addSound(output, index, track)),
   ];
 
   await output.start();
@@ -113,8 +116,19 @@ function addPicture(output: Output, name: keyof typeof PICTURES) {
     });
 }
 
+/** Which track, and which span of the film, a clip was cut from. Null for any other file. */
+export function sourceOfClip(clip: Uint8Array) {
+  const labels = [
+    ...Buffer.from(clip).toString('latin1').matchAll(PACKET_LABEL),
+  ];
+  if (labels.length === 0) return null;
+  const [, trackIndex, startMs] = labels[0].map(Number);
+  return { trackIndex, span: { startMs, endMs: Number(labels.at(-1)[3]) } };
+}
+
 function addSound(
   output: Output,
+  trackIndex: number,
   {
     language,
     codec: name = 'AAC',
@@ -125,7 +139,6 @@ function addSound(
 ) {
   const { id, codec, packet } = SOUNDS[name];
   const source = new EncodedAudioPacketSource(id);
-  const data = fromHex(packet);
   const decoderConfig = {
     codec,
     description: name === 'AAC' ? fromHex(AAC_SETUP) : undefined,
@@ -141,6 +154,13 @@ function addSound(
   return (atSeconds: number, seconds: number) => {
     const delayMs = atSeconds === 0 ? startMs : startMs + gapMs;
     const timestamp = atSeconds + delayMs / 1000;
+    const [fromMs, toMs] = [timestamp, timestamp + seconds].map(time =>
+      Math.round(time * 1000),
+    );
+    const data = Buffer.concat([
+      fromHex(packet),
+      Buffer.from(`<${trackIndex} ${fromMs} ${toMs}>`),
+    ]);
     return source.add(new EncodedPacket(data, 'key', timestamp, seconds), {
       decoderConfig,
     });

@@ -1,16 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { fakeClipSamples, fakeClipWav } from '../dev/standIns/fakeClip';
 import { createFakeRecorder } from '../dev/standIns/fakeRecorder';
 import type { PhoneSystem, VideoFacts } from '../src/domain/films/video';
-import type { RecorderListener } from '../src/services/audio/Recorder';
+import type { RecorderListener } from '../src/services/audio/Audio';
 import { createRepository } from '../src/services/database/repository';
 import type { AppStatus } from '../src/services/device/Device';
 import { inspectVideo } from '../src/services/media/inspectVideo';
 import type { Services } from '../src/services/Services';
+import { sourceOfClip } from './makeVideo';
 import { createMemoryDatabase } from './memoryDatabase';
 import { createMemoryFiles } from './memoryFiles';
 import { SimulatedPlayer } from './simulatedPlayer';
+import { dialogue, FIRST_LINE, peaksOf } from './voices';
 
 const STEP_MS = 10;
 const SETTLE_EVERY_MS = 100;
@@ -34,8 +35,14 @@ export async function createPhone({
   const uprightListeners = new Set<() => void>();
   const setAppState = (appState: AppStatus) =>
     appStateListeners.forEach(listener => listener(appState));
-  const recorder = createFakeRecorder(() =>
-    files.putTemporary('take.wav', fakeClipWav()),
+  // A take's file is its bare samples.
+  const recorder = createFakeRecorder(
+    () =>
+      files.putTemporary(
+        'take.raw',
+        new Uint8Array(state.voice.slice().buffer),
+      ),
+    () => peaksOf(state.voice),
   );
   let players: SimulatedPlayer[] = [];
   let preferences = {};
@@ -47,6 +54,9 @@ export async function createPhone({
     orientation: 'free',
     showsEveryPicture: true,
     allowsMic: true,
+    /** What the learner says into the microphone. */
+    voice: FIRST_LINE,
+    filmSound: dialogue,
     announcements: [] as string[],
     mic: null as RecorderListener | null,
     playingTakeUri: null as string | null,
@@ -67,7 +77,14 @@ export async function createPhone({
   const services = {
     files,
     repository: createRepository(database.open),
-    decodeAudio: jest.fn(async (_, sampleRate) => fakeClipSamples(sampleRate)),
+    decodeAudio: jest.fn(async (bytes: Uint8Array) => {
+      const clip = sourceOfClip(bytes);
+      return [
+        clip
+          ? state.filmSound(clip.trackIndex, clip.span)
+          : new Float32Array(bytes.slice().buffer),
+      ];
+    }),
     device: {
       system,
       languageTags: () => languageTags,

@@ -2,11 +2,7 @@ import { Asset } from 'expo-asset';
 
 import { recordPlay } from '../../src/domain/laps/session';
 import type { Stage } from '../../src/domain/laps/stages';
-import {
-  type Drafts,
-  fillSlots,
-  UNMATCHED,
-} from '../../src/domain/lines/drafts';
+import { type Drafts, fillSlots } from '../../src/domain/lines/drafts';
 import type { SubtitleSlot } from '../../src/domain/lines/tracks';
 import { readSubtitles } from '../../src/domain/subtitles/readSubtitles';
 import { insertLap } from '../../src/services/database/laps';
@@ -47,7 +43,6 @@ export async function addSampleFilm(services: Services): Promise<void> {
         ...(await draftOf(english, 'The.Last.Ferry.en.srt', 'english')),
         ...(await draftOf(spanish, 'The.Last.Ferry.es.srt', 'native')),
       },
-      nativeMatch: UNMATCHED,
     }),
   );
 

@@ -1,7 +1,7 @@
 import { AudioModule, type AudioRecorder } from 'expo-audio';
 
+import type { Recorder } from '../../src/services/audio/Audio';
 import { createExpoRecorder } from '../../src/services/audio/expoRecorder';
-import type { Recorder } from '../../src/services/audio/Recorder';
 import type { ExternalFile } from '../../src/services/files/FileStore';
 
 // expo-audio's web build names its recorder differently, and ships only the phone's types.

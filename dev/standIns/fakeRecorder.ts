@@ -1,5 +1,5 @@
 import { PEAK_MS } from '../../src/domain/takes/peaks';
-import type { Recorder } from '../../src/services/audio/Recorder';
+import type { Recorder } from '../../src/services/audio/Audio';
 import type { ExternalFile } from '../../src/services/files/FileStore';
 import { FAKE_CLIP_PEAKS } from './fakeClip';
 
@@ -9,6 +9,7 @@ const ROOM_PEAK = 0.002;
 /** Hears the same short sentence on every take, and then a quiet room. */
 export function createFakeRecorder(
   makeClip: () => ExternalFile | Promise<ExternalFile>,
+  readPeaks = (): readonly number[] => FAKE_CLIP_PEAKS,
 ): Recorder {
   let timer: ReturnType<typeof setInterval> | undefined;
   let peakCount = 0;
@@ -17,8 +18,9 @@ export function createFakeRecorder(
     requestPermission: async () => true,
 
     async start(listener) {
+      const peaks = readPeaks();
       timer = setInterval(() => {
-        const voice = FAKE_CLIP_PEAKS[peakCount] ?? 0;
+        const voice = peaks[peakCount] ?? 0;
         peakCount += 1;
         listener.onPeak(Math.max(voice, ROOM_PEAK));
       }, PEAK_MS);

@@ -1,8 +1,10 @@
-import type { DecodeAudio } from '../../src/services/audio/DecodeAudio';
+import type {
+  DecodeAudio,
+  Recorder,
+  TakePlayer,
+} from '../../src/services/audio/Audio';
 import { phoneDecodeAudio } from '../../src/services/audio/phoneDecodeAudio';
 import { createPhoneTakePlayer } from '../../src/services/audio/phoneTakePlayer';
-import type { Recorder } from '../../src/services/audio/Recorder';
-import type { TakePlayer } from '../../src/services/audio/TakePlayer';
 import { createBrowserRecorder, describeTakeBlob } from './browserRecorder';
 import { fakeClipWav } from './fakeClip';
 import { createFakeRecorder } from './fakeRecorder';

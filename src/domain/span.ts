@@ -14,3 +14,23 @@ export function overlapOf(a: Span, b: Span): number {
     Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs),
   );
 }
+
+export function isSameSpan(a: Span, b: Span): boolean {
+  return a.startMs === b.startMs && a.endMs === b.endMs;
+}
+
+export function shiftSpan({ startMs, endMs }: Span, byMs: number): Span {
+  return { startMs: startMs + byMs, endMs: endMs + byMs };
+}
+
+/** The span with a margin on either side, kept between 0 and `limitMs`. */
+export function padSpan(
+  { startMs, endMs }: Span,
+  marginMs: number,
+  limitMs: number,
+): Span {
+  return {
+    startMs: Math.max(0, startMs - marginMs),
+    endMs: Math.min(limitMs, endMs + marginMs),
+  };
+}

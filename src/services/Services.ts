@@ -1,6 +1,4 @@
-import type { DecodeAudio } from './audio/DecodeAudio';
-import type { Recorder } from './audio/Recorder';
-import type { TakePlayer } from './audio/TakePlayer';
+import type { DecodeAudio, Recorder, TakePlayer } from './audio/Audio';
 import type { Repository } from './database/repository';
 import type { Device } from './device/Device';
 import type { FileStore } from './files/FileStore';

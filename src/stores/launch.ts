@@ -7,9 +7,9 @@ import {
 } from '../services/database/laps';
 import type { Db } from '../services/database/repository';
 import { FILMS_FOLDER } from '../services/files/paths';
+import { createAnalyser } from '../services/media/analyser';
 import { createLoopEngine } from '../services/player/loopEngine';
 import { createPracticePlayer } from '../services/player/practicePlayer';
-import { createAnalyser } from '../services/practice/analyser';
 import type { Services } from '../services/Services';
 import { logError } from '../utils/logError';
 import { checkVideos, deleteOrphanedFiles } from './files';
@@ -54,6 +54,8 @@ export async function launch(services: Services): Promise<RunningApp> {
 
   const stopListening = services.device.onAppStateChange(appState => {
     if (appState !== 'active') store.dispatch(interruptShadowing());
+    // Android's own pause misses a player that is in the middle of a seek.
+    if (appState === 'background') dependencies.practicePlayer.stop();
     store.dispatch(setAppState(appState));
   });
 

@@ -7,10 +7,10 @@ import {
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
 
+import type { Analyser } from '../services/media/analyser';
 import type { LoopEngine } from '../services/player/loopEngine';
 import type { Player } from '../services/player/Player';
 import type { PracticePlayer } from '../services/player/practicePlayer';
-import type { Analyser } from '../services/practice/analyser';
 import type { Services } from '../services/Services';
 import { librarySlice } from './library/slice';
 import { openFilmSlice } from './openFilm/slice';

@@ -11,6 +11,8 @@ export const LIGHT = {
   scrim: '#00000088',
   text: '#2D2418',
   quiet: '#6E5F47',
+  /** The palest text that keeps a contrast of 4.5 on the page. */
+  faint: '#756C5E',
   gold: '#C58B1B',
   goldEdge: '#96660A',
   goldText: '#8B5A00',
@@ -46,6 +48,7 @@ export const DARK: Palette = {
   scrim: '#000000AA',
   text: '#F3EEE4',
   quiet: '#ABAAAB',
+  faint: '#8B8A8E',
   gold: '#FFD166',
   goldEdge: '#C08F21',
   goldText: '#FFD166',

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import {
+  selectEnglishLines,
   selectMasteryCounts,
-  selectSentences,
   selectTracks,
 } from '../../stores/openFilm/selectors';
 import { Icon, type IconName } from '../ui/Icon';
@@ -20,7 +20,7 @@ interface Props {
 export function FilmTiles({ onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { mastered } = useAppSelector(selectMasteryCounts);
-  const total = useAppSelector(selectSentences).length;
+  const total = useAppSelector(selectEnglishLines).length;
   const noteCount = useAppSelector(state => state.openFilm.notes.length);
   const { english, native } = useAppSelector(selectTracks);
   const languages = [english, native].flatMap(track =>

@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubtitleSlot } from '../../domain/lines/tracks';
-import { DraftMessages } from '../subtitles/DraftMessages';
+import type { Cue } from '../../domain/subtitles/cue';
+import { findSync } from '../../domain/subtitles/findSync';
+import { AS_WRITTEN, retime } from '../../domain/subtitles/timing';
+import {
+  DraftMessages,
+  PairingWarning,
+  RefusedFile,
+  SubtitleSummary,
+} from '../subtitles/FileMessages';
 import { LanguageChip } from '../subtitles/LanguageChip';
-import { OverrunMessage } from '../subtitles/OverrunMessage';
-import { PairingMessages } from '../subtitles/PairingMessages';
-import { RefusedFile, SubtitleSummary } from '../subtitles/SubtitleSummary';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Text } from '../ui/Text';
@@ -28,7 +33,7 @@ export function SubtitleStep({
   durationMs = Infinity,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { drafts, nativeMatch } = subtitles;
+  const { drafts } = subtitles;
   const [draft, refusal] = [drafts[slot], subtitles.refusals[slot]];
   const isEmpty = !draft && !refusal;
   const settledState = draft ? 'done' : 'open';
@@ -43,17 +48,16 @@ export function SubtitleStep({
           {t(`subtitles.${slot}.hint`)}
         </Text>
       )}
-      {draft && <SubtitleSummary file={draft} />}
-      {draft && <DraftMessages draft={draft} />}
-      {slot === 'english' && draft && (
-        <OverrunMessage cues={draft.cues} durationMs={durationMs} />
-      )}
-      {slot === 'native' && draft && drafts.english && (
-        <PairingMessages
-          english={drafts.english.cues}
-          native={{ cues: draft.cues, ...nativeMatch }}
-          onUndo={subtitles.undoMatch}
+      {draft && (
+        <SubtitleSummary
+          name={draft.name}
+          cues={draft.cues}
+          durationMs={durationMs}
         />
+      )}
+      {draft && <DraftMessages draft={draft} />}
+      {slot === 'native' && draft && drafts.english && (
+        <DraftPairing english={drafts.english.cues} native={draft.cues} />
       )}
       {refusal && <RefusedFile file={refusal} />}
       <ChipRow>
@@ -79,4 +83,19 @@ export function SubtitleStep({
       </ChipRow>
     </StepCard>
   );
+}
+
+/** Judges the pair as it will be once Save has matched their timing. */
+function DraftPairing({
+  english,
+  native,
+}: Record<SubtitleSlot, Cue[]>): ReactElement {
+  const cues = useMemo(
+    () => ({
+      english,
+      native: retime(native, findSync(native, english) ?? AS_WRITTEN),
+    }),
+    [english, native],
+  );
+  return <PairingWarning cues={cues} />;
 }

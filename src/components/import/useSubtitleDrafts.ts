@@ -1,27 +1,19 @@
 import { useState } from 'react';
 
-import {
-  matchToEnglish,
-  otherSlot,
-  UNMATCHED,
-  type Drafts,
-  type Match,
-} from '../../domain/lines/drafts';
+import { type Drafts, otherSlot } from '../../domain/lines/drafts';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppSelector } from '../../hooks/store';
 import {
-  useSubtitlePicker,
   type Refusals,
+  useSubtitlePicker,
 } from '../subtitles/useSubtitlePicker';
 
 export interface SubtitleDrafts {
   drafts: Drafts;
   refusals: Refusals;
-  nativeMatch: Match;
   nativeLanguage: string;
   choose(slot: SubtitleSlot): Promise<void>;
   skip(slot: SubtitleSlot): void;
-  undoMatch(): void;
   setNativeLanguage(language: string): void;
 }
 
@@ -30,17 +22,7 @@ export function useSubtitleDrafts(): SubtitleDrafts {
   const usualLanguage = useAppSelector(state => state.settings.nativeLanguage);
   const picker = useSubtitlePicker();
   const [drafts, setDrafts] = useState<Drafts>({});
-  const [nativeMatch, setNativeMatch] = useState(UNMATCHED);
   const [language, setLanguage] = useState(usualLanguage);
-
-  function change(changes: Drafts): void {
-    const { english, native } = { ...drafts, ...changes };
-    const match =
-      english && native && matchToEnglish(native.cues, english.cues);
-    setDrafts({ english, native });
-    setNativeMatch(match ?? UNMATCHED);
-    if (changes.native) setLanguage(changes.native.language);
-  }
 
   return {
     drafts: {
@@ -48,7 +30,6 @@ export function useSubtitleDrafts(): SubtitleDrafts {
       native: drafts.native && { ...drafts.native, language },
     },
     refusals: picker.refusals,
-    nativeMatch,
     nativeLanguage: language,
     async choose(slot) {
       const isOtherEmpty = !drafts[otherSlot(slot)];
@@ -57,13 +38,13 @@ export function useSubtitleDrafts(): SubtitleDrafts {
         isOtherEmpty,
         nativeLanguage: language,
       });
-      if (picked) change(picked);
+      setDrafts(before => ({ ...before, ...picked }));
+      if (picked?.native) setLanguage(picked.native.language);
     },
     skip(slot) {
       if (picker.refusals[slot]) picker.dismiss(slot);
-      else change({ [slot]: undefined });
+      else setDrafts({ ...drafts, [slot]: undefined });
     },
-    undoMatch: () => setNativeMatch(UNMATCHED),
     setNativeLanguage: setLanguage,
   };
 }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
 import {
+  selectEnglishLines,
   selectMasteryCounts,
-  selectSentences,
 } from '../../stores/openFilm/selectors';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -16,7 +16,7 @@ const FURTHEST_FIRST = ['mastered', 'almost', 'practising'] as const;
 export function MasteryProgress(): ReactElement {
   const { t } = useTranslation();
   const counts = useAppSelector(selectMasteryCounts);
-  const total = useAppSelector(selectSentences).length;
+  const total = useAppSelector(selectEnglishLines).length;
   const label = t('lines.masteredSoFar', { mastered: counts.mastered, total });
 
   return (

@@ -36,7 +36,7 @@ export function NoteCard({
           onPress={() => onOpenLine(line)}
           style={styles.quote}
         >
-          <LineQuote text={line.english} startMs={line.startMs} />
+          <LineQuote text={note.quote ?? line.english} startMs={line.startMs} />
         </Touchable>
       )}
       <Touchable

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DARK, TOUCH_TARGET, type Colour } from '../../theme/tokens';
+import { type Colour, DARK, TOUCH_TARGET } from '../../theme/tokens';
+import { SpokenText } from '../lines/SpokenText';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -82,7 +83,7 @@ function Caption({ text, colour, size }: CaptionProps): ReactElement | null {
       isCentred
       style={[styles.box, size]}
     >
-      {text}
+      <SpokenText text={text} />
     </Text>
   );
 }

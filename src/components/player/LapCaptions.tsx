@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isSentence } from '../../domain/subtitles/isSentence';
+import { isSentence } from '../../domain/subtitles/spokenText';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { loopLineOnScreen } from '../../stores/playback/controls';
 import { selectSubtitle } from '../../stores/playback/selectors';

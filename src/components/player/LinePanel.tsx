@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../hooks/store';
-import { selectLines, selectSentences } from '../../stores/openFilm/selectors';
+import {
+  selectEnglishLines,
+  selectLines,
+} from '../../stores/openFilm/selectors';
 import { EmptyState } from '../common/EmptyState';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -14,7 +17,7 @@ export function LinePanel(): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const hasLines = useAppSelector(selectLines).length > 0;
-  const total = useAppSelector(selectSentences).length;
+  const total = useAppSelector(selectEnglishLines).length;
 
   return (
     <Card isFlush style={styles.panel}>

@@ -54,13 +54,11 @@ export function AddFilmScreen({
   async function save(): Promise<void> {
     if (!video || !title) return;
     setPhase('saving');
-    const { drafts, nativeMatch } = subtitles;
     const film = {
       id,
       title: title.trim(),
       video,
-      subtitles: drafts,
-      nativeMatch,
+      subtitles: subtitles.drafts,
     };
     const isSaved = await importing.save(addFilm(film));
     setPhase(isSaved ? 'saved' : 'editing');

@@ -1,8 +1,8 @@
 import {
+  type ReactElement,
   useCallback,
   useDeferredValue,
   useState,
-  type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,10 @@ import type { ScreenProps } from '../../core/routes';
 import { NO_FILTER } from '../../domain/lines/filter';
 import type { Line } from '../../domain/lines/lines';
 import { useAppSelector } from '../../hooks/store';
-import { selectSentences, selectTracks } from '../../stores/openFilm/selectors';
+import {
+  selectEnglishLines,
+  selectTracks,
+} from '../../stores/openFilm/selectors';
 import { EmptyState } from '../common/EmptyState';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
@@ -23,7 +26,7 @@ export function SentencesScreen({
   navigation,
 }: ScreenProps<'Sentences'>): ReactElement {
   const { t } = useTranslation();
-  const hasSentences = useAppSelector(selectSentences).length > 0;
+  const hasSentences = useAppSelector(selectEnglishLines).length > 0;
   const hasFile = useAppSelector(selectTracks).english !== null;
   const [isSearching, setIsSearching] = useState(false);
   const [typedFilter, setTypedFilter] = useState(NO_FILTER);

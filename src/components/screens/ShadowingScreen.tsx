@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../core/routes';
@@ -9,8 +9,8 @@ import { canPlay } from '../../domain/takes/audioOwner';
 import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
+  selectEnglishLines,
   selectMasteries,
-  selectSentences,
 } from '../../stores/openFilm/selectors';
 import { enterLine, leaveLine } from '../../stores/shadowing/visit';
 import { required } from '../../utils/required';
@@ -37,7 +37,7 @@ export function ShadowingScreen({
   const { t } = useTranslation();
   const { practicePlayer } = useDependencies();
   const dispatch = useAppDispatch();
-  const sentences = useAppSelector(selectSentences);
+  const sentences = useAppSelector(selectEnglishLines);
   const passesFilter = matcherOf(filter, useAppSelector(selectMasteries));
   const canMoveOn = useAppSelector(state => canPlay(state.shadowing.audio));
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/store';
 import {
-  selectIsVideoMissing,
+  selectAvailableSubtitles,
+  selectEnglishLines,
   selectLines,
-  selectSentences,
 } from '../../stores/openFilm/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
@@ -19,19 +19,20 @@ import { Spinner } from '../ui/Spinner';
 export function SubtitlesScreen(): ReactElement {
   const { t } = useTranslation();
   const changes = useSubtitleChanges();
-  const isVideoMissing = useAppSelector(selectIsVideoMissing);
-  const sentences = useAppSelector(selectSentences);
+  const englishLines = useAppSelector(selectEnglishLines);
+  const hasEnglishFile = useAppSelector(selectAvailableSubtitles).english;
   const lines = useAppSelector(selectLines);
 
   return (
     <Page header={<Header title={t('subtitles.title')} />}>
-      {lines.length > 0 && !isVideoMissing && (
-        <TimingPreview lines={sentences.length > 0 ? sentences : lines} />
-      )}
-      <ScrollArea>
-        <TrackCard slot="english" changes={changes} />
-        <TrackCard slot="native" changes={changes} />
-      </ScrollArea>
+      <TimingPreview lines={hasEnglishFile ? englishLines : lines}>
+        {preview => (
+          <ScrollArea>
+            <TrackCard slot="english" changes={changes} preview={preview} />
+            <TrackCard slot="native" changes={changes} preview={preview} />
+          </ScrollArea>
+        )}
+      </TimingPreview>
       {changes.isBusy && <Spinner />}
       {changes.question && (
         <ChangeDialog

@@ -1,72 +1,184 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import type { SubtitleSlot } from '../../domain/lines/tracks';
+import { byHand } from '../../domain/lines/changeTracks';
 import {
-  AS_WRITTEN,
-  FRAME_RATE_CHANGES,
+  leadingSlot,
+  type SubtitleSlot,
+  type SubtitleTrack,
+} from '../../domain/lines/tracks';
+import {
+  correctDrift,
+  isAsWritten,
   type Timing,
 } from '../../domain/subtitles/timing';
-import { useAppDispatch } from '../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { adjustTrack } from '../../stores/openFilm/adjustTrack';
-import { ChoiceChip } from '../common/ChoiceChip';
-import { layout } from '../ui/layout';
-import { Row } from '../ui/Row';
+import { selectTracks } from '../../stores/openFilm/selectors';
+import { adjustTrack, requestFit } from '../../stores/openFilm/timing';
+import { TOUCH_TARGET } from '../../theme/tokens';
+import { InlineMessage } from '../common/InlineMessage';
+import { LineQuote } from '../notes/LineQuote';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { Divider } from '../ui/Divider';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Stepper } from '../ui/Stepper';
-import { Text } from '../ui/Text';
+import type { Preview } from './TimingPreview';
 
 const STEP_MS = 100;
+/** From a subtitle appearing to its first word, and from that to a tap. */
+const REACTION_MS = 300;
 
 interface Props {
   slot: SubtitleSlot;
-  timing: Timing;
+  track: SubtitleTrack;
+  /** Given to the file whose lines the preview plays. */
+  preview: Preview | null;
 }
 
-export function TimingControls({ slot, timing }: Props): ReactElement {
+export function TimingControls({ slot, track, preview }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const rates = [
-    { value: AS_WRITTEN.rate, label: t('subtitles.rateAsWritten') },
-    ...FRAME_RATE_CHANGES.map(({ rate, fromFps, toFps }) => ({
-      value: rate,
-      label: t('subtitles.rateChange', { fromFps, toFps }),
-    })),
-  ];
+  const { timing, syncStatus } = track;
+  // Correcting drift leaves the line that was last set by ear where it is.
+  const [heardMs, setHeardMs] = useState<number | null>(null);
+  const needsEar = ['unsure', 'manual', 'unchecked'].includes(syncStatus);
 
-  const offsetAfter = (steps: number): number =>
-    timing.offsetMs + steps * STEP_MS;
+  const setTiming = (to: Timing): void =>
+    void dispatch(adjustTrack(slot, byHand(to)));
+  const shift = (byMs: number): void =>
+    setTiming({ ...timing, offsetMs: timing.offsetMs + byMs });
 
-  function change(changes: Partial<Timing>): void {
-    const byHand = { timing: { ...timing, ...changes }, isMatched: false };
-    void dispatch(adjustTrack(slot, byHand));
+  function markHeard({ line, readPositionMs }: Preview): void {
+    const positionMs = readPositionMs();
+    if (positionMs === null) return;
+    setHeardMs(positionMs - REACTION_MS);
+    shift(positionMs - REACTION_MS - line.startMs);
   }
+
+  const driftChip = (drift: 'early' | 'late'): ReactElement => (
+    <Chip
+      label={t(`subtitles.drifts.${drift}`)}
+      onPress={() =>
+        setTiming(correctDrift(timing, drift, heardMs ?? timing.offsetMs))
+      }
+    />
+  );
 
   return (
     <>
+      <SyncMessage slot={slot} track={track} />
       <Stepper
-        label={t('subtitles.timing')}
+        label={
+          timing.rate === 1
+            ? t('subtitles.timing')
+            : `${t('subtitles.timing')} · ${t('player.times', { speed: timing.rate })}`
+        }
         name={t(`subtitles.${slot}.name`)}
-        valueAfter={steps => format.shift(offsetAfter(steps), 1)}
-        onStep={steps => change({ offsetMs: offsetAfter(steps) })}
+        valueAfter={steps => format.shift(timing.offsetMs + steps * STEP_MS, 1)}
+        onStep={steps => shift(steps * STEP_MS)}
       />
-      {(slot === 'english' || timing.rate !== AS_WRITTEN.rate) && (
-        <Row isSpread>
-          <Text type="control" style={layout.shrink}>
-            {t('subtitles.frameRate')}
-          </Text>
-          <ChoiceChip
-            icon="chevron-down"
-            title={t('subtitles.frameRate')}
-            text={rates.find(({ value }) => value === timing.rate)?.label ?? ''}
-            choices={rates}
-            chosen={timing.rate}
-            onChoose={rate => change({ rate })}
-            hint={t('subtitles.frameRateHint')}
+      {preview && needsEar && (
+        <View style={styles.byEar}>
+          <LineQuote text={preview.line[slot]} />
+          <Button
+            tone="card"
+            icon="ear-outline"
+            label={t('subtitles.tapWhenHeard')}
+            onPress={() => markHeard(preview)}
           />
-        </Row>
+          <ChipRow>
+            {driftChip('early')}
+            {driftChip('late')}
+          </ChipRow>
+          <Divider />
+        </View>
       )}
     </>
   );
 }
+
+/** Where the timing came from, with Undo or the offer to fit it. */
+function SyncMessage({
+  slot,
+  track,
+}: Omit<Props, 'preview'>): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const tracks = useAppSelector(selectTracks);
+  const share = useAppSelector(
+    state => state.openFilm.fitProgress[track.id] ?? 0,
+  );
+  const { syncStatus: status } = track;
+  const done = { icon: 'checkmark-circle', colour: 'tealText' } as const;
+  const undo = (
+    <Chip
+      label={t('common.undo')}
+      onPress={() =>
+        void dispatch(adjustTrack(slot, byHand(track.manualTiming)))
+      }
+    />
+  );
+
+  if (slot !== leadingSlot(tracks)) {
+    if (status !== 'matched' || isAsWritten(track.timing)) return null;
+    // The tick is only for a match to a timing that the sound has confirmed.
+    const isConfirmed = ['fitted', 'inStep'].includes(
+      tracks.english?.syncStatus ?? '',
+    );
+    return (
+      <InlineMessage
+        icon="link-outline"
+        {...(isConfirmed && done)}
+        text={t('subtitles.sync.matched')}
+      >
+        {undo}
+      </InlineMessage>
+    );
+  }
+
+  if (status === 'pending') {
+    return (
+      <View style={styles.progress}>
+        <InlineMessage icon="pulse" text={t('subtitles.sync.pending')} />
+        <ProgressBar
+          label={t('subtitles.sync.pending')}
+          parts={[{ share, colour: 'gold' }]}
+        />
+      </View>
+    );
+  }
+
+  if (status === 'fitted' || status === 'inStep') {
+    return (
+      <View style={styles.progress}>
+        <InlineMessage {...done} text={t(`subtitles.sync.${status}`)}>
+          {status === 'fitted' && undo}
+        </InlineMessage>
+      </View>
+    );
+  }
+
+  return (
+    <InlineMessage
+      icon="information-circle-outline"
+      text={t(`subtitles.sync.${status === 'matched' ? 'unchecked' : status}`)}
+    >
+      <Chip
+        label={t(status === 'unsure' ? 'common.retry' : 'subtitles.fit')}
+        isGold={status === 'unchecked'}
+        onPress={() => void dispatch(requestFit(slot))}
+      />
+    </InlineMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as a message with a chip, so that the stepper under it stays put.
+  progress: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 6 },
+  byEar: { gap: 8, paddingVertical: 6 },
+});

@@ -2,39 +2,46 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { UNMATCHED } from '../../domain/lines/drafts';
-import type { SubtitleSlot } from '../../domain/lines/tracks';
+import { leadingSlot, type SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { adjustTrack } from '../../stores/openFilm/adjustTrack';
 import {
   selectCues,
   selectDurationMs,
   selectTracks,
 } from '../../stores/openFilm/selectors';
+import { adjustTrack } from '../../stores/openFilm/timing';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Text } from '../ui/Text';
-import { DraftMessages } from './DraftMessages';
+import {
+  DraftMessages,
+  PairingWarning,
+  RefusedFile,
+  SubtitleSummary,
+} from './FileMessages';
 import { LanguageChip } from './LanguageChip';
-import { OverrunMessage } from './OverrunMessage';
-import { PairingMessages } from './PairingMessages';
-import { RefusedFile, SubtitleSummary } from './SubtitleSummary';
 import { TimingControls } from './TimingControls';
+import type { Preview } from './TimingPreview';
 import type { SubtitleChanges } from './useSubtitleChanges';
 
 interface Props {
   slot: SubtitleSlot;
   changes: SubtitleChanges;
+  preview: Preview | null;
 }
 
-export function TrackCard({ slot, changes }: Props): ReactElement {
+export function TrackCard({ slot, changes, preview }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { english, [slot]: track } = useAppSelector(selectTracks);
-  const cues = useAppSelector(selectCues)[slot];
+  const tracks = useAppSelector(selectTracks);
+  const cues = useAppSelector(selectCues);
   const durationMs = useAppSelector(selectDurationMs);
-  const [draft, refusal] = [changes.justSaved[slot], changes.refusals[slot]];
+  const [track, draft, refusal] = [
+    tracks[slot],
+    changes.justSaved[slot],
+    changes.refusals[slot],
+  ];
 
   return (
     <Card outline={refusal ? 'error' : 'hairline'} style={styles.card}>
@@ -42,32 +49,29 @@ export function TrackCard({ slot, changes }: Props): ReactElement {
         {t(`subtitles.${slot}.name`)}
       </Text>
       {track ? (
-        <SubtitleSummary file={track} />
+        <SubtitleSummary
+          name={track.name}
+          cues={cues[slot]}
+          durationMs={durationMs}
+        />
       ) : (
         <Text type="small" colour="quiet">
           {t(`subtitles.${slot}.hint`)}
         </Text>
       )}
       {draft && <DraftMessages draft={draft} />}
-      <OverrunMessage cues={cues} durationMs={durationMs} />
-      {slot === 'native' && track && english && (
-        <PairingMessages
-          english={english.cues}
-          native={track}
-          onUndo={() => void dispatch(adjustTrack(slot, UNMATCHED))}
+      {track && (
+        <TimingControls
+          slot={slot}
+          track={track}
+          preview={slot === leadingSlot(tracks) ? preview : null}
         />
       )}
-      {track && <TimingControls slot={slot} timing={track.timing} />}
+      {slot === 'native' && track && tracks.english && (
+        <PairingWarning cues={cues} />
+      )}
       {refusal && <RefusedFile file={refusal} />}
       <ChipRow>
-        {slot === 'native' && track && (
-          <LanguageChip
-            language={track.language}
-            onChoose={language =>
-              void dispatch(adjustTrack(slot, { language }))
-            }
-          />
-        )}
         <Chip
           icon={track ? 'swap-horizontal' : 'add'}
           label={t(`subtitles.${slot}.${track ? 'replace' : 'choose'}`)}
@@ -75,13 +79,24 @@ export function TrackCard({ slot, changes }: Props): ReactElement {
           isGold={!track}
           onPress={() => void changes.choose(slot)}
         />
-        {track && (
+        {refusal && (
+          <Chip label={t('import.skip')} onPress={() => changes.skip(slot)} />
+        )}
+        {track && !refusal && (
           <Chip
             icon="trash-outline"
             colour="error"
             label={t(`subtitles.${slot}.remove`)}
             text={t('common.remove')}
             onPress={() => void changes.remove(slot)}
+          />
+        )}
+        {slot === 'native' && track && !refusal && (
+          <LanguageChip
+            language={track.language}
+            onChoose={language =>
+              void dispatch(adjustTrack(slot, { language }))
+            }
           />
         )}
       </ChipRow>

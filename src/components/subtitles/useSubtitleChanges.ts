@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { otherSlot, type Drafts } from '../../domain/lines/drafts';
+import { type Drafts, otherSlot } from '../../domain/lines/drafts';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { applySubtitles } from '../../stores/openFilm/applySubtitles';
@@ -10,7 +10,7 @@ import {
   type SubtitlePlan,
 } from '../../stores/openFilm/planSubtitles';
 import { selectTracks } from '../../stores/openFilm/selectors';
-import { useSubtitlePicker, type Refusals } from './useSubtitlePicker';
+import { type Refusals, useSubtitlePicker } from './useSubtitlePicker';
 
 export interface SubtitleChanges {
   refusals: Refusals;
@@ -20,6 +20,8 @@ export interface SubtitleChanges {
   question: SubtitlePlan | null;
   isBusy: boolean;
   choose(slot: SubtitleSlot): Promise<void>;
+  /** Puts away the message about a refused file. */
+  skip(slot: SubtitleSlot): void;
   remove(slot: SubtitleSlot): Promise<void>;
   confirm(plan: SubtitlePlan): Promise<void>;
   cancel(): void;
@@ -60,8 +62,8 @@ export function useSubtitleChanges(): SubtitleChanges {
       if (needsConfirmation(plan)) setQuestion(plan);
       else await confirm(plan);
     },
+    skip: picker.dismiss,
     async remove(slot) {
-      picker.dismiss(slot);
       setQuestion(await dispatch(planSubtitles({}, slot)));
     },
     confirm,

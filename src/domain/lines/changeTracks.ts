@@ -1,19 +1,51 @@
+import { required } from '../../utils/required';
 import type { Film } from '../films/film';
-import { matchToEnglish, UNMATCHED } from './drafts';
-import { filmTiming, type Tracks } from './tracks';
+import type { Cue } from '../subtitles/cue';
+import { findSync } from '../subtitles/findSync';
+import {
+  compose,
+  isAsWritten,
+  type Timing,
+  unlessInStep,
+} from '../subtitles/timing';
+import type {
+  SubtitleFile,
+  SubtitleSlot,
+  SubtitleTrack,
+  SyncStatus,
+  Tracks,
+} from './tracks';
 
-/** Puts new tracks, or null, in their slots, and fits the native one to the English again. */
+/** A file that starts this share of its cues when the old one did is a corrected copy of it. */
+const MIN_SAME_STARTS_SHARE = 0.5;
+
+/** Timings that the English file must not override. */
+const SETTLED: SyncStatus[] = ['manual', 'fitted', 'inStep'];
+
+/** Puts new tracks, or null, in their slots. */
 export function changeTracks(before: Tracks, change: Partial<Tracks>): Tracks {
   const { english, native } = { ...before, ...change };
-  if (!native) return { english, native };
+  return matchNative({
+    english: english && inheritTiming(english, before.english),
+    native: native && inheritTiming(native, before.native),
+  });
+}
 
-  // A native track that stays must not move because the English timing has gone.
-  const unmatched =
-    native === before.native
-      ? { timing: filmTiming(before, 'native'), isMatched: false }
-      : UNMATCHED;
-  const match = english && matchToEnglish(native.cues, english.cues);
-  return { english, native: { ...native, ...(match ?? unmatched) } };
+/** Changes one file's settings. A change to the English timing may move the native file too. */
+export function adjustTracks(
+  before: Tracks,
+  slot: SubtitleSlot,
+  changes: Partial<SubtitleFile>,
+): Tracks {
+  const after = {
+    ...before,
+    [slot]: { ...required(before[slot], 'such track'), ...changes },
+  };
+  return slot === 'english' ? matchNative(after) : after;
+}
+
+export function byHand(timing: Timing): Partial<SubtitleFile> {
+  return { timing, manualTiming: timing, syncStatus: 'manual' };
 }
 
 export function subtitleIdsOf(
@@ -23,4 +55,47 @@ export function subtitleIdsOf(
     englishSubtitleId: tracks.english?.id ?? null,
     nativeSubtitleId: tracks.native?.id ?? null,
   };
+}
+
+function inheritTiming(
+  track: SubtitleTrack,
+  old: SubtitleTrack | null,
+): SubtitleTrack {
+  if (!old || old === track) return track;
+
+  const oldStarts = new Set(old.cues.map(cue => cue.startMs));
+  const same = track.cues.filter(cue => oldStarts.has(cue.startMs));
+  if (same.length <= track.cues.length * MIN_SAME_STARTS_SHARE) return track;
+
+  const { timing, manualTiming, syncStatus } = old;
+  return { ...track, timing, manualTiming, syncStatus };
+}
+
+function matchNative(tracks: Tracks): Tracks {
+  const { english, native } = tracks;
+  if (!english || !native || SETTLED.includes(native.syncStatus)) return tracks;
+
+  const toEnglish = findSyncOnce(native.cues, english.cues);
+  if (!toEnglish) return tracks;
+
+  // Files with the same times move together. Any other may have been right all along.
+  const timing = isAsWritten(toEnglish)
+    ? english.timing
+    : unlessInStep(compose(toEnglish, english.timing), native.cues);
+  return { english, native: { ...native, timing, syncStatus: 'matched' } };
+}
+
+const lastSyncs = new WeakMap<
+  Cue[],
+  { reference: Cue[]; timing: Timing | null }
+>();
+
+// Searching again at each tap of the timing stepper would fall behind the taps.
+function findSyncOnce(cues: Cue[], reference: Cue[]): Timing | null {
+  const last = lastSyncs.get(cues);
+  if (last?.reference === reference) return last.timing;
+
+  const timing = findSync(cues, reference);
+  lastSyncs.set(cues, { reference, timing });
+  return timing;
 }

@@ -1,9 +1,8 @@
 import { languageOfFileName } from '../languages';
 import type { Cue, SubtitleFormat } from '../subtitles/cue';
-import { findSync } from '../subtitles/findSync';
+import { detectNativeLanguage } from '../subtitles/detectLanguage';
 import { splitBilingual } from '../subtitles/splitBilingual';
-import { AS_WRITTEN, isAsWritten } from '../subtitles/timing';
-import type { SubtitleFile, SubtitleSlot } from './tracks';
+import type { SubtitleSlot } from './tracks';
 
 export interface PickedSubtitles {
   name: string;
@@ -28,10 +27,6 @@ export interface Destination {
   nativeLanguage: string;
 }
 
-export type Match = Pick<SubtitleFile, 'timing' | 'isMatched'>;
-
-export const UNMATCHED: Match = { timing: AS_WRITTEN, isMatched: false };
-
 export function otherSlot(slot: SubtitleSlot): SubtitleSlot {
   return slot === 'english' ? 'native' : 'english';
 }
@@ -41,12 +36,13 @@ export function fillSlots(
   file: PickedSubtitles,
   { slot, isOtherEmpty, nativeLanguage }: Destination,
 ): Drafts {
+  const named = languageOfFileName(file.name);
   const split = splitBilingual(file.cues);
   if (!split) {
     const language =
       slot === 'english'
         ? 'en'
-        : (languageOfFileName(file.name) ?? nativeLanguage);
+        : (named ?? detectNativeLanguage(file.cues) ?? nativeLanguage);
     return { [slot]: { ...file, language, isHalf: false } };
   }
 
@@ -55,19 +51,9 @@ export function fillSlots(
     native: {
       ...file,
       cues: split.native,
-      language: writtenLanguage(split.language, nativeLanguage),
+      language: named ?? split.language ?? nativeLanguage,
       isHalf: true,
     },
   };
   return isOtherEmpty ? halves : { [slot]: halves[slot] };
-}
-
-export function matchToEnglish(native: Cue[], english: Cue[]): Match | null {
-  const timing = findSync(native, english);
-  return timing && { timing, isMatched: !isAsWritten(timing) };
-}
-
-function writtenLanguage(found: string, learnersOwn: string): string {
-  if (found !== 'zh') return found;
-  return learnersOwn === 'zh-Hant' ? 'zh-Hant' : 'zh-Hans';
 }

@@ -1,8 +1,13 @@
 import type { Span } from '../span';
 import { alignCues } from '../subtitles/alignCues';
 import type { Cue } from '../subtitles/cue';
-import { isSentence } from '../subtitles/isSentence';
-import { cueId, cuesInFilmTime, type Tracks } from './tracks';
+import { isSentence, unwrapRows } from '../subtitles/spokenText';
+import {
+  cueId,
+  cuesInFilmTime,
+  type SubtitleTrack,
+  type Tracks,
+} from './tracks';
 
 /** Nothing can be said in less. Such cues carry a subtitler's credit. */
 const MIN_LINE_MS = 100;
@@ -15,36 +20,35 @@ export interface Line extends Span {
   native: string;
 }
 
-/** Pairs the two tracks by time, leaving out sound captions and cues outside the film. */
-export function buildLines(tracks: Tracks, durationMs: number): Line[] {
-  const englishCues = cuesInFilmTime(tracks, 'english');
-  const nativeCues = cuesInFilmTime(tracks, 'native');
-  const nativeTexts = nativeCues.map(onOneRow);
+/** Pairs the two tracks by time. */
+export function buildLines(
+  { english, native }: Tracks,
+  durationMs: number,
+): Line[] {
+  const englishCues = spokenCues(english, durationMs);
+  const nativeCues = spokenCues(native, durationMs);
   const partners = alignCues(englishCues, nativeCues);
   const paired = new Set(partners.flat());
-  const lines: Line[] = [];
 
-  function add(id: string, cue: Cue, english: string, native: string): void {
-    const startMs = Math.max(cue.startMs, 0);
-    const endMs = Math.min(cue.endMs, durationMs);
-    if (endMs - startMs >= MIN_LINE_MS && isSentence(cue.text)) {
-      lines.push({ id, startMs, endMs, english, native });
-    }
-  }
+  const englishLines = englishCues.map(({ text, ...cue }, index) => ({
+    ...cue,
+    english: text,
+    native: (partners[index] ?? []).map(at => nativeCues[at]?.text).join(' '),
+  }));
+  const nativeLines = nativeCues
+    .filter((_, index) => !paired.has(index))
+    .map(({ text, ...cue }) => ({ ...cue, english: '', native: text }));
+  return [...englishLines, ...nativeLines].sort(
+    (a, b) => a.startMs - b.startMs,
+  );
+}
 
-  const { english, native } = tracks;
-  if (english) {
-    englishCues.forEach((cue, index) => {
-      const translation = (partners[index] ?? []).map(at => nativeTexts[at]);
-      add(cueId(english, index), cue, onOneRow(cue), translation.join(' '));
-    });
-  }
-  if (native) {
-    nativeCues.forEach((cue, index) => {
-      if (!paired.has(index)) add(cueId(native, index), cue, '', onOneRow(cue));
-    });
-  }
-  return lines.sort((a, b) => a.startMs - b.startMs);
+/** Whether a cue, in film time, is within the film and has something to say. */
+export function makesLine(cue: Cue, durationMs: number): boolean {
+  return (
+    Math.min(cue.endMs, durationMs) - cue.startMs >= MIN_LINE_MS &&
+    isSentence(cue.text)
+  );
 }
 
 /** Only a line in English can be shadowed and mastered. */
@@ -52,6 +56,19 @@ export function hasEnglish(line: Line): boolean {
   return line.english !== '';
 }
 
-export function onOneRow(cue: Cue): string {
-  return cue.text.replaceAll('\n', ' ');
+function spokenCues(
+  track: SubtitleTrack | null,
+  durationMs: number,
+): (Cue & { id: string })[] {
+  if (!track) return [];
+  return cuesInFilmTime(track).flatMap((cue, index) =>
+    makesLine(cue, durationMs)
+      ? {
+          id: cueId(track, index),
+          startMs: Math.max(cue.startMs, 0),
+          endMs: Math.min(cue.endMs, durationMs),
+          text: unwrapRows(cue.text),
+        }
+      : [],
+  );
 }

@@ -10,8 +10,8 @@ export function masteryOf(masteries: Masteries, lineId: string): Mastery {
   return masteries[lineId] ?? 'new';
 }
 
-export function furthest(a: Mastery, b: Mastery): Mastery {
-  return MASTERIES.indexOf(a) > MASTERIES.indexOf(b) ? a : b;
+export function lowest(masteries: Mastery[]): Mastery {
+  return MASTERIES.find(mastery => masteries.includes(mastery)) ?? 'new';
 }
 
 export function countByMastery(

@@ -1,7 +1,9 @@
+import { isSameSpan } from '../span';
 import { matchLines } from '../subtitles/matchLines';
+import { isSentence } from '../subtitles/spokenText';
 import { wordsOf } from '../subtitles/wordsOf';
-import { buildLines, type Line } from './lines';
-import { furthest, masteryOf, type Masteries } from './mastery';
+import { buildLines } from './lines';
+import { lowest, type Masteries, masteryOf } from './mastery';
 import { cueId, cuesInFilmTime, type Tracks } from './tracks';
 import type { Trim } from './trim';
 
@@ -13,7 +15,11 @@ export interface LineWork {
   trims: Record<string, Trim>;
 }
 
-interface Successor extends Pick<Line, 'id' | 'english'> {
+interface Successor {
+  /** The line that gets the notes and takes. */
+  id: string;
+  /** That line, and the other parts of a line that was split. */
+  partIds: string[];
   hasSameWords: boolean;
   hasSameEdges: boolean;
 }
@@ -21,7 +27,7 @@ interface Successor extends Pick<Line, 'id' | 'english'> {
 /** For each old line that has one, the line that takes its place. */
 export type Successors = Map<string, Successor>;
 
-/** Only a line that the lists will show can inherit, so no work goes out of reach unasked. */
+/** Only a line that the lists will show can be a successor, so that no work is hidden unasked. */
 export function findSuccessors(
   before: Tracks,
   after: Tracks,
@@ -29,9 +35,9 @@ export function findSuccessors(
 ): Successors {
   const successors: Successors = new Map();
   const { english: oldTrack } = before;
-  if (!oldTrack || oldTrack === after.english) return successors;
+  if (!oldTrack || oldTrack.id === after.english?.id) return successors;
 
-  const oldCues = cuesInFilmTime(before, 'english');
+  const oldCues = cuesInFilmTime(oldTrack);
   const lines = buildLines({ ...after, native: null }, durationMs);
   const matches = matchLines(
     oldCues,
@@ -39,38 +45,58 @@ export function findSuccessors(
   );
 
   oldCues.forEach((cue, index) => {
-    const line = lines[matches[index] ?? -1];
-    if (!line) return;
+    const parts = (matches[index] ?? []).flatMap(at => lines[at] ?? []);
+    const [line] = parts;
+    if (!line || !isSentence(cue.text)) return;
     successors.set(cueId(oldTrack, index), {
       id: line.id,
-      english: line.english,
+      partIds: parts.map(part => part.id),
       hasSameWords: wordsOf(line.english) === wordsOf(cue.text),
-      hasSameEdges: line.startMs === cue.startMs && line.endMs === cue.endMs,
+      hasSameEdges: isSameSpan(line, cue),
     });
   });
   return successors;
 }
 
 /** Lines that match only by time are more likely another film's than a new wording. */
-export function seemsAnotherFilm(successors: Successors): boolean {
+export function seemsAnotherFilm(
+  before: Tracks,
+  after: Tracks,
+  successors: Successors,
+): boolean {
+  if (
+    !before.english ||
+    !after.english ||
+    before.english.id === after.english.id
+  )
+    return false;
+
   const same = [...successors.values()].filter(line => line.hasSameWords);
-  return same.length < successors.size * MIN_SAME_SHARE;
+  const cueCount = Math.min(
+    before.english.cues.length,
+    after.english.cues.length,
+  );
+  return same.length < cueCount * MIN_SAME_SHARE;
 }
 
-/** A trim corrects a cue's edges, so it passes only to a line with the same ones. */
+/**
+ * Each part of a split line keeps its mastery, and joined lines get the lowest.
+ * A trim corrects a cue's edges, so it passes only to a line with the same ones.
+ */
 export function carryLineWork(
   work: LineWork,
   successors: Successors,
 ): LineWork {
   const carried: LineWork = { masteries: {}, trims: {} };
-  for (const [oldId, { id, hasSameEdges }] of successors) {
-    const [mastery, trim] = [work.masteries[oldId], work.trims[oldId]];
-    if (mastery) {
-      carried.masteries[id] = furthest(
+  for (const [oldId, { id, partIds, hasSameEdges }] of successors) {
+    const mastery = masteryOf(work.masteries, oldId);
+    for (const partId of partIds) {
+      carried.masteries[partId] = lowest([
         mastery,
-        masteryOf(carried.masteries, id),
-      );
+        carried.masteries[partId] ?? mastery,
+      ]);
     }
+    const trim = work.trims[oldId];
     if (trim && hasSameEdges) carried.trims[id] = trim;
   }
   return carried;

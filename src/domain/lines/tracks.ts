@@ -1,8 +1,23 @@
 import type { Cue, SubtitleFormat } from '../subtitles/cue';
-import { AS_WRITTEN, retime, type Timing } from '../subtitles/timing';
+import { retime, type Timing } from '../subtitles/timing';
 
 export const SUBTITLE_SLOTS = ['english', 'native'] as const;
 export type SubtitleSlot = (typeof SUBTITLE_SLOTS)[number];
+
+/** Where a file's timing came from. */
+export type SyncStatus =
+  /** It waits to be fitted to the film's sound. */
+  | 'pending'
+  | 'fitted'
+  /** The sound showed that it needs no change. */
+  | 'inStep'
+  /** The sound gave no clear answer, and nothing was changed. */
+  | 'unsure'
+  /** A native file that follows the English one. */
+  | 'matched'
+  | 'manual'
+  /** Release 1.0.0 stored it, and it is fitted only on request. */
+  | 'unchecked';
 
 export interface SubtitleFile {
   id: string;
@@ -11,13 +26,11 @@ export interface SubtitleFile {
   path: string;
   language: string;
   format: SubtitleFormat;
-  /**
-   * The English timing fits its file to the film. The native timing fits its
-   * file to the English file, so that moving the English carries it along.
-   */
+  /** Takes the file's times to the film's. */
   timing: Timing;
-  /** Whether the app found the timing by itself. */
-  isMatched: boolean;
+  syncStatus: SyncStatus;
+  /** What Undo goes back to: the last timing that the learner set. */
+  manualTiming: Timing;
 }
 
 export interface SubtitleTrack extends SubtitleFile {
@@ -29,20 +42,13 @@ export type Tracks = Record<SubtitleSlot, SubtitleTrack | null>;
 
 export const NO_TRACKS: Tracks = { english: null, native: null };
 
-/** Takes a track from its file's times to the film's. */
-export function filmTiming(tracks: Tracks, slot: SubtitleSlot): Timing {
-  const english = tracks.english?.timing ?? AS_WRITTEN;
-  if (slot === 'english') return english;
-
-  const native = tracks.native?.timing ?? AS_WRITTEN;
-  return {
-    rate: native.rate * english.rate,
-    offsetMs: native.offsetMs * english.rate + english.offsetMs,
-  };
+export function cuesInFilmTime(track: SubtitleTrack | null): Cue[] {
+  return track ? retime(track.cues, track.timing) : [];
 }
 
-export function cuesInFilmTime(tracks: Tracks, slot: SubtitleSlot): Cue[] {
-  return retime(tracks[slot]?.cues ?? [], filmTiming(tracks, slot));
+/** The file that is fitted to the sound: the English one, or the native one if that is alone. */
+export function leadingSlot(tracks: Tracks): SubtitleSlot {
+  return tracks.english ? 'english' : 'native';
 }
 
 /** A cue's id. An English cue shares it with its line. */

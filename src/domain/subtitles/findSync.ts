@@ -1,7 +1,7 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { median, sum } from '../../utils/statistics';
 import type { Span } from '../span';
-import { AS_WRITTEN, type Timing } from './timing';
+import { AS_WRITTEN, RATES, type Timing } from './timing';
 import {
   bestTiming,
   emptyScores,
@@ -11,7 +11,6 @@ import {
   MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
-  RATES,
   type ScoredTiming,
 } from './timingSearch';
 

@@ -1,15 +1,15 @@
-import { createPacer } from '../../utils/createPacer';
+import { createYielder } from '../../utils/createYielder';
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { deviation } from '../../utils/statistics';
 import { lengthOf, type Span } from '../span';
 import type { Cue } from './cue';
-import { spokenText } from './spokenText';
 import {
   ACTIVITY_FRAME_MS,
   prefixSums,
   speechActivity,
 } from './speechActivity';
-import { AS_WRITTEN, type Timing } from './timing';
+import { spokenText } from './spokenText';
+import { RATES, type Timing, unlessInStep } from './timing';
 import {
   bestTiming,
   emptyScores,
@@ -19,7 +19,6 @@ import {
   MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
-  RATES,
 } from './timingSearch';
 import { wordsOf } from './wordsOf';
 
@@ -52,7 +51,6 @@ const SETTLED_LEAD_RATIO = 2.5;
 
 /** The usual time by which a cue starts before its words. Subtitlers differ by 300 ms either way. */
 const CUE_LEAD_MS = 100;
-const IN_STEP_MS = 400;
 
 /**
  * The timing that puts `cues`, which are in time order, on the film's speech,
@@ -67,7 +65,7 @@ export async function fitToSound(
   const utterances = await estimateUtterances(cues);
   if (utterances.length < MIN_CUES) return null;
 
-  const pace = createPacer();
+  const yieldIfBusy = createYielder();
   const excerpts = chooseExcerpts(utterances, durationMs);
   const scoresByRate = new Map(RATES.map(rate => [rate, emptyScores()]));
   let timing: Timing | null = null;
@@ -78,7 +76,7 @@ export async function fitToSound(
     );
     const peaks: Peak[] = [];
     for (const [rate, scores] of scoresByRate) {
-      await pace();
+      await yieldIfBusy();
       for (const utterance of inExcerptTime(excerpt, utterances, rate)) {
         addScores(scores, utterance, activitySums);
       }
@@ -98,10 +96,10 @@ export async function fitToSound(
 
 /** When each cue's words are said, in the file's own time. */
 async function estimateUtterances(cues: Cue[]): Promise<Span[]> {
-  const pace = createPacer();
+  const yieldIfBusy = createYielder();
   const utterances: Span[] = [];
   for (const { startMs, endMs, text } of cues) {
-    await pace();
+    await yieldIfBusy();
     const gapMs = startMs - (utterances.at(-1)?.startMs ?? -Infinity);
     if (gapMs < MIN_START_GAP_MS) continue;
     const words = wordsOf(spokenText(text));
@@ -218,11 +216,6 @@ function isSettled(best: Peak, peaks: Peak[]): boolean {
   );
 }
 
-function toTiming(peak: Peak, utterances: Span[]): Timing {
-  const { rate } = peak;
-  const offsetMs = peak.offsetMs - CUE_LEAD_MS;
-  const isInStep = [utterances[0], utterances.at(-1)]
-    .map(utterance => utterance?.startMs ?? 0)
-    .every(ms => Math.abs(ms * rate + offsetMs - ms) <= IN_STEP_MS);
-  return isInStep ? AS_WRITTEN : { rate, offsetMs };
+function toTiming({ rate, offsetMs }: Peak, utterances: Span[]): Timing {
+  return unlessInStep({ rate, offsetMs: offsetMs - CUE_LEAD_MS }, utterances);
 }

@@ -1,117 +1,119 @@
-import { overlapOf, type Span } from '../span';
+import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { median } from '../../utils/statistics';
+import { overlapOf, type Span } from '../span';
 import { alignCues } from './alignCues';
-import { nearestTo } from './binarySearch';
 import type { Cue } from './cue';
 import { wordsOf } from './wordsOf';
 
 /** How many shared lines on each side tell how far the new file is shifted there. */
 const NEIGHBOURS = 3;
-/** A repeated line further than this from where it is due is another saying of it. */
-const SAME_SAYING_MS = 2000;
+/** The same words, further than this from where they are expected, are another scene's. */
+const SAME_SCENE_MS = 30_000;
+/** The same, for words that the old file says more than once. */
+const SAME_OCCURRENCE_MS = 2000;
 
-/** Every cue of a file that has the same words, in time order. */
-interface Sayings {
-  indexes: number[];
-  starts: number[];
-}
-
-type SayingsByWords = Map<string, Sayings>;
-
-interface Line extends Span {
+/** A cue, by its index and its words alone. */
+interface Occurrence extends Span {
+  index: number;
   words: string;
 }
 
 /**
- * For each old cue, the index of the new cue with the same words, or else the
- * same time, or null. Both lists are in time order.
+ * For each old cue, the index of the new cue with the same words in the same
+ * scene, or else of those at the same time, the longest overlap first. Both
+ * lists are in time order.
  */
-export function matchLines(oldCues: Cue[], newCues: Cue[]): (number | null)[] {
-  const oldLines = oldCues.map(toLine);
-  const oldSayings = groupByWords(oldLines);
-  const newSayings = groupByWords(newCues.map(toLine));
-  const dueLines = moveToNewTimes(oldLines, oldSayings, newSayings);
-  const overlapping = alignCues(dueLines, newCues);
+export function matchLines(oldCues: Cue[], newCues: Cue[]): number[][] {
+  const [before, after] = [
+    oldCues.map(toOccurrence),
+    newCues.map(toOccurrence),
+  ];
+  const [oldByWords, newByWords] = [groupByWords(before), groupByWords(after)];
+  const expected = shiftLikeNeighbours(
+    before,
+    sharedShifts(oldByWords, newByWords),
+  );
 
-  return dueLines.map((line, at) => {
-    const byTime = longestOverlap(line, overlapping[at] ?? [], newCues);
-    const sayings = newSayings.get(line.words);
-    if (!sayings) return byTime;
+  const byWords = expected.map(({ words, startMs }) => {
+    const nearest = nearestStart(newByWords.get(words) ?? [], startMs);
+    const limitMs =
+      oldByWords.get(words)?.length === 1 ? SAME_SCENE_MS : SAME_OCCURRENCE_MS;
+    return nearest && Math.abs(nearest.startMs - startMs) <= limitMs
+      ? nearest
+      : undefined;
+  });
+  const taken = new Set(byWords);
+  const overlapping = alignCues(expected, after);
 
-    const nearest = nearestTo(sayings.starts, line.startMs);
-    const byWords = sayings.indexes[nearest] ?? null;
-    const gapMs = Math.abs(
-      (sayings.starts[nearest] ?? Infinity) - line.startMs,
-    );
-    const isRepeated = oldSayings.get(line.words)?.indexes.length !== 1;
-    return isRepeated && gapMs > SAME_SAYING_MS ? (byTime ?? byWords) : byWords;
+  return expected.map((cue, at) => {
+    const same = byWords[at];
+    if (same) return [same.index];
+    return (overlapping[at] ?? [])
+      .flatMap(index => after[index] ?? [])
+      .filter(other => !taken.has(other))
+      .sort((a, b) => overlapOf(cue, b) - overlapOf(cue, a))
+      .map(other => other.index);
   });
 }
 
-function toLine({ startMs, endMs, text }: Cue): Line {
-  return { startMs, endMs, words: wordsOf(text) };
+function toOccurrence(
+  { startMs, endMs, text }: Cue,
+  index: number,
+): Occurrence {
+  return { startMs, endMs, index, words: wordsOf(text) };
 }
 
-function groupByWords(lines: Line[]): SayingsByWords {
-  const groups: SayingsByWords = new Map();
-  lines.forEach(({ words, startMs }, index) => {
-    if (words === '') return;
-    const sayings = groups.get(words) ?? { indexes: [], starts: [] };
-    sayings.indexes.push(index);
-    sayings.starts.push(startMs);
-    groups.set(words, sayings);
-  });
+function groupByWords(cues: Occurrence[]): Map<string, Occurrence[]> {
+  const groups = new Map<string, Occurrence[]>();
+  for (const cue of cues.filter(({ words }) => words !== '')) {
+    const group = groups.get(cue.words) ?? [];
+    group.push(cue);
+    groups.set(cue.words, group);
+  }
   return groups;
 }
 
-/** Shifts each line as its neighbours were shifted, which follows drift and cut scenes too. */
-function moveToNewTimes(
-  lines: Line[],
-  oldSayings: SayingsByWords,
-  newSayings: SayingsByWords,
-): Line[] {
-  const landmarks = sharedLines(oldSayings, newSayings);
-  const starts = landmarks.map(({ oldMs }) => oldMs);
-  const shifts = landmarks.map(({ oldMs, newMs }) => newMs - oldMs);
+interface Shift {
+  startMs: number;
+  byMs: number;
+}
 
-  return lines.map(({ startMs, endMs, words }) => {
-    const at = nearestTo(starts, startMs);
-    const shiftMs = median(
-      shifts.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS + 1),
+/** How far the new file has moved each cue whose words both files say equally often. */
+function sharedShifts(
+  oldByWords: Map<string, Occurrence[]>,
+  newByWords: Map<string, Occurrence[]>,
+): Shift[] {
+  return [...oldByWords]
+    .flatMap(([words, before]) => {
+      const after = newByWords.get(words);
+      if (after?.length !== before.length) return [];
+      return before.map(({ startMs }, at) => ({
+        startMs,
+        byMs: (after[at]?.startMs ?? startMs) - startMs,
+      }));
+    })
+    .sort((a, b) => a.startMs - b.startMs);
+}
+
+/** Going by the nearest shifts follows drift and cut scenes too. */
+function shiftLikeNeighbours(
+  cues: Occurrence[],
+  shifts: Shift[],
+): Occurrence[] {
+  return cues.map(cue => {
+    const at = firstIndexWhere(shifts, shift => shift.startMs >= cue.startMs);
+    const nearby = shifts.slice(
+      Math.max(0, at - NEIGHBOURS),
+      at + NEIGHBOURS + 1,
     );
-    return { startMs: startMs + shiftMs, endMs: endMs + shiftMs, words };
+    const byMs = median(nearby.map(shift => shift.byMs));
+    return { ...cue, startMs: cue.startMs + byMs, endMs: cue.endMs + byMs };
   });
 }
 
-/** The starts of the lines that both files say equally often, paired in order. */
-function sharedLines(
-  oldSayings: SayingsByWords,
-  newSayings: SayingsByWords,
-): { oldMs: number; newMs: number }[] {
-  return [...oldSayings]
-    .flatMap(([words, { starts }]) => {
-      const newStarts = newSayings.get(words)?.starts;
-      if (newStarts?.length !== starts.length) return [];
-      return starts.map((oldMs, at) => ({
-        oldMs,
-        newMs: newStarts[at] ?? oldMs,
-      }));
-    })
-    .sort((a, b) => a.oldMs - b.oldMs);
-}
-
-function longestOverlap(
-  line: Span,
-  indexes: number[],
-  cues: Cue[],
-): number | null {
-  let best: number | null = null;
-  let longestMs = 0;
-  for (const index of indexes) {
-    const cue = cues[index];
-    if (!cue || overlapOf(line, cue) <= longestMs) continue;
-    best = index;
-    longestMs = overlapOf(line, cue);
-  }
-  return best;
+function nearestStart(cues: Occurrence[], ms: number): Occurrence | undefined {
+  const at = firstIndexWhere(cues, cue => cue.startMs >= ms);
+  const [earlier, later] = [cues[at - 1], cues[at]];
+  if (!earlier || !later) return earlier ?? later;
+  return ms - earlier.startMs <= later.startMs - ms ? earlier : later;
 }

@@ -1,4 +1,4 @@
-import { createPacer } from '../../utils/createPacer';
+import { createYielder } from '../../utils/createYielder';
 import { ANALYSIS_RATE } from '../speech/speech';
 
 export const ACTIVITY_FRAME_MS = 20;
@@ -26,13 +26,13 @@ const BASELINE_MS = 8000;
 export async function speechActivity(
   channels: Float32Array[],
 ): Promise<number[]> {
-  const pace = createPacer();
+  const yieldIfBusy = createYielder();
   const measure = createVowelMeter();
   const framesDb: number[] = [];
   for (let at = 0; at < (channels[0]?.length ?? 0); at += BLOCK_SAMPLES) {
     const block = channels.map(all => all.subarray(at, at + BLOCK_SAMPLES));
     framesDb.push(...measure(toMono(block)));
-    await pace();
+    await yieldIfBusy();
   }
 
   const syllableDb = movingMean(framesDb, SYLLABLE_MS);
@@ -88,7 +88,7 @@ function movingMean(values: number[], widthMs: number): number[] {
 }
 
 /** Surround sound has its dialogue in the centre channel. */
-function toMono(channels: Float32Array[]): Float32Array {
+export function toMono(channels: Float32Array[]): Float32Array {
   const [left = new Float32Array(), right, centre] = channels;
   if (centre && channels.length > 3) return centre;
   if (!right) return left;

@@ -1,9 +1,5 @@
 import { mean } from '../../utils/statistics';
-import { AS_WRITTEN, FRAME_RATE_CHANGES, type Timing } from './timing';
-
-export const RATES = [AS_WRITTEN, ...FRAME_RATE_CHANGES].map(
-  ({ rate }) => rate,
-);
+import type { Timing } from './timing';
 
 /** A minute either way, with room for a change of frame rate on top. */
 export const MAX_OFFSET_MS = 64_000;

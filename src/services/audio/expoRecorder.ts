@@ -9,9 +9,9 @@ import { Platform } from 'react-native';
 
 import { logError } from '../../utils/logError';
 import type { ExternalFile } from '../files/FileStore';
+import type { RecordedSound, Recorder, RecorderListener } from './Audio';
 import { setAudioMode } from './audioMode';
 import { monitorRecording, type Recording } from './monitorRecording';
-import type { RecordedSound, Recorder, RecorderListener } from './Recorder';
 
 const AAC = RecordingPresets.HIGH_QUALITY;
 const OPTIONS: RecordingOptions = {

@@ -2,8 +2,8 @@ import type { AudioRecorder } from 'expo-audio';
 
 import { PEAK_MS } from '../../domain/takes/peaks';
 import { withTimeout } from '../../utils/async';
+import type { RecorderListener } from './Audio';
 import { createPeakMeter } from './peakMeter';
-import type { RecorderListener } from './Recorder';
 
 /** iOS may never report the end of a take that was interrupted. */
 const END_REPORT_WAIT_MS = 500;

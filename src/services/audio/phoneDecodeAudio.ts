@@ -1,16 +1,6 @@
-import {
-  AudioManager,
-  decodeAudioData,
-  type AudioBuffer,
-} from 'react-native-audio-api';
+import { AudioManager, decodeAudioData } from 'react-native-audio-api';
 
-import type { DecodeAudio } from './DecodeAudio';
-
-const LEFT = 0;
-const RIGHT = 1;
-const CENTRE = 2;
-/** The decoder turns three channels into left, right and bass. */
-const FEWEST_CHANNELS_WITH_CENTRE = 4;
+import type { DecodeAudio } from './Audio';
 
 // Otherwise the library claims the iOS audio session when media services restart.
 AudioManager.disableSessionManagement();
@@ -23,19 +13,11 @@ export const phoneDecodeAudio: DecodeAudio = async (bytes, sampleRate) => {
   const input = new Uint8Array(bytes).buffer;
   inputsInUse.add(input);
   try {
-    return voiceChannel(await decodeAudioData(input, sampleRate));
+    const sound = await decodeAudioData(input, sampleRate);
+    return Array.from({ length: sound.numberOfChannels }, (_, channel) =>
+      sound.getChannelData(channel),
+    );
   } finally {
     inputsInUse.delete(input);
   }
 };
-
-function voiceChannel(sound: AudioBuffer): Float32Array {
-  if (sound.numberOfChannels >= FEWEST_CHANNELS_WITH_CENTRE) {
-    return sound.getChannelData(CENTRE);
-  }
-  const left = sound.getChannelData(LEFT);
-  if (sound.numberOfChannels === 1) return left;
-
-  const right = sound.getChannelData(RIGHT);
-  return left.map((sample, i) => (sample + (right[i] ?? 0)) / 2);
-}

@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { logError } from '../../utils/logError';
+import type { Recorder } from './Audio';
 import { createExpoRecorder, type RecordingFiles } from './expoRecorder';
-import type { Recorder } from './Recorder';
 
 const nativeAudio: NativeAudioModule = AudioModule;
 

@@ -1,7 +1,7 @@
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
+import type { TakePlayer } from './Audio';
 import { setAudioMode } from './audioMode';
-import type { TakePlayer } from './TakePlayer';
 
 /** iOS has no event for the start of playback: it shows in the next status. */
 const STATUS_INTERVAL_MS = 50;

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 
-import type { LineWork, Successors } from '../../domain/lines/successors';
 import type { Mastery } from '../../domain/lines/mastery';
+import type { LineWork, Successors } from '../../domain/lines/successors';
 import type { Trim } from '../../domain/lines/trim';
 import type { Db } from './repository';
 import { lines, notes, takes } from './schema';
@@ -29,7 +29,7 @@ export async function updateLine(
   await db.update(lines).set(changes).where(eq(lines.id, id));
 }
 
-/** Hands takes and notes on to each line's successor, and sets the successors' mastery and trims. */
+/** Moves takes and notes to each line's successor, and sets the successors' mastery and trims. */
 export async function moveLineWork(
   db: Db,
   successors: Successors,
@@ -41,7 +41,7 @@ export async function moveLineWork(
     update ${takes} set line_id = move.value ->> 'id'
     from json_each(${moves}) as move where line_id = move.key`);
   await db.run(sql`
-    update ${notes} set line_id = move.value ->> 'id', quote = move.value ->> 'english'
+    update ${notes} set line_id = move.value ->> 'id'
     from json_each(${moves}) as move where line_id = move.key`);
   await db.run(sql`
     update ${lines} set mastery = carried.value

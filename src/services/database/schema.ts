@@ -15,10 +15,11 @@ import type { Interval } from '../../domain/laps/intervals';
 import type { LapSession } from '../../domain/laps/session';
 import type { Stage, SubtitleMode } from '../../domain/laps/stages';
 import type { Mastery } from '../../domain/lines/mastery';
+import type { SyncStatus } from '../../domain/lines/tracks';
 import type { Trim } from '../../domain/lines/trim';
 import type { Speech } from '../../domain/speech/speech';
 import type { SubtitleFormat } from '../../domain/subtitles/cue';
-import type { Timing } from '../../domain/subtitles/timing';
+import { AS_WRITTEN, type Timing } from '../../domain/subtitles/timing';
 
 const json = <T>() => text({ mode: 'json' }).$type<T>();
 const flag = () => integer({ mode: 'boolean' }).notNull();
@@ -57,7 +58,8 @@ export const subtitleFiles = sqliteTable('subtitle_files', {
   language: text().notNull(),
   format: text().$type<SubtitleFormat>().notNull(),
   timing: json<Timing>().notNull(),
-  isMatched: flag(),
+  syncStatus: text().$type<SyncStatus>().notNull().default('unchecked'),
+  manualTiming: json<Timing>().notNull().default(AS_WRITTEN),
 });
 
 export const cues = sqliteTable(

@@ -1,12 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Film } from '../../domain/films/film';
 import {
   cueId,
-  tracksOnlyIn,
+  NO_TRACKS,
   type SubtitleFile,
   type SubtitleTrack,
   type Tracks,
+  tracksOnlyIn,
 } from '../../domain/lines/tracks';
 import { required } from '../../utils/required';
 import type { Db } from './repository';
@@ -31,14 +32,27 @@ export async function insertTracks(
   }
 }
 
-export async function updateSubtitleFile(
-  db: Db,
-  { id, language, timing, isMatched }: SubtitleFile,
-): Promise<void> {
+export async function updateTracks(db: Db, tracks: Tracks): Promise<void> {
+  for (const track of tracksOnlyIn(tracks, NO_TRACKS)) {
+    const { language, timing, syncStatus, manualTiming } = track;
+    await db
+      .update(subtitleFiles)
+      .set({ language, timing, syncStatus, manualTiming })
+      .where(eq(subtitleFiles.id, track.id));
+  }
+}
+
+/** Has the files that were checked against the film's old video checked again. */
+export async function requestRefit(db: Db, filmId: string): Promise<void> {
+  const wasChecked = inArray(subtitleFiles.syncStatus, [
+    'fitted',
+    'inStep',
+    'unsure',
+  ]);
   await db
     .update(subtitleFiles)
-    .set({ language, timing, isMatched })
-    .where(eq(subtitleFiles.id, id));
+    .set({ syncStatus: 'pending' })
+    .where(and(eq(subtitleFiles.filmId, filmId), wasChecked));
 }
 
 /** Its cues, lines and takes go too. Its lines' notes become film notes. */

@@ -9,7 +9,7 @@ import { identifyTracks } from '../../domain/films/audioTracks';
 import { checkHeader, HEADER_BYTES } from '../../domain/films/checkVideo';
 import type { VideoFacts, VideoProblem } from '../../domain/films/video';
 import { logError } from '../../utils/logError';
-import type { OpenFile } from '../files/FileStore';
+import type { FileStore, OpenFile } from '../files/FileStore';
 import {
   type Box,
   hasBox,
@@ -37,6 +37,14 @@ const CODEC_NAMES: Partial<Record<MediaCodec, string>> = {
   'pcm-s24': '24-bit PCM',
   'pcm-s24be': '24-bit PCM',
 };
+
+export async function inspectStoredVideo(
+  files: FileStore,
+  path: string,
+): Promise<VideoFacts | VideoProblem> {
+  const file = await files.open(path);
+  return inspectVideo(file).finally(() => file.close());
+}
 
 /** Says what an MP4 or MOV file holds, or what is wrong with it. Leaves the file open. */
 export async function inspectVideo(

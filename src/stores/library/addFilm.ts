@@ -1,7 +1,7 @@
 import { type FilmVideo, newFilm } from '../../domain/films/film';
 import { newViewing } from '../../domain/laps/viewing';
-import { subtitleIdsOf } from '../../domain/lines/changeTracks';
-import type { Drafts, Match } from '../../domain/lines/drafts';
+import { changeTracks, subtitleIdsOf } from '../../domain/lines/changeTracks';
+import type { Drafts } from '../../domain/lines/drafts';
 import { NO_TRACKS, pathsOnlyIn } from '../../domain/lines/tracks';
 import { insertFilm, updateFilm } from '../../services/database/films';
 import { insertSession } from '../../services/database/laps';
@@ -18,17 +18,15 @@ interface FilmDraft {
   title: string;
   video: FilmVideo;
   subtitles: Drafts;
-  nativeMatch: Match;
 }
 
 export function addFilm(draft: FilmDraft): AsyncThunk<boolean> {
   return async (dispatch, _, { files, repository }) => {
-    const { id, title, video, subtitles, nativeMatch } = draft;
+    const { id, title, video, subtitles } = draft;
     const createdAt = new Date().toISOString();
     const film = newFilm({ id, title, createdAt, ...video });
     const session = createSession(film);
-    const { english = null, native = null } = tracksFromDrafts(subtitles, id);
-    const tracks = { english, native: native && { ...native, ...nativeMatch } };
+    const tracks = changeTracks(NO_TRACKS, tracksFromDrafts(subtitles, id));
 
     const isSaved = await dispatch(
       trySaving(async () => {

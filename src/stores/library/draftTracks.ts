@@ -1,7 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { UNMATCHED, type Drafts } from '../../domain/lines/drafts';
+import type { Drafts } from '../../domain/lines/drafts';
 import { SUBTITLE_SLOTS, type Tracks } from '../../domain/lines/tracks';
+import { AS_WRITTEN } from '../../domain/subtitles/timing';
 import type { FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
 
@@ -18,7 +19,13 @@ export function tracksFromDrafts(
     const id = nanoid();
     const path = filePath(filmId, 'subtitles', { id, name });
     const file = { id, filmId, name, path, language, format };
-    tracks[slot] = { ...file, ...UNMATCHED, cues };
+    tracks[slot] = {
+      ...file,
+      cues,
+      timing: AS_WRITTEN,
+      manualTiming: AS_WRITTEN,
+      syncStatus: 'pending',
+    };
   }
   return tracks;
 }

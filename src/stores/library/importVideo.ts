@@ -5,14 +5,17 @@ import {
   hasVideoExtension,
 } from '../../domain/films/checkVideo';
 import { type FilmVideo, isSameLength } from '../../domain/films/film';
-import type { VideoFacts, VideoProblem } from '../../domain/films/video';
+import type { VideoProblem } from '../../domain/films/video';
+import type { Db } from '../../services/database/repository';
 import { deleteSounds } from '../../services/database/sounds';
+import { requestRefit } from '../../services/database/subtitles';
 import type { ExternalFile, FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
-import { inspectVideo } from '../../services/media/inspectVideo';
+import { inspectStoredVideo } from '../../services/media/inspectVideo';
 import { logError } from '../../utils/logError';
 import { required } from '../../utils/required';
 import { deleteFiles } from '../files';
+import { loadContents } from '../openFilm/openFilm';
 import type { AsyncThunk, Dependencies } from '../store';
 import { changeFilm, restartFilm } from './changeFilm';
 import { selectEntry } from './selectors';
@@ -67,30 +70,32 @@ export function replaceVideo(
   filmId: string,
   video: FilmVideo,
 ): AsyncThunk<boolean> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { analyser }) => {
     const { film } = selectEntry(getState(), filmId);
-    const isSaved = await dispatch(
-      isSameLength(film, video)
-        ? changeFilm(filmId, { ...video, durationMs: film.durationMs }, db =>
-            deleteSounds(db, filmId),
-          )
-        : restartFilm(filmId, video, db => deleteSounds(db, filmId)),
-    );
+    const isSameCut = isSameLength(film, video);
 
-    if (isSaved) {
-      dispatch(videoChecked({ filmId, isMissing: false }));
-      await dispatch(deleteFiles([film.videoPath]));
+    async function forgetOldSound(db: Db): Promise<void> {
+      await deleteSounds(db, filmId);
+      await requestRefit(db, filmId);
     }
-    return isSaved;
-  };
-}
 
-export async function inspectStoredVideo(
-  files: FileStore,
-  path: string,
-): Promise<VideoFacts | VideoProblem> {
-  const file = await files.open(path);
-  return inspectVideo(file).finally(() => file.close());
+    const isSaved = await dispatch(
+      isSameCut
+        ? changeFilm(
+            filmId,
+            { ...video, durationMs: film.durationMs },
+            forgetOldSound,
+          )
+        : restartFilm(filmId, video, forgetOldSound),
+    );
+    if (!isSaved) return false;
+
+    dispatch(videoChecked({ filmId, isMissing: false }));
+    void analyser.closeFilm();
+    await dispatch(deleteFiles([film.videoPath]));
+    if (getState().openFilm.filmId === filmId) await dispatch(loadContents());
+    return true;
+  };
 }
 
 async function checkBeforeCopy(

@@ -1,7 +1,7 @@
 import type { PickedSubtitles } from '../../domain/lines/drafts';
 import { warmUpDecoding } from '../../domain/subtitles/decodeText';
-import { MAX_SUBTITLE_BYTES } from '../../domain/subtitles/limits';
 import {
+  MAX_SUBTITLE_BYTES,
   readSubtitles,
   type SubtitleProblem,
 } from '../../domain/subtitles/readSubtitles';

@@ -24,13 +24,15 @@ export function readDeleteCounts(filmId: string): AsyncThunk<DeleteCounts> {
 
 // The rows go first: a kill in between then leaves only files, which launch deletes.
 export function removeFilm(filmId: string): AsyncThunk<boolean> {
-  return async (dispatch, _, { repository }) => {
+  return async (dispatch, _, { analyser, repository }) => {
     const isDeleted = await dispatch(tryWriting(db => deleteFilm(db, filmId)));
     if (isDeleted) {
       dispatch(filmDeleted(filmId));
       repository
         .purge()
         .catch(error => logError('Purging deleted rows', error));
+      // An open file would keep its space.
+      void analyser.closeFilm();
       void dispatch(deleteFiles([filmFolder(filmId)]));
     }
     return isDeleted;

@@ -7,7 +7,7 @@ import type { Db } from '../../services/database/repository';
 import {
   deleteSubtitleFile,
   insertTracks,
-  updateSubtitleFile,
+  updateTracks,
 } from '../../services/database/subtitles';
 import { deleteFiles } from '../files';
 import { changeFilm, restartFilm } from '../library/changeFilm';
@@ -65,7 +65,7 @@ async function swapTracks(
   const { before, after, successors } = plan;
   await insertTracks(db, plan);
   await moveLineWork(db, successors, work);
-  if (after.native) await updateSubtitleFile(db, after.native);
+  await updateTracks(db, after);
   for (const { id } of tracksOnlyIn(before, after)) {
     await deleteSubtitleFile(db, id);
   }

@@ -57,7 +57,7 @@ export function planSubtitles(
       after,
       successors,
       resetsStage: missingForStage(film.currentStage, available) !== undefined,
-      seemsAnotherFilm: seemsAnotherFilm(successors),
+      seemsAnotherFilm: seemsAnotherFilm(before, after, successors),
       droppedMasteryCount: Object.entries(masteries).filter(
         ([lineId, mastery]) => mastery !== 'new' && isDropped(lineId),
       ).length,
@@ -72,6 +72,7 @@ export function planSubtitles(
 export function needsConfirmation(plan: SubtitlePlan): boolean {
   return (
     plan.seemsAnotherFilm ||
+    plan.detachedNoteCount > 0 ||
     plan.droppedMasteryCount > 0 ||
     plan.droppedTakePaths.length > 0
   );

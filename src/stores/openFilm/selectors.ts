@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
 import type { Film } from '../../domain/films/film';
-import type { Stage, AvailableSubtitles } from '../../domain/laps/stages';
+import type { PhoneSystem } from '../../domain/films/video';
+import type { AvailableSubtitles, Stage } from '../../domain/laps/stages';
 import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
 import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
 import { applyTrim, NO_TRIM, type Trim } from '../../domain/lines/trim';
 import type { Span } from '../../domain/span';
+import type { AudioSource } from '../../services/media/analyser';
 import { required } from '../../utils/required';
 import { selectEntry } from '../library/selectors';
 import type { LibraryEntry } from '../library/slice';
@@ -33,6 +36,31 @@ export const selectLaps = (state: RootState): Stage[] =>
 export const selectDurationMs = (state: RootState): number =>
   selectFilm(state).durationMs;
 
+export type NoAudioReason = 'videoMissing' | 'noSound' | 'undecodable';
+
+/** The audio track that the learner hears, for analysis, or why it cannot be read. */
+export function selectAudioSource(
+  state: RootState,
+  system: PhoneSystem,
+):
+  | ({ status: 'ready' } & AudioSource)
+  | { status: 'unavailable'; reason: NoAudioReason } {
+  const { film, isVideoMissing } = selectOpenEntry(state);
+  const track = heardTrack(film.soundTracks, film.audioTrackId, system);
+  if (isVideoMissing) return { status: 'unavailable', reason: 'videoMissing' };
+  if (!track) return { status: 'unavailable', reason: 'noSound' };
+  if (!hasWaveforms(track))
+    return { status: 'unavailable', reason: 'undecodable' };
+
+  const { videoPath, durationMs } = film;
+  return {
+    status: 'ready',
+    videoPath,
+    durationMs,
+    trackIndex: film.soundTracks.indexOf(track),
+  };
+}
+
 export const selectAvailableSubtitles = createSelector(
   (state: RootState) => selectFilm(state).englishSubtitleId !== null,
   (state: RootState) => selectFilm(state).nativeSubtitleId !== null,
@@ -45,8 +73,8 @@ export const selectMasteries = (state: RootState): Masteries =>
   state.openFilm.masteries;
 
 export const selectCues = createSelector(selectTracks, tracks => ({
-  english: cuesInFilmTime(tracks, 'english'),
-  native: cuesInFilmTime(tracks, 'native'),
+  english: cuesInFilmTime(tracks.english),
+  native: cuesInFilmTime(tracks.native),
 }));
 
 export const selectLines = createSelector(
@@ -55,7 +83,7 @@ export const selectLines = createSelector(
   buildLines,
 );
 
-export const selectSentences = createSelector(selectLines, lines =>
+export const selectEnglishLines = createSelector(selectLines, lines =>
   lines.filter(hasEnglish),
 );
 
@@ -65,7 +93,7 @@ export const selectLinesById = createSelector(
 );
 
 export const selectMasteryCounts = createSelector(
-  selectSentences,
+  selectEnglishLines,
   selectMasteries,
   countByMastery,
 );

@@ -2,12 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Mastery } from '../../domain/lines/mastery';
 import type { LineWork } from '../../domain/lines/successors';
-import {
-  NO_TRACKS,
-  type SubtitleSlot,
-  type SubtitleTrack,
-  type Tracks,
-} from '../../domain/lines/tracks';
+import { NO_TRACKS, type Tracks } from '../../domain/lines/tracks';
 import type { Trim } from '../../domain/lines/trim';
 import type { Note } from '../../domain/note';
 import { filmDeleted } from '../library/slice';
@@ -21,11 +16,14 @@ interface FilmContents extends LineWork {
 interface OpenFilm extends FilmContents {
   filmId: string | null;
   status: 'loading' | 'ready' | 'failed';
+  /** For each subtitle file that is being fitted to the sound, by id: from 0 to 1. */
+  fitProgress: Record<string, number>;
 }
 
 const CLOSED: OpenFilm = {
   filmId: null,
   status: 'loading',
+  fitProgress: {},
   tracks: NO_TRACKS,
   masteries: {},
   trims: {},
@@ -40,19 +38,25 @@ export const openFilmSlice = createSlice({
       ...CLOSED,
       filmId,
     }),
-    contentsLoaded: ({ filmId }, { payload }: PayloadAction<FilmContents>) => ({
+    contentsLoaded: (open, { payload }: PayloadAction<FilmContents>) => ({
+      ...open,
       ...payload,
-      filmId,
       status: 'ready' as const,
     }),
     contentsFailed(open) {
       open.status = 'failed';
     },
-    trackChanged(
+    tracksAdjusted(open, { payload: tracks }: PayloadAction<Tracks>) {
+      open.tracks = tracks;
+    },
+    fitProgressed(
       open,
-      { payload }: PayloadAction<{ slot: SubtitleSlot; track: SubtitleTrack }>,
+      { payload }: PayloadAction<{ id: string; share: number }>,
     ) {
-      open.tracks[payload.slot] = payload.track;
+      open.fitProgress[payload.id] = payload.share;
+    },
+    fitEnded(open, { payload: id }: PayloadAction<string>) {
+      delete open.fitProgress[id];
     },
     masteryChanged(
       open,
@@ -83,7 +87,9 @@ export const {
   filmOpened,
   contentsLoaded,
   contentsFailed,
-  trackChanged,
+  tracksAdjusted,
+  fitProgressed,
+  fitEnded,
   masteryChanged,
   trimChanged,
   noteSaved,

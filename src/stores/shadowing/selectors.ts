@@ -3,7 +3,7 @@ import type { PhoneSystem } from '../../domain/films/video';
 import { lengthOf, type Span } from '../../domain/span';
 import type { Speech } from '../../domain/speech/speech';
 import { MAX_TAKE_MS, type Take } from '../../domain/takes/take';
-import type { FilmClip } from '../../services/practice/analyser';
+import type { FilmClip } from '../../services/media/analyser';
 import { selectOpenEntry } from '../openFilm/selectors';
 import type { RootState } from '../store';
 
@@ -27,7 +27,13 @@ export function selectClip(
   if (!heard) return 'noSound';
   const trackIndex = film.soundTracks.indexOf(heard);
   if (!hasWaveforms(heard)) return 'undecodable';
-  return { videoPath: film.videoPath, trackIndex, startMs, endMs };
+  return {
+    videoPath: film.videoPath,
+    durationMs: film.durationMs,
+    trackIndex,
+    startMs,
+    endMs,
+  };
 }
 
 export function selectSound(

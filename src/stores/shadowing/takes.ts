@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { masteryOf } from '../../domain/lines/mastery';
 import type { Take } from '../../domain/takes/take';
-import type { RecordedSound } from '../../services/audio/Recorder';
+import type { RecordedSound } from '../../services/audio/Audio';
 import {
   deleteTake,
   insertTake,

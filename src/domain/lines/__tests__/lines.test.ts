@@ -1,4 +1,4 @@
-import { buildLines } from '../lines';
+import { buildLines, hasEnglish } from '../lines';
 import { trackOf } from './trackOf';
 
 const FILM_MS = 60_000;
@@ -58,10 +58,35 @@ it('leaves out a line that starts after the film', () => {
   expect(linesOf(trackOf('en', [[61, 63, 'Too late.']]))).toEqual([]);
 });
 
-it('carries the native track along with the English timing', () => {
+it('gives each speaker a row', () => {
+  const [line] = linesOf(trackOf('en', [[1, 3, '- Coming?\n- In a\nminute.']]));
+
+  expect(line.english).toBe('- Coming?\n- In a minute.');
+});
+
+it('keeps a film-long credit out of every translation', () => {
+  const lines = linesOf(
+    trackOf('en', [
+      [10, 12, 'Now.'],
+      [20, 22, 'Go.'],
+    ]),
+    trackOf('es', [
+      [0, 600, 'Traducido por el equipo'],
+      [10, 12, 'Ahora.'],
+      [20, 22, 'Vete.'],
+    ]),
+  );
+
+  expect(lines.filter(hasEnglish).map(line => line.native)).toEqual([
+    'Ahora.',
+    'Vete.',
+  ]);
+});
+
+it('moves each track by its own timing', () => {
   const lines = linesOf(
     trackOf('en', [[10, 12, 'Now.']], { rate: 1.5, offsetMs: 2000 }),
-    trackOf('es', [[17, 19, 'Ahora.']], { rate: 1, offsetMs: -7000 }),
+    trackOf('es', [[24, 27, 'Ahora.']], { rate: 1, offsetMs: -7000 }),
   );
 
   expect(lines).toMatchObject([

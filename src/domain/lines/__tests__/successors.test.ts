@@ -11,7 +11,7 @@ function successorsOf(oldCues, newCues) {
   );
 }
 
-it('gives two lines that became one the further mastery', () => {
+it('gives two lines that became one the lower mastery', () => {
   const successors = successorsOf(
     [
       [1, 2, 'Wait'],
@@ -22,8 +22,25 @@ it('gives two lines that became one the further mastery', () => {
   const masteries = { 'old:0': 'almost', 'old:1': 'practising' } as const;
 
   expect(carryLineWork({ masteries, trims: {} }, successors).masteries).toEqual(
-    { 'new:0': 'almost' },
+    { 'new:0': 'practising' },
   );
+});
+
+it('gives both halves of a split line its mastery', () => {
+  const successors = successorsOf(
+    [[1, 3, 'Wait for me.']],
+    [
+      [1, 2, 'Wait'],
+      [2, 3, 'for me.'],
+    ],
+  );
+
+  const { masteries } = carryLineWork(
+    { masteries: { 'old:0': 'mastered' }, trims: {} },
+    successors,
+  );
+
+  expect(masteries).toEqual({ 'new:0': 'mastered', 'new:1': 'mastered' });
 });
 
 it('does not pass a trim to a line with other edges', () => {

@@ -10,7 +10,7 @@ export function trackOf(
   return {
     id,
     timing,
-    isMatched: false,
+    syncStatus: 'pending',
     cues: cues.map(([start, end, text]) => ({
       startMs: start * 1000,
       endMs: end * 1000,

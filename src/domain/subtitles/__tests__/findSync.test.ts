@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { findSync } from '../findSync';
-import { AS_WRITTEN, FRAME_RATE_CHANGES, retime } from '../timing';
+import { AS_WRITTEN, RATES, retime } from '../timing';
 import { cue, film, timedBySomeoneElse } from './fixtures';
 
 const anySeed = fc.integer({ min: 1, max: 1_000_000 });
@@ -15,7 +15,7 @@ describe('findSync', () => {
 
   it('undoes a shift of 0.4 to 60 s at any frame rate, to within 100 ms', () => {
     const anyTiming = fc.record({
-      rate: fc.constantFrom(1, ...FRAME_RATE_CHANGES.map(({ rate }) => rate)),
+      rate: fc.constantFrom(...RATES),
       offsetMs: fc
         .integer({ min: -60_000, max: 60_000 })
         .filter(ms => Math.abs(ms) >= 400),

@@ -5,8 +5,7 @@ import { sum } from '../../../utils/statistics';
 import { lengthOf, type Span } from '../../span';
 import type { Cue } from '../cue';
 import { fitToSound } from '../fitToSound';
-import { AS_WRITTEN, retime } from '../timing';
-import { RATES } from '../timingSearch';
+import { AS_WRITTEN, RATES, retime } from '../timing';
 import { cue, film } from './fixtures';
 
 const SHORT = film(60);

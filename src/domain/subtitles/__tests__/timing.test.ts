@@ -1,4 +1,4 @@
-import { AS_WRITTEN, FRAME_RATE_CHANGES, retime } from '../timing';
+import { AS_WRITTEN, correctDrift, retime } from '../timing';
 import { cue } from './fixtures';
 
 describe('retime', () => {
@@ -24,10 +24,26 @@ describe('retime', () => {
   });
 });
 
-it('shortens a 24 fps file by 4% for a film at 25 fps', () => {
-  expect(FRAME_RATE_CHANGES).toContainEqual({
-    fromFps: 24,
-    toFps: 25,
-    rate: 0.96,
+describe('correctDrift', () => {
+  it.each([
+    ['early', 25 / 23.976],
+    ['late', 23.976 / 25],
+  ] as const)(
+    'first takes a file that drifts %s between 23.976 and 25 fps',
+    (drift, rate) => {
+      expect(correctDrift(AS_WRITTEN, drift, 0)).toEqual({ rate, offsetMs: 0 });
+    },
+  );
+
+  it('then goes to the next rate', () => {
+    expect(
+      correctDrift({ rate: 25 / 23.976, offsetMs: 0 }, 'late', 0).rate,
+    ).toBe(25 / 24);
+  });
+
+  it('leaves the line that is in step where it is', () => {
+    const timing = correctDrift({ rate: 1, offsetMs: 7000 }, 'early', 607_000);
+
+    expect(retime([cue(600_000, 601_000)], timing)[0].startMs).toBe(607_000);
   });
 });

@@ -21,3 +21,18 @@ export interface Recorder {
   /** Always frees the microphone, and never rejects. Null means that nothing usable was recorded, and no file is left. */
   stop(): Promise<RecordedSound | null>;
 }
+
+export interface TakePlayer {
+  /**
+   * Plays a take from its start. Resolves when it has ended, been stopped or
+   * been interrupted, and rejects if it cannot be played.
+   */
+  play(uri: string, onStart: () => void): Promise<void>;
+  stop(): void;
+}
+
+/** Decodes a short sound file into its channels. */
+export type DecodeAudio = (
+  bytes: Uint8Array,
+  sampleRate: number,
+) => Promise<Float32Array[]>;

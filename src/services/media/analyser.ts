@@ -4,15 +4,20 @@ import {
   ANALYSIS_RATE,
 } from '../../domain/speech/analyseSpeech';
 import type { Speech } from '../../domain/speech/speech';
+import { toMono } from '../../domain/subtitles/speechActivity';
 import { createQueue } from '../../utils/async';
 import { createYielder } from '../../utils/createYielder';
-import { type FilmSound, openFilmSound } from '../media/filmSound';
 import type { Services } from '../Services';
+import { type FilmSound, openFilmSound } from './filmSound';
 
-export interface FilmClip extends Span {
+/** One audio track of a film. */
+export interface AudioSource {
   videoPath: string;
   trackIndex: number;
+  durationMs: number;
 }
+
+export type FilmClip = AudioSource & Span;
 
 /** Decodes and analyses sound a little at a time, so that loops keep their timing. */
 export interface Analyser {
@@ -20,6 +25,7 @@ export interface Analyser {
   prepare(clip: FilmClip): Promise<void>;
   /** Null if, by its turn, the clip is no longer wanted. */
   ofClip(clip: FilmClip, isWanted: () => boolean): Promise<Speech | null>;
+  readSound(source: AudioSource, span: Span): Promise<Float32Array[]>;
   ofTake(path: string): Promise<Speech>;
   /** Lets go of the film, whose index takes tens of megabytes. */
   closeFilm(): Promise<void>;
@@ -37,7 +43,7 @@ export function createAnalyser({
     film = null;
   }
 
-  async function soundOf({ videoPath }: FilmClip): Promise<FilmSound> {
+  async function soundOf({ videoPath }: AudioSource): Promise<FilmSound> {
     if (film?.videoPath !== videoPath) {
       closeFilm();
       film = { videoPath, sound: openFilmSound(await files.open(videoPath)) };
@@ -45,23 +51,36 @@ export function createAnalyser({
     return film.sound;
   }
 
-  async function samplesOf(clip: FilmClip): Promise<Float32Array> {
-    const cut = await (await soundOf(clip)).cut(clip.trackIndex, clip);
-    const samples = new Float32Array(sampleCount(lengthOf(clip)));
-    if (!cut) return samples;
+  /** Silent wherever the track has no sound. */
+  async function readSound(
+    source: AudioSource,
+    span: Span,
+  ): Promise<Float32Array[]> {
+    const length = sampleCount(lengthOf(span));
+    const cut = await (await soundOf(source)).cut(source.trackIndex, span);
+    if (!cut) return [new Float32Array(length)];
 
-    const decoded = await decodeAudio(cut.bytes, ANALYSIS_RATE);
-    const offset = sampleCount(clip.startMs - cut.startMs);
-    return samples.map((_, at) => decoded[at + offset] ?? 0);
+    const offset = sampleCount(span.startMs - cut.startMs);
+    return (await decodeAudio(cut.bytes, ANALYSIS_RATE)).map(decoded => {
+      const channel = new Float32Array(length);
+      channel.set(
+        decoded.subarray(Math.max(0, offset), offset + length),
+        Math.max(0, -offset),
+      );
+      return channel;
+    });
   }
 
   return {
     prepare: clip =>
       enqueue(async () => (await soundOf(clip)).prepare(clip.trackIndex)),
     ofClip: (clip, isWanted) =>
-      enqueue(async () => (isWanted() ? analyse(await samplesOf(clip)) : null)),
+      enqueue(async () =>
+        isWanted() ? analyse(toMono(await readSound(clip, clip))) : null,
+      ),
+    readSound: (source, span) => enqueue(() => readSound(source, span)),
     ofTake: async path =>
-      analyse(await decodeAudio(await files.read(path), ANALYSIS_RATE)),
+      analyse(toMono(await decodeAudio(await files.read(path), ANALYSIS_RATE))),
     closeFilm: () => enqueue(async () => closeFilm()),
   };
 }
