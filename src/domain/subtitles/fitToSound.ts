@@ -1,6 +1,6 @@
 import { createYielder } from '../../utils/createYielder';
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
-import { deviation } from '../../utils/statistics';
+import { mean } from '../../utils/statistics';
 import { lengthOf, type Span } from '../span';
 import type { Cue } from './cue';
 import {
@@ -39,7 +39,7 @@ const MS_PER_LETTER = 75;
 const SYLLABIC_LETTERS = /[\u3041-\u9fff\uac00-\ud7a3]/g;
 
 /** The peak must stand this many standard deviations above chance. */
-const MIN_Z_SCORE = 6.2;
+const MIN_Z_SCORE = 6.5;
 /** It must also stand this many times further above chance than the runner-up. */
 const MIN_LEAD_RATIO = 1.8;
 const NEARBY_STEPS = 15_000 / OFFSET_STEP_MS;
@@ -54,7 +54,8 @@ const CUE_LEAD_MS = 100;
 
 /**
  * The timing that puts `cues`, which are in time order, on the film's speech,
- * or null when it is not sure. `onProgress` is told the share of the most that it may read.
+ * or null when it is not sure. `onProgress` gets the share of the planned
+ * excerpts that are read, which stays under 1 if it is sure early.
  */
 export async function fitToSound(
   cues: Cue[],
@@ -190,8 +191,16 @@ function isClear({ score, runnerUpScore, before, after }: Peak): boolean {
     ...before.slice(-NEARBY_STEPS),
     ...after.slice(0, NEARBY_STEPS),
   ];
-  const spread = Math.max(deviation(nearby), deviation([...before, ...after]));
+  const spread = Math.max(
+    rootMeanSquare(nearby),
+    rootMeanSquare([...before, ...after]),
+  );
   return score > MIN_Z_SCORE * spread && score > MIN_LEAD_RATIO * runnerUpScore;
+}
+
+/** Speech activity averages zero, so this is the deviation of scores that chance gives. */
+function rootMeanSquare(scores: number[]): number {
+  return Math.sqrt(mean(scores.map(score => score * score)));
 }
 
 /** How many utterances the timing puts in the excerpts. */
