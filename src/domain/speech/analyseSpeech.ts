@@ -2,7 +2,7 @@ import { quantile } from '../../utils/statistics';
 import { splitIntoBands } from './bands';
 import { loudnessOf } from './loudness';
 import { trackPitch } from './pitch';
-import { within } from './runs';
+import { sliceRange } from './frameRange';
 import { FRAME_MS, type Speech } from './speech';
 import { findVoice } from './voice';
 
@@ -25,18 +25,22 @@ export function analyseSpeech(samples: Float32Array): Speech {
 export function* analyseSpeechInSteps(
   samples: Float32Array,
 ): Generator<void, Speech> {
-  const { wholeDb, speechDb, trebleDb, bass } = yield* splitIntoBands(samples);
+  const { wholeDb, speechDb, trebleDb, pitchBand } =
+    yield* splitIntoBands(samples);
   const loudness = loudnessOf(wholeDb);
   yield;
-  const pitchHz = yield* trackPitch(bass, loudness);
+  const pitchHz = yield* trackPitch(pitchBand, loudness);
   yield;
   const voice = findVoice(loudnessOf(speechDb), pitchHz);
   yield;
   const fullDb = voice
-    ? Math.max(...within(voice, wholeDb))
+    ? Math.max(...sliceRange(voice, wholeDb))
     : Math.max(loudness.peakDb, USUAL_VOICE_DB);
   const fullTrebleDb = Math.round(
-    quantile(voice ? within(voice, trebleDb) : trebleDb, TREBLE_PEAK_QUANTILE),
+    quantile(
+      voice ? sliceRange(voice, trebleDb) : trebleDb,
+      TREBLE_PEAK_QUANTILE,
+    ),
   );
   yield;
 

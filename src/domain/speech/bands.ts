@@ -3,14 +3,14 @@ import { ANALYSIS_RATE, FRAME_MS } from './speech';
 
 export const SILENCE_DB = -90;
 /** Pitch costs half as much to find at this rate, and is about as accurate. */
-export const BASS_RATE = 4000;
+export const PITCH_RATE = 4000;
 
 const FRAME_SAMPLES = (ANALYSIS_RATE * FRAME_MS) / 1000;
-const BASS_STRIDE = ANALYSIS_RATE / BASS_RATE;
+const DECIMATION = ANALYSIS_RATE / PITCH_RATE;
 const RUMBLE_HZ = 100;
 /** Drums and bass notes lie mostly below this, and syllables mostly above. */
 const SPEECH_HZ = 200;
-const BASS_HZ = 500;
+const PITCH_BAND_HZ = 500;
 const TREBLE_HZ = 1800;
 
 interface Bands {
@@ -19,18 +19,18 @@ interface Bands {
   speechDb: number[];
   trebleDb: number[];
   /** The part of the sound that carries the pitch, as samples at BASS_RATE. */
-  bass: Float32Array;
+  pitchBand: Float32Array;
 }
 
 export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
   const cutRumble = createFilter('highPass', RUMBLE_HZ);
   const keepSpeech = createFilter('highPass', SPEECH_HZ);
-  const keepBass = createFilter('lowPass', BASS_HZ);
+  const keepPitchBand = createFilter('lowPass', PITCH_BAND_HZ);
   const keepTreble = createFilter('highPass', TREBLE_HZ);
   const wholeDb: number[] = [];
   const speechDb: number[] = [];
   const trebleDb: number[] = [];
-  const bass = new Float32Array(Math.ceil(samples.length / BASS_STRIDE));
+  const pitchBand = new Float32Array(Math.ceil(samples.length / DECIMATION));
 
   for (let centre = 0; centre < samples.length; centre += FRAME_SAMPLES) {
     const start = Math.max(0, centre - FRAME_SAMPLES / 2);
@@ -40,13 +40,13 @@ export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
     wholeDb.push(decibelsOf(frame));
     speechDb.push(decibelsOf(keepSpeech(frame)));
     trebleDb.push(decibelsOf(keepTreble(frame)));
-    bass.set(
-      keepBass(frame).filter((_, i) => i % BASS_STRIDE === 0),
-      start / BASS_STRIDE,
+    pitchBand.set(
+      keepPitchBand(frame).filter((_, i) => i % DECIMATION === 0),
+      start / DECIMATION,
     );
     yield;
   }
-  return { wholeDb, speechDb, trebleDb, bass };
+  return { wholeDb, speechDb, trebleDb, pitchBand };
 }
 
 function decibelsOf(frame: Float32Array): number {

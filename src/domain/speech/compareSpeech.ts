@@ -1,27 +1,27 @@
 import { align } from './align';
-import { deliveryOf } from './delivery';
-import { type Depth, depthDbOf } from './loudness';
+import { utteranceOf } from './utterance';
+import { type DynamicRange, dynamicRangeDb } from './loudness';
 import {
   type Hint,
-  type Reading,
-  readMelody,
-  readPace,
-  readRhythm,
-  type Step,
-} from './readings';
+  type MeterResult,
+  scoreMelody,
+  scorePace,
+  scoreRhythm,
+  type Score,
+} from './meters';
 import type { Speech } from './speech';
 
-export type { Hint, Step };
+export type { Hint, Score };
 
 /** A meter is null where music, a whisper, silence or noise hides the answer. */
 export interface Comparison {
-  pace: Step | null;
-  rhythm: Step | null;
-  melody: Step | null;
+  pace: Score | null;
+  rhythm: Score | null;
+  melody: Score | null;
   hint: Hint;
 }
 
-const COMPARED_DEPTH: Depth = { share: 0.8, minDb: 10, maxDb: 30 };
+const COMPARED_RANGE: DynamicRange = { share: 0.8, minDb: 10, maxDb: 30 };
 /** With less, music or noise passes for syllables. */
 const CLEAR_HEADROOM_DB = 18;
 /** With less, its notes pass for the voice's. */
@@ -33,14 +33,14 @@ export function compareSpeech(original: Speech, take: Speech): Comparison {
 
   // Both are heard only as far down as the noisier one allows.
   const headroomDb = Math.min(original.headroomDb, take.headroomDb);
-  const depthDb = depthDbOf(COMPARED_DEPTH, headroomDb);
-  const actor = deliveryOf(original, original.voice, depthDb);
-  const learner = deliveryOf(take, take.voice, depthDb);
-  const pairs = align(actor.moments, learner.moments);
+  const rangeDb = dynamicRangeDb(COMPARED_RANGE, headroomDb);
+  const actor = utteranceOf(original, original.voice, rangeDb);
+  const learner = utteranceOf(take, take.voice, rangeDb);
+  const pairs = align(actor.frames, learner.frames);
 
-  const pace = readPace(actor, learner);
-  const rhythm = readRhythm(actor, learner, pairs);
-  const melody = readMelody(actor, learner, pairs);
+  const pace = scorePace(actor, learner);
+  const rhythm = scoreRhythm(actor, learner, pairs);
+  const melody = scoreMelody(actor, learner, pairs);
   if (headroomDb >= CLEAR_HEADROOM_DB)
     return measured([pace, rhythm, melody], 'close');
 
@@ -50,11 +50,11 @@ export function compareSpeech(original: Speech, take: Speech): Comparison {
     take.headroomDb < original.headroomDb
       ? 'noVoiceInTake'
       : 'noVoiceInOriginal';
-  if (rhythm.step < 3) return unmeasured(unclear);
-  const isPaceSure = pace.step !== 2;
+  if (rhythm.score < 3) return unmeasured(unclear);
+  const isPaceSure = pace.score !== 2;
   const isMelodySure =
-    melody?.step === 3 ||
-    (melody?.step === 1 && headroomDb >= TUNEFUL_HEADROOM_DB);
+    melody?.score === 3 ||
+    (melody?.score === 1 && headroomDb >= TUNEFUL_HEADROOM_DB);
   return measured(
     [isPaceSure ? pace : null, rhythm, isMelodySure ? melody : null],
     isPaceSure && isMelodySure ? 'close' : unclear,
@@ -63,16 +63,20 @@ export function compareSpeech(original: Speech, take: Speech): Comparison {
 
 /** The hint comes from the lowest meter, or is `otherwise` when none is below 3. */
 function measured(
-  readings: [pace: Reading | null, rhythm: Reading, melody: Reading | null],
+  results: [
+    pace: MeterResult | null,
+    rhythm: MeterResult,
+    melody: MeterResult | null,
+  ],
   otherwise: Hint,
 ): Comparison {
-  const [pace, rhythm, melody] = readings;
-  const firstAt = (step: Step) =>
-    readings.find(reading => reading?.step === step);
+  const [pace, rhythm, melody] = results;
+  const firstAt = (score: Score) =>
+    results.find(result => result?.score === score);
   return {
-    pace: pace?.step ?? null,
-    rhythm: rhythm.step,
-    melody: melody?.step ?? null,
+    pace: pace?.score ?? null,
+    rhythm: rhythm.score,
+    melody: melody?.score ?? null,
     hint: (firstAt(1) ?? firstAt(2))?.hint ?? otherwise,
   };
 }

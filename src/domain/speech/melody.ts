@@ -7,7 +7,7 @@ export function semitonesBetween(fromHz: number, toHz: number): number {
   return SEMITONES_PER_OCTAVE * Math.log2(toHz / fromHz);
 }
 
-/** Each frame in semitones around the speaker's own middle, or null where unvoiced. */
+/** Each frame in semitones around the speaker's median pitch, or null where unvoiced. */
 export function melodyOf({
   pitchHz,
   voice,
@@ -17,6 +17,6 @@ export function melodyOf({
   const spokenHz = pitchHz.map((hz, i) =>
     voice && i * frameMs >= voice.startMs && i * frameMs < voice.endMs ? hz : 0,
   );
-  const middleHz = median(spokenHz.filter(hz => hz > 0));
-  return spokenHz.map(hz => (hz > 0 ? semitonesBetween(middleHz, hz) : null));
+  const medianHz = median(spokenHz.filter(hz => hz > 0));
+  return spokenHz.map(hz => (hz > 0 ? semitonesBetween(medianHz, hz) : null));
 }

@@ -1,14 +1,14 @@
 import { correlation, mean, sum } from '../../utils/statistics';
-import type { Pair } from './align';
-import type { Delivery } from './delivery';
+import type { FramePair } from './align';
+import type { Utterance } from './utterance';
 
 /** About a syllable. */
 const BEAT_PAIRS = 10;
 const MIN_HESITATION_MS = 300;
 const MIN_HESITATION_SHARE = 0.15;
 
-/** 1 when the same beats come at the same places, whatever the pace. Other words get about 0.45. */
-export function rhythmLikeness(pairs: Pair[]): number {
+/** 1 when the same beats come at the same places, at any speed. Other words get about 0.45. */
+export function rhythmSimilarity(pairs: FramePair[]): number {
   const likenessIn = (band: 'loudnessDb' | 'trebleDb') =>
     correlation(
       pairs.map(pair => pair.original[band]),
@@ -20,8 +20,8 @@ export function rhythmLikeness(pairs: Pair[]): number {
   );
 }
 
-/** Whether the take pauses for clearly longer than the original would at the take's pace. */
-export function hesitates(original: Delivery, take: Delivery): boolean {
+/** Whether the take pauses for clearly longer than the original would at the take's speed. */
+export function hesitates(original: Utterance, take: Utterance): boolean {
   const expectedMs = (original.totalMs * take.spokenMs) / original.spokenMs;
   return (
     take.totalMs - expectedMs >=
@@ -30,7 +30,7 @@ export function hesitates(original: Delivery, take: Delivery): boolean {
 }
 
 /** The share of the take's time that would have to move to other beats. */
-function mistimedShare(pairs: Pair[]): number {
+function mistimedShare(pairs: FramePair[]): number {
   const original = beatShares(pairs.map(pair => pair.original.atMs));
   const take = beatShares(pairs.map(pair => pair.take.atMs));
   return sum(take.map((share, i) => Math.max(0, share - (original[i] ?? 0))));
