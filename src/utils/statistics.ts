@@ -31,6 +31,18 @@ export function standardised(values: number[]): number[] {
   return values.map(value => (value - centre) / spread);
 }
 
+/** Pearson's coefficient, or 0 if either list is constant. */
 export function correlation(a: number[], b: number[]): number {
-  return covariance(standardised(a), standardised(b));
+  const [meanA, meanB] = [mean(a), mean(b)];
+  let products = 0;
+  let squaresA = 0;
+  let squaresB = 0;
+  a.forEach((value, i) => {
+    const offsetA = value - meanA;
+    const offsetB = (b[i] ?? 0) - meanB;
+    products += offsetA * offsetB;
+    squaresA += offsetA * offsetA;
+    squaresB += offsetB * offsetB;
+  });
+  return products / (Math.sqrt(squaresA * squaresB) || 1);
 }
