@@ -20,7 +20,7 @@ interface Features {
   treble: number;
 }
 
-/** The cheapest way to reach a pair from the start of both lines. */
+/** The cheapest way to reach a pair from the start of both utterances. */
 interface WarpPath extends FramePair {
   cost: number;
   before: WarpPath | undefined;
@@ -42,7 +42,8 @@ export function align(original: Frame[], take: Frame[]): FramePair[] {
     takeFeatures.slice(from, i + reach + 1).forEach((ofTake, offset) => {
       const j = from + offset;
       const diagonal = lastRow[j - 1];
-      const stretched = cheaperOf(lastRow[j], row[j - 1]);
+      const [above, left] = [lastRow[j], row[j - 1]];
+      const stretched = costOf(above) < costOf(left) ? above : left;
       const stretchedCost = costOf(stretched) + STRETCH_COST;
       const isStretched = stretchedCost < costOf(diagonal);
       const costSoFar = isStretched ? stretchedCost : (diagonal?.cost ?? 0);
@@ -55,7 +56,10 @@ export function align(original: Frame[], take: Frame[]): FramePair[] {
     });
     lastRow = row;
   });
-  return pairsAlong(lastRow.at(-1));
+
+  const pairs: FramePair[] = [];
+  for (let path = lastRow.at(-1); path; path = path.before) pairs.push(path);
+  return pairs.reverse();
 }
 
 /** Evenly spaced frames, standardised so that speed, voice and microphone do not matter. */
@@ -81,17 +85,4 @@ function distance(a: Features, b: Features): number {
 
 function costOf(path: WarpPath | undefined): number {
   return path?.cost ?? Infinity;
-}
-
-function cheaperOf(
-  a: WarpPath | undefined,
-  b: WarpPath | undefined,
-): WarpPath | undefined {
-  return costOf(a) < costOf(b) ? a : b;
-}
-
-function pairsAlong(end: WarpPath | undefined): FramePair[] {
-  const pairs: FramePair[] = [];
-  for (let path = end; path; path = path.before) pairs.push(path);
-  return pairs.reverse();
 }

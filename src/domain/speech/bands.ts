@@ -1,4 +1,3 @@
-import { createFilter } from './filters';
 import { ANALYSIS_RATE, FRAME_MS } from './speech';
 
 export const SILENCE_DB = -90;
@@ -8,48 +7,62 @@ export const PITCH_RATE = 4000;
 const FRAME_SAMPLES = (ANALYSIS_RATE * FRAME_MS) / 1000;
 const DECIMATION = ANALYSIS_RATE / PITCH_RATE;
 const RUMBLE_HZ = 100;
-/** Drums and bass notes lie mostly below this, and syllables mostly above. */
-const SPEECH_HZ = 200;
 const PITCH_BAND_HZ = 500;
 const TREBLE_HZ = 1800;
 
 interface Bands {
-  /** The loudness of each frame: above the rumble, above the drums, and in the treble. */
-  wholeDb: number[];
-  speechDb: number[];
+  /** The loudness of each frame, without rumble. */
+  framesDb: number[];
   trebleDb: number[];
-  /** The part of the sound that carries the pitch, as samples at BASS_RATE. */
+  /** The low frequencies, as samples at PITCH_RATE. */
   pitchBand: Float32Array;
 }
 
 export function* splitIntoBands(samples: Float32Array): Generator<void, Bands> {
   const cutRumble = createFilter('highPass', RUMBLE_HZ);
-  const keepSpeech = createFilter('highPass', SPEECH_HZ);
   const keepPitchBand = createFilter('lowPass', PITCH_BAND_HZ);
   const keepTreble = createFilter('highPass', TREBLE_HZ);
-  const wholeDb: number[] = [];
-  const speechDb: number[] = [];
+  const framesDb: number[] = [];
   const trebleDb: number[] = [];
   const pitchBand = new Float32Array(Math.ceil(samples.length / DECIMATION));
 
   for (let centre = 0; centre < samples.length; centre += FRAME_SAMPLES) {
     const start = Math.max(0, centre - FRAME_SAMPLES / 2);
-    const frame = cutRumble(
-      samples.subarray(start, centre + FRAME_SAMPLES / 2),
-    );
-    wholeDb.push(decibelsOf(frame));
-    speechDb.push(decibelsOf(keepSpeech(frame)));
+    const end = centre + FRAME_SAMPLES / 2;
+    const frame = cutRumble(samples.subarray(start, end));
+    const low = keepPitchBand(frame).filter((_, i) => i % DECIMATION === 0);
+    framesDb.push(decibelsOf(frame));
     trebleDb.push(decibelsOf(keepTreble(frame)));
-    pitchBand.set(
-      keepPitchBand(frame).filter((_, i) => i % DECIMATION === 0),
-      start / DECIMATION,
-    );
+    pitchBand.set(low, start / DECIMATION);
     yield;
   }
-  return { wholeDb, speechDb, trebleDb, pitchBand };
+  return { framesDb, trebleDb, pitchBand };
 }
 
 function decibelsOf(frame: Float32Array): number {
   const energy = frame.reduce((total, sample) => total + sample * sample, 0);
   return Math.max(SILENCE_DB, 10 * Math.log10(energy / frame.length));
+}
+
+/** A second-order Butterworth filter, which keeps its state from block to block. */
+function createFilter(
+  kind: 'lowPass' | 'highPass',
+  cornerHz: number,
+): (block: Float32Array) => Float32Array {
+  const k = Math.tan((Math.PI * cornerHz) / ANALYSIS_RATE);
+  const a0 = 1 + Math.SQRT2 * k + k * k;
+  const a1 = (2 * (k * k - 1)) / a0;
+  const a2 = (1 - Math.SQRT2 * k + k * k) / a0;
+  const b0 = (kind === 'lowPass' ? k * k : 1) / a0;
+  const b1 = (kind === 'lowPass' ? 2 : -2) * b0;
+  let z1 = 0;
+  let z2 = 0;
+
+  return block =>
+    block.map(input => {
+      const output = b0 * input + z1;
+      z1 = b1 * input - a1 * output + z2;
+      z2 = b0 * input - a2 * output;
+      return output;
+    });
 }

@@ -1,12 +1,13 @@
+import type { Span } from '../span';
 import { FRAME_MS } from './speech';
 
-/** Neighbouring frames, from `start` up to but not including `end`. */
+/** Consecutive frames, from `start` up to but not including `end`. */
 export interface FrameRange {
   start: number;
   end: number;
 }
 
-/** The ranges of matching values. A range also ends where two neighbours are not continuous. */
+/** The ranges of matching values, split where two neighbours are not continuous. */
 export function findRanges<Value>(
   values: Value[],
   matches: (value: Value) => boolean,
@@ -15,9 +16,8 @@ export function findRanges<Value>(
   const ranges: FrameRange[] = [];
   values.forEach((value, i) => {
     if (!matches(value)) return;
-    const range = ranges.at(-1);
-    if (range?.end === i && isContinuous(values[i - 1] ?? value, value))
-      range.end++;
+    const [range, previous] = [ranges.at(-1), values[i - 1] ?? value];
+    if (range?.end === i && isContinuous(previous, value)) range.end++;
     else ranges.push({ start: i, end: i + 1 });
   });
   return ranges;
@@ -27,10 +27,20 @@ export function sliceRange<Value>(range: FrameRange, values: Value[]): Value[] {
   return values.slice(range.start, range.end);
 }
 
+/** Its duration is 0 or less if the two do not overlap. */
+export function intersect(a: FrameRange, b: FrameRange): FrameRange {
+  return { start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) };
+}
+
 export function durationMs(range: FrameRange): number {
   return (range.end - range.start) * FRAME_MS;
 }
 
 export function gapMs(earlier: FrameRange, later: FrameRange): number {
   return durationMs({ start: earlier.end, end: later.start });
+}
+
+export function framesOf({ startMs, endMs }: Span): FrameRange {
+  const start = Math.round(startMs / FRAME_MS);
+  return { start, end: start + Math.ceil((endMs - startMs) / FRAME_MS) };
 }

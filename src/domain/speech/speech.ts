@@ -14,6 +14,6 @@ export interface Speech {
   voice: Span | null;
   /** The treble's loudness against its own peak. It tells one syllable from another. */
   trebleDb: number[];
-  /** How far the voice stands above the music or noise behind it. */
+  /** How far the voice stands above the noise, or what separation leaves of the music. */
   headroomDb: number;
 }

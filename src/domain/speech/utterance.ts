@@ -1,10 +1,20 @@
+import { correlation } from '../../utils/statistics';
 import type { Span } from '../span';
+import { type FrameRange, framesOf, sliceRange } from './frameRange';
 import { melodyOf } from './melody';
-import type { Speech } from './speech';
+import { FRAME_MS, type Speech } from './speech';
 
 /** The silence of a stop consonant lasts up to this long. A longer one is a pause. */
 const MAX_CLOSURE_MS = 120;
 const AUDIBLE_RANGE_SHARE = 0.65;
+
+/** Music can hide this much of the first or last word. */
+const MAX_HIDDEN_FRAMES = 10;
+/** A voiced frame is surely the actor's if it is this near the peak, or this far above the floor. */
+const SURE_VOWEL_DB = { belowPeak: 8, aboveFloor: 28 };
+const MIN_FIT_CORRELATION = 0.7;
+const FIT_CANDIDATES = 16;
+const ENVELOPE_POINTS = 60;
 
 export interface Frame {
   atMs: number;
@@ -21,42 +31,97 @@ export interface Utterance {
   totalMs: number;
 }
 
-/** Whatever lies more than `depthDb` below the voice's peak counts as equally quiet. */
-export function utteranceOf(
-  speech: Speech,
+/** The voice without its faint edges, which noise may hide in the other clip. */
+export function audibleFrames(
+  { levels }: Speech,
   voice: Span,
   rangeDb: number,
-): Utterance {
-  const { frameMs } = speech;
-  const isAudible = (frame: Frame) =>
-    frame.loudnessDb > -AUDIBLE_RANGE_SHARE * rangeDb;
-  const found = framesOf(speech, rangeDb).slice(
-    voice.startMs / frameMs,
-    voice.endMs / frameMs,
-  );
-  // A clean take loses the faint edges that music hides in the original.
-  const trimmed = found.slice(
-    found.findIndex(isAudible),
-    found.findLastIndex(isAudible) + 1,
-  );
-  const frames = trimmed.filter((_, i) =>
-    trimmed
-      .slice(Math.max(0, i - MAX_CLOSURE_MS / frameMs), i + 1)
-      .some(isAudible),
-  );
-
+): FrameRange {
+  const { start, end } = framesOf(voice);
+  const isAudible = (level: number, i: number) =>
+    i >= start && i < end && decibels(level) > -AUDIBLE_RANGE_SHARE * rangeDb;
   return {
-    frames,
-    spokenMs: frames.length * frameMs,
-    totalMs: trimmed.length * frameMs,
+    start: levels.findIndex(isAudible),
+    end: levels.findLastIndex(isAudible) + 1,
   };
 }
 
-function framesOf(speech: Speech, rangeDb: number): Frame[] {
-  return melodyOf(speech).map((semitones, i) => ({
-    atMs: i * speech.frameMs,
-    loudnessDb: Math.max(-rangeDb, 20 * Math.log10(speech.levels[i] ?? 0)),
-    trebleDb: Math.max(-rangeDb, speech.trebleDb[i] ?? 0),
-    semitones,
-  }));
+/**
+ * Music hides faint syllables and adds false ones, so beyond its sure vowels the
+ * original's edges are in doubt. This takes those that fit the take best, if any fit well.
+ */
+export function fitEdges(
+  original: Speech,
+  found: FrameRange,
+  takeLevels: number[],
+): FrameRange {
+  const { levels, pitchHz, headroomDb } = original;
+  const { belowPeak, aboveFloor } = SURE_VOWEL_DB;
+  const sureDb = Math.min(-belowPeak, aboveFloor - headroomDb);
+  const isSure = (level: number, i: number) =>
+    i >= found.start &&
+    i < found.end &&
+    !!pitchHz[i] &&
+    decibels(level) > sureDb;
+  if (!levels.some(isSure)) return found;
+
+  const earliest = Math.max(0, found.start - MAX_HIDDEN_FRAMES);
+  const latest = Math.min(levels.length, found.end + MAX_HIDDEN_FRAMES);
+  const starts = spread(earliest, levels.findIndex(isSure), FIT_CANDIDATES);
+  const ends = spread(levels.findLastIndex(isSure) + 1, latest, FIT_CANDIDATES);
+  const takeEnvelope = envelopeOf(takeLevels);
+  const fitOf = (range: FrameRange) =>
+    correlation(envelopeOf(sliceRange(range, levels)), takeEnvelope);
+
+  let best = { range: found, fit: Math.max(MIN_FIT_CORRELATION, fitOf(found)) };
+  for (const start of new Set(starts)) {
+    for (const end of new Set(ends)) {
+      const fit = fitOf({ start, end });
+      if (fit > best.fit) best = { range: { start, end }, fit };
+    }
+  }
+  return best.range;
+}
+
+/** Whatever lies more than `rangeDb` below the voice's peak counts as equally quiet. */
+export function utteranceOf(
+  speech: Speech,
+  words: FrameRange,
+  rangeDb: number,
+): Utterance {
+  const isAudible = (frame: Frame) =>
+    frame.loudnessDb > -AUDIBLE_RANGE_SHARE * rangeDb;
+  const all = sliceRange(
+    words,
+    melodyOf(speech).map((semitones, i) => ({
+      atMs: i * FRAME_MS,
+      loudnessDb: Math.max(-rangeDb, decibels(speech.levels[i] ?? 0)),
+      trebleDb: Math.max(-rangeDb * 1, speech.trebleDb[i] ?? 0),
+      semitones,
+    })),
+  );
+  const frames = all.filter((_, i) =>
+    all
+      .slice(Math.max(0, i - MAX_CLOSURE_MS / FRAME_MS), i + 1)
+      .some(isAudible),
+  );
+  return {
+    frames,
+    spokenMs: frames.length * FRAME_MS,
+    totalMs: all.length * FRAME_MS,
+  };
+}
+
+function envelopeOf(levels: number[]): number[] {
+  return spread(0, levels.length - 1, ENVELOPE_POINTS).map(i => levels[i] ?? 0);
+}
+
+/** Evenly spaced whole numbers. */
+function spread(first: number, last: number, length: number): number[] {
+  const stride = (last - first) / (length - 1);
+  return Array.from({ length }, (_, i) => Math.round(first + i * stride));
+}
+
+function decibels(level: number): number {
+  return 20 * Math.log10(level);
 }

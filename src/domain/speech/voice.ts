@@ -1,90 +1,102 @@
-import { type DynamicRange, dynamicRangeDb, type Loudness } from './loudness';
-import { isClick, isSteadyNoise } from './noises';
+import { clamp } from '../../utils/clamp';
+import { median } from '../../utils/statistics';
 import {
   durationMs,
-  gapMs,
-  type FrameRange,
   findRanges,
+  type FrameRange,
+  gapMs,
+  intersect,
   sliceRange,
 } from './frameRange';
-import { FRAME_MS } from './speech';
+import type { Loudness } from './loudness';
 
-/** Steady noise wavers by less than this. */
+/** Steady noise varies by less than this. */
 const MIN_HEADROOM_DB = 7;
-const SOUND_RANGE: DynamicRange = { share: 0.6, minDb: 8, maxDb: 25 };
-/** Every phrase gets at least this near to the peak. */
-const STRESS_RANGE: DynamicRange = { share: 0.42, minDb: 6, maxDb: 16 };
+/** A sound counts down to this share of the way from the peak to the floor. */
+const SOUND_RANGE_SHARE = 0.6;
+const MAX_SOUND_RANGE_DB = 25;
+/** Every phrase has a syllable in this upper share of that range. */
+const STRESS_RANGE_SHARE = 0.65;
 
-const MAX_CONSONANT_MS = 300;
+const CLICK = { frames: 3, decayDb: 12 };
+const STEADY_NOISE = { minFrames: 75, maxDeviationDb: 1 };
+const MAX_FRAGMENT = { ms: 300, share: 0.3 };
 const MIN_UNVOICED_MS = 120;
-const MAX_GAP_MS = 300;
-const MAX_FRAGMENT_MS = 300;
+const MIN_PAUSE_MS = 240;
 
-/** The frames from the first word to the last, without the clicks, breaths and music around them. */
+export interface CueFrames extends FrameRange {
+  /** The learner chose the edges, so all that lies between them is wanted. */
+  isExact: boolean;
+}
+
+/**
+ * The frames from the cue's first word to its last, without clicks, breaths and noise.
+ * They reach beyond the cue where it cuts through a phrase.
+ */
 export function findVoice(
-  loudness: Loudness,
+  { framesDb, sustainedDb, peakDb, floorDb }: Loudness,
   pitchHz: number[],
+  cue: CueFrames,
 ): FrameRange | null {
-  const { framesDb, sustainedDb, peakDb, floorDb, recorded } = loudness;
   const headroomDb = peakDb - floorDb;
   if (headroomDb < MIN_HEADROOM_DB) return null;
 
-  const soundDb = peakDb - dynamicRangeDb(SOUND_RANGE, headroomDb);
-  const stressDb = peakDb - dynamicRangeDb(STRESS_RANGE, headroomDb);
+  const rangeDb = clamp(
+    SOUND_RANGE_SHARE * headroomDb,
+    MIN_HEADROOM_DB,
+    MAX_SOUND_RANGE_DB,
+  );
+  const stressDb = peakDb - STRESS_RANGE_SHARE * rangeDb;
   const isStressed = (range: FrameRange) =>
     sliceRange(range, sustainedDb).some(db => db > stressDb);
-  const isSyllable = (sound: FrameRange) =>
-    sliceRange(sound, pitchHz).some(isVoiced) ||
-    (durationMs(sound) >= MIN_UNVOICED_MS && isStressed(sound));
-
-  const syllables = findRanges(framesDb, db => db > soundDb)
-    .filter(
-      sound => !isClick(sound, framesDb) && !isSteadyNoise(sound, framesDb),
-    )
-    .filter(isSyllable)
-    .map(syllable => aroundVowels(syllable, pitchHz));
-  const phrases = joinIntoPhrases(syllables).filter(isStressed);
-  return (
-    extentOf(phrases.filter(phrase => !isFragment(phrase, recorded))) ??
-    extentOf(phrases)
-  );
+  const sounds = findRanges(framesDb, db => db > peakDb - rangeDb);
+  const syllables = sounds.filter((sound, i) => {
+    const soundDb = sliceRange(sound, framesDb);
+    const voicedFrames = sliceRange(sound, pitchHz).filter(hz => hz > 0).length;
+    if (isClick(soundDb)) {
+      // A word as short as "the" has a pitch, and leads into another word.
+      const next = sounds[i + 1];
+      const isFollowed = !!next && gapMs(sound, next) < MIN_PAUSE_MS;
+      return voicedFrames >= CLICK.frames && isFollowed;
+    }
+    const isWhisper = durationMs(sound) >= MIN_UNVOICED_MS && isStressed(sound);
+    return (voicedFrames > 0 || isWhisper) && !isSteady(soundDb);
+  });
+  const phrases = joinIntoPhrases(syllables)
+    .filter(phrase => belongsToCue(phrase, cue))
+    .filter(isStressed);
+  const [first, last] = [phrases[0], phrases.at(-1)];
+  return first && last ? { start: first.start, end: last.end } : null;
 }
 
-function isVoiced(hz: number): boolean {
-  return hz > 0;
+/** A tap on the screen is loudest at once and dies away faster than a vowel. */
+function isClick(soundDb: number[]): boolean {
+  const attackDb = Math.max(...soundDb.slice(0, CLICK.frames));
+  return Math.max(...soundDb.slice(CLICK.frames)) < attackDb - CLICK.decayDb;
 }
 
-/** Consonants keep close to a vowel, so whatever runs on further is music. */
-function aroundVowels(sound: FrameRange, pitchHz: number[]): FrameRange {
-  const vowels = extentOf(findRanges(sliceRange(sound, pitchHz), isVoiced));
-  if (!vowels) return sound;
-  const reach = MAX_CONSONANT_MS / FRAME_MS;
-  return {
-    start: Math.max(sound.start, sound.start + vowels.start - reach),
-    end: Math.min(sound.end, sound.start + vowels.end + reach),
-  };
+/** A fan or a hum that starts during the clip varies less in level than any voice. */
+function isSteady(soundDb: number[]): boolean {
+  if (soundDb.length < STEADY_NOISE.minFrames) return false;
+  const medianDb = median(soundDb);
+  const deviationDb = median(soundDb.map(db => Math.abs(db - medianDb)));
+  return deviationDb < STEADY_NOISE.maxDeviationDb;
 }
 
 function joinIntoPhrases(syllables: FrameRange[]): FrameRange[] {
   const phrases: FrameRange[] = [];
   for (const syllable of syllables) {
-    const phrase = phrases.at(-1);
-    if (phrase && gapMs(phrase, syllable) <= MAX_GAP_MS) {
-      phrase.end = syllable.end;
-    } else {
-      phrases.push({ ...syllable });
-    }
+    const last = phrases.at(-1);
+    if (last && gapMs(last, syllable) < MIN_PAUSE_MS) last.end = syllable.end;
+    else phrases.push({ ...syllable });
   }
   return phrases;
 }
 
-/** A scrap that the clip's edge cuts through belongs to the neighbouring line. */
-function isFragment(phrase: FrameRange, recorded: FrameRange): boolean {
-  const isCut = phrase.start < recorded.start || phrase.end > recorded.end;
-  return isCut && durationMs(phrase) <= MAX_FRAGMENT_MS;
-}
-
-function extentOf(ranges: FrameRange[]): FrameRange | null {
-  const [first, last] = [ranges[0], ranges.at(-1)];
-  return first && last ? { start: first.start, end: last.end } : null;
+/** A phrase that only reaches a little way into the cue is the neighbouring line's. */
+function belongsToCue(phrase: FrameRange, cue: CueFrames): boolean {
+  const insideMs = durationMs(intersect(phrase, cue));
+  if (cue.isExact) return insideMs > 0;
+  const shorterMs = Math.min(durationMs(phrase), durationMs(cue));
+  return insideMs > Math.min(MAX_FRAGMENT.ms, MAX_FRAGMENT.share * shorterMs);
 }
