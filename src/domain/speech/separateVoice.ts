@@ -42,7 +42,7 @@ export function* separateVoice(
   const side: Float32Array[] = [];
   if (right) {
     // The channels are matched first, so that a panned voice still cancels.
-    const balance = (yield* peakOf(left, cue)) / (yield* peakOf(right, cue));
+    const balance = (yield* levelOf(left, cue)) / (yield* levelOf(right, cue));
     side.push(...(yield* spectraOf(left, right, -balance)));
   }
   const powersBefore: number[] = [];
@@ -121,16 +121,30 @@ function* spectraOf(
   return spectra;
 }
 
-/** The 4-norm of the cue's samples. It follows the loudest, which are the voice's. */
-function* peakOf(samples: Float32Array, cue: Span): Generator<void, number> {
+/**
+ * How strong the voice is in one channel, as an amplitude. Differences between samples
+ * leave out the bass, and differences between blocks leave out whatever is steady.
+ */
+function* levelOf(samples: Float32Array, cue: Span): Generator<void, number> {
   const perMs = ANALYSIS_RATE / 1000;
-  const inCue = samples.subarray(cue.startMs * perMs, cue.endMs * perMs);
-  let total = Number.EPSILON;
-  for (let i = 0; i < inCue.length; i++) {
-    total += (inCue[i] ?? 0) ** 4;
-    if (i % ANALYSIS_RATE === 0) yield;
+  const powers: number[] = [];
+  for (
+    let at = cue.startMs * perMs;
+    at < cue.endMs * perMs;
+    at += FFT_SAMPLES
+  ) {
+    const block = samples.subarray(at, at + FFT_SAMPLES);
+    powers.push(sumOfSquaredChanges(block));
+    yield;
   }
-  return total ** (1 / 4);
+  return (sumOfSquaredChanges(Float32Array.from(powers)) || 1) ** (1 / 4);
+}
+
+function sumOfSquaredChanges(values: Float32Array): number {
+  return values.reduce((total, value, i) => {
+    const change = (values[i + 1] ?? value) - value;
+    return total + change * change;
+  }, 0);
 }
 
 function powerOf(spectrum: Float32Array): number {
