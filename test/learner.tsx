@@ -8,8 +8,10 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '../src/core/App';
+import { ANALYSIS_RATE } from '../src/domain/speech/speech';
 import { type FilmOptions, storeFilm } from './films';
 import { createPhone, type Phone } from './phone';
+import { FIRST_LINE } from './voices';
 
 type Name = string | RegExp;
 
@@ -125,10 +127,14 @@ export async function layOut(testID: string) {
   await wait(0);
 }
 
-export async function recordTake() {
+/** Records a take, and stops the original that then plays by itself. */
+export async function recordTake(voice = FIRST_LINE) {
+  phone.state.voice = voice;
   await tap('Record');
-  await wait(2500);
+  await wait((1000 * voice.length) / ANALYSIS_RATE + 200);
   await tap('Stop');
+  if (phone.practicePlayer.isPlaying) await tap('Play original');
+  await wait(300);
 }
 
 export async function addNote(text: string) {
@@ -149,6 +155,6 @@ export function slowDown(call: 'importFile' | 'list' | 'open', ms: number) {
 /** Adds a line's first note from Shadowing, and comes back to it. */
 export async function addLineNote(text: string) {
   await tap('Notes on this line');
-  await addNote(text);
-  await tap('Back');
+  await type('Note', text);
+  await tap('Save');
 }

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createFakeRecorder } from '../dev/standIns/fakeRecorder';
 import type { PhoneSystem, VideoFacts } from '../src/domain/films/video';
+import { lengthOf, type Span } from '../src/domain/span';
 import type { RecorderListener } from '../src/services/audio/Audio';
 import { createRepository } from '../src/services/database/repository';
 import type { AppStatus } from '../src/services/device/Device';
@@ -16,7 +17,6 @@ import { dialogue, FIRST_LINE, peaksOf } from './voices';
 const STEP_MS = 10;
 const SETTLE_EVERY_MS = 100;
 const MIC_OPENING_MS = 50;
-const TAKE_PLAYS_MS = 2200;
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
@@ -60,6 +60,7 @@ export async function createPhone({
     announcements: [] as string[],
     mic: null as RecorderListener | null,
     playingTakeUri: null as string | null,
+    playedTakeSpan: null as Span | null,
     /** The most that ever played or recorded at one moment. */
     mostAudioUsers: 0,
   };
@@ -132,16 +133,17 @@ export async function createPhone({
       },
     },
     takePlayer: {
-      play: (uri, onStart) =>
+      play: (uri, span, onStart) =>
         new Promise(resolve => {
           endTake();
-          const timer = setTimeout(() => endTake(), TAKE_PLAYS_MS);
+          const timer = setTimeout(() => endTake(), lengthOf(span));
           endTake = () => {
             clearTimeout(timer);
             state.playingTakeUri = null;
             resolve();
           };
           state.playingTakeUri = uri;
+          state.playedTakeSpan = span;
           onStart();
         }),
       stop: () => endTake(),

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LineFilter } from '../domain/lines/filter';
+import type { MasteryFilter } from '../domain/lines/filter';
 
 /** From FilmHome on, every screen is about the open film. */
 export type Routes = {
@@ -10,7 +10,13 @@ export type Routes = {
   FilmHome: undefined;
   Player: undefined;
   Sentences: undefined;
-  Shadowing: { lineId: string; filter?: LineFilter };
+  Shadowing: {
+    lineId: string;
+    /** Previous and Next pass over the lines that it leaves out. */
+    filter?: MasteryFilter;
+    /** The line was reached by a search or a note, which does not move the bookmark. */
+    isLookup?: boolean;
+  };
   Subtitles: undefined;
   Notes: { lineId: string } | undefined;
   NoteEditor: { noteId?: string; lineId?: string };

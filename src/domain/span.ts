@@ -1,3 +1,5 @@
+const MOSTLY = 0.8;
+
 /** A stretch of a film or a recording. */
 export interface Span {
   startMs: number;
@@ -13,6 +15,10 @@ export function overlapOf(a: Span, b: Span): number {
     0,
     Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs),
   );
+}
+
+export function isMostlyWithin(part: Span, whole: Span): boolean {
+  return overlapOf(part, whole) >= lengthOf(part) * MOSTLY;
 }
 
 export function isSameSpan(a: Span, b: Span): boolean {

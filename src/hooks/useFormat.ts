@@ -10,6 +10,7 @@ interface Format {
   /** Seconds with their sign, as in +0.25 s. */
   shift(ms: number, decimals: number): string;
   day(isoTime: string): string;
+  dayAndTime(isoTime: string): string;
 }
 
 /** Writes amounts the way the interface language does. */
@@ -62,7 +63,16 @@ export function useFormat(): Format {
     });
   }
 
-  return { size, length, seconds, shift, day };
+  function dayAndTime(isoTime: string): string {
+    const date = new Date(isoTime);
+    const time = date.toLocaleTimeString(i18n.language, {
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return isDaysAgo(date, 0) ? time : `${day(isoTime)} ${time}`;
+  }
+
+  return { size, length, seconds, shift, day, dayAndTime };
 }
 
 function isDaysAgo(date: Date, days: number): boolean {

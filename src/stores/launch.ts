@@ -17,7 +17,7 @@ import { createSession } from './library/changeFilm';
 import { libraryLoaded, type StoredFilm } from './library/slice';
 import { closePlayer, setAppState } from './playback/controls';
 import { loadSettings, settingsLoaded } from './settings';
-import { interruptShadowing } from './shadowing/visit';
+import { interruptShadowing } from './shadowing/recording';
 import { type AppStore, createStore, type Dependencies } from './store';
 
 export interface RunningApp {

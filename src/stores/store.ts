@@ -17,6 +17,7 @@ import { openFilmSlice } from './openFilm/slice';
 import { playbackSlice } from './playback/slice';
 import { settingsSlice } from './settings';
 import { shadowingSlice } from './shadowing/slice';
+import { soundsSlice } from './sounds';
 import { toastSlice } from './toast';
 
 /** What thunks work with: the services, and what launch builds on them. */
@@ -35,6 +36,7 @@ const reducer = combineSlices(
   playbackSlice,
   settingsSlice,
   shadowingSlice,
+  soundsSlice,
   toastSlice,
 );
 

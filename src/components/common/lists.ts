@@ -1,5 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
-
 /** What every FlashList in the app has in common. */
 export const LIST_DEFAULTS = {
   keyExtractor: (item: { id: string }): string => item.id,
@@ -9,8 +7,3 @@ export const LIST_DEFAULTS = {
   // Left on, it would keep a row that was added at the top out of sight.
   maintainVisibleContentPosition: { disabled: true },
 } as const;
-
-export function isInView<T>(list: FlashListRef<T>, index: number): boolean {
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  return startIndex <= index && index <= endIndex;
-}

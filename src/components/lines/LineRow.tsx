@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { hasEnglish, type Line } from '../../domain/lines/lines';
 import { masteryOf } from '../../domain/lines/mastery';
+import { SUBTITLE_SLOTS, type SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectMasteries,
   selectNotedLineIds,
 } from '../../stores/openFilm/selectors';
-import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { clockTime } from '../../utils/clockTime';
 import { Icon } from '../ui/Icon';
@@ -17,19 +18,25 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MasteryRing } from './MasteryRing';
+import { SpokenText } from './SpokenText';
 
 interface Props {
   line: Line;
   isCurrent: boolean;
+  /** The languages to show, the leading one first. */
+  slots?: readonly SubtitleSlot[];
   /** Without it, the row is only there to be read. */
   onPress?(line: Line): void;
+  onPressMastery(line: Line): void;
   onOpenNotes?(line: Line): void;
 }
 
 export const LineRow = memo(function LineRow({
   line,
   isCurrent,
+  slots = SUBTITLE_SLOTS,
   onPress,
+  onPressMastery,
   onOpenNotes,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -40,16 +47,16 @@ export const LineRow = memo(function LineRow({
   const hasNote = useAppSelector(state =>
     selectNotedLineIds(state).has(line.id),
   );
-  const style = [styles.row, isCurrent && styles.current];
-  const label = [
-    line.english,
-    line.native,
-    hasEnglish(line) && t(`lines.mastery.${mastery}`),
-  ]
+  const masteryName = t(`lines.mastery.${mastery}`);
+  const [leading = '', second = ''] = slots.map(slot => line[slot]);
+  const label = [leading, second, hasEnglish(line) && masteryName]
     .filter(Boolean)
     .join(' ');
 
-  const content = (
+  const noteIcon = (
+    <Icon name="document-text-outline" size={17} colour="quiet" />
+  );
+  const words = (
     <>
       <Text
         type="figure"
@@ -59,45 +66,53 @@ export const LineRow = memo(function LineRow({
         {clockTime(line.startMs)}
       </Text>
       <View style={layout.fill}>
-        {hasEnglish(line) && (
-          <Text type={isCurrent ? 'lineCurrent' : 'line'}>{line.english}</Text>
+        {leading !== '' && (
+          <Text type={isCurrent ? 'lineCurrent' : 'line'}>
+            <SpokenText text={leading} />
+          </Text>
         )}
-        {line.native !== '' && (
+        {second !== '' && (
           <Text type="small" colour="quiet">
-            {line.native}
+            {second}
           </Text>
         )}
       </View>
-      {hasNote && (
-        <Icon name="document-text-outline" size={17} colour="quiet" />
-      )}
-      {hasEnglish(line) && <MasteryRing mastery={mastery} size={18} />}
+      {hasNote && !onOpenNotes && noteIcon}
     </>
   );
 
   return (
-    <View>
+    <View style={[styles.row, isCurrent && styles.current]}>
       {onPress ? (
         <Touchable
           label={label}
           isOn={isCurrent}
           onPress={() => onPress(line)}
-          style={style}
+          style={styles.words}
         >
-          {content}
+          {words}
         </Touchable>
       ) : (
-        <View accessible style={style}>
-          {content}
+        <View accessible style={styles.words}>
+          {words}
         </View>
       )}
       {hasNote && onOpenNotes && (
         <Touchable
           label={t('notes.ofLine')}
           onPress={() => onOpenNotes(line)}
-          style={styles.overNoteIcon}
+          style={styles.note}
         >
-          {({ pressed }) => pressed && <View style={styles.noteHalo} />}
+          {noteIcon}
+        </Touchable>
+      )}
+      {hasEnglish(line) && (
+        <Touchable
+          label={`${t('shadowing.mastery')}, ${masteryName}`}
+          onPress={() => onPressMastery(line)}
+          style={[layout.centre, styles.ring]}
+        >
+          <MasteryRing mastery={mastery} size={18} />
         </Touchable>
       )}
     </View>
@@ -105,29 +120,23 @@ export const LineRow = memo(function LineRow({
 });
 
 const useStyles = themedStyles(palette => ({
-  row: {
+  row: { flexDirection: 'row' },
+  current: { backgroundColor: palette.goldTint },
+  words: {
+    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
     paddingVertical: 11,
   },
-  current: { backgroundColor: palette.goldTint },
   time: { minWidth: 34 },
-  // Beside the row and not inside it, where a screen reader could not reach it.
-  overNoteIcon: {
-    position: 'absolute',
-    top: 0,
-    right: 26,
-    bottom: 0,
+  note: {
     width: TOUCH_TARGET,
+    alignItems: 'flex-end',
     justifyContent: 'center',
+    marginLeft: -20,
   },
-  noteHalo: {
-    height: TOUCH_TARGET,
-    borderRadius: RADIUS.pill,
-    opacity: 0.15,
-    backgroundColor: palette.text,
-  },
+  ring: { width: TOUCH_TARGET },
 }));

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { matcherOf, type LineFilter } from '../../domain/lines/filter';
+import { type LineFilter, matcherOf } from '../../domain/lines/filter';
 import { hasEnglish, type Line } from '../../domain/lines/lines';
 import { lastStartedIndex } from '../../domain/lines/timeline';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -13,13 +20,14 @@ import {
   selectLinesById,
   selectMasteries,
 } from '../../stores/openFilm/selectors';
-import { prepareSound } from '../../stores/shadowing/sounds';
+import { prepareSound } from '../../stores/sounds';
 import { EmptyState } from '../common/EmptyState';
-import { isInView, LIST_DEFAULTS } from '../common/lists';
+import { LIST_DEFAULTS } from '../common/lists';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 import { LineRow } from './LineRow';
+import { MasterySheet } from './MasteryPicker';
 
 interface Props {
   filter: LineFilter;
@@ -37,6 +45,7 @@ export const SentenceList = memo(function SentenceList({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Line>>(null);
+  const [masteryLine, setMasteryLine] = useState<Line | null>(null);
   const lines = useAppSelector(selectLines);
   const masteries = useAppSelector(selectMasteries);
   const lastLine = useAppSelector(state =>
@@ -65,8 +74,7 @@ export const SentenceList = memo(function SentenceList({
     if (filter.query !== '') list.current?.scrollToTop();
   }, [filter.query]);
 
-  const [first] = shown;
-  if (!first) {
+  if (shown.length === 0) {
     return (
       <EmptyState
         icon="search"
@@ -86,16 +94,25 @@ export const SentenceList = memo(function SentenceList({
         data={shown}
         initialScrollIndex={topIndex}
         ItemSeparatorComponent={Divider}
-        onLoad={() => void dispatch(prepareSound(first))}
+        onLoad={() => void dispatch(prepareSound())}
         renderItem={({ item: line }) => (
           <LineRow
             line={line}
             isCurrent={line === lastLine}
             onPress={hasEnglish(line) ? onShadow : undefined}
+            onPressMastery={setMasteryLine}
             onOpenNotes={onOpenNotes}
           />
         )}
       />
+      {masteryLine && (
+        <MasterySheet line={masteryLine} onClose={() => setMasteryLine(null)} />
+      )}
     </Card>
   );
 });
+
+function isInView(list: FlashListRef<Line>, index: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return startIndex <= index && index <= endIndex;
+}

@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { SubtitleMode } from '../../domain/laps/stages';
 import { hasEnglish, type Line } from '../../domain/lines/lines';
+import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSize } from '../../hooks/useSize';
 import { selectLines } from '../../stores/openFilm/selectors';
@@ -21,12 +23,21 @@ import {
 import { RADIUS } from '../../theme/tokens';
 import { LIST_DEFAULTS } from '../common/lists';
 import { LineRow } from '../lines/LineRow';
+import { MasterySheet } from '../lines/MasteryPicker';
 import { Chip } from '../ui/Chip';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 
 const NEAR_ROWS = 10;
 const TWO_ROWS_HEIGHT = 160;
+
+/** The chosen language leads. With English alone, the translation is kept out of view. */
+const ROW_SLOTS: Record<SubtitleMode, SubtitleSlot[]> = {
+  none: ['english', 'native'],
+  native: ['native', 'english'],
+  english: ['english'],
+  both: ['english', 'native'],
+};
 
 /** The film's lines, keeping the current one in view until the learner drags the list. */
 export function FollowingList(): ReactElement {
@@ -101,17 +112,23 @@ function LoopableRow({
   const isCurrent = useAppSelector(
     state => selectCurrentLineIndex(state) === index,
   );
-  // A learner who has chosen English alone should not have the translation in view.
-  const hidesNative =
-    useAppSelector(selectSubtitleMode) === 'english' && hasEnglish(line);
+  const mode = useAppSelector(selectSubtitleMode);
+  // The list reuses rows, so this one may show another line by the time the sheet closes.
+  const [masteryLine, setMasteryLine] = useState<Line | null>(null);
+  const hasNoText = mode === 'english' && !hasEnglish(line);
 
   return (
     <View style={styles.row}>
       <LineRow
-        line={hidesNative ? { ...line, native: '' } : line}
+        line={line}
+        slots={ROW_SLOTS[hasNoText ? 'both' : mode]}
         isCurrent={isCurrent}
         onPress={() => dispatch(loopLine(line))}
+        onPressMastery={setMasteryLine}
       />
+      {masteryLine && (
+        <MasterySheet line={masteryLine} onClose={() => setMasteryLine(null)} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChip } from '../common/ChoiceChip';
@@ -7,7 +7,7 @@ interface Props {
   speeds: number[];
   speed: number;
   onChoose(speed: number): void;
-  children?: ReactNode;
+  isDisabled?: boolean;
 }
 
 export function SpeedChip({ speeds, speed, ...rest }: Props): ReactElement {

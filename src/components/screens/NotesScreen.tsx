@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../core/routes';
 import type { Line } from '../../domain/lines/lines';
+import type { Note } from '../../domain/note';
 import { useAppSelector } from '../../hooks/store';
 import { selectLinesById } from '../../stores/openFilm/selectors';
 import { EmptyState } from '../common/EmptyState';
@@ -11,9 +12,12 @@ import { Header } from '../common/Header';
 import { LIST_DEFAULTS } from '../common/lists';
 import { Page } from '../common/Page';
 import { SectionHeading } from '../common/SectionHeading';
-import { arrangeNotes } from '../notes/arrangeNotes';
 import { NoteCard } from '../notes/NoteCard';
 import { Button } from '../ui/Button';
+
+type NoteItem =
+  | { id: 'ofFilm' | 'ofLines'; note?: undefined }
+  | { id: string; note: Note; line: Line | undefined };
 
 /** All of the film's notes, or only one line's. */
 export function NotesScreen({
@@ -33,7 +37,7 @@ export function NotesScreen({
   function openLine(line: Line): void {
     navigation.navigate(
       'Shadowing',
-      { lineId: line.id },
+      { lineId: line.id, isLookup: true },
       { pop: true, merge: true },
     );
   }
@@ -78,4 +82,28 @@ export function NotesScreen({
       )}
     </Page>
   );
+}
+
+/** The film's notes, newest first, and then the lines' in the film's order, each under its heading. */
+function arrangeNotes(notes: Note[], linesById: Map<string, Line>): NoteItem[] {
+  const items = notes
+    .map(note => ({
+      id: note.id,
+      note,
+      line: linesById.get(note.lineId ?? ''),
+    }))
+    .sort((a, b) => (a.note.updatedAt < b.note.updatedAt ? 1 : -1));
+  const ofFilm = items.filter(item => !item.line);
+  const ofLines = items
+    .filter(item => item.line)
+    .sort((a, b) => (a.line?.startMs ?? 0) - (b.line?.startMs ?? 0));
+
+  return [
+    ...underHeading('ofFilm', ofFilm),
+    ...underHeading('ofLines', ofLines),
+  ];
+}
+
+function underHeading(id: 'ofFilm' | 'ofLines', items: NoteItem[]): NoteItem[] {
+  return items.length > 0 ? [{ id }, ...items] : [];
 }

@@ -35,7 +35,11 @@ export function SentencesScreen({
 
   const shadow = useCallback(
     (line: Line) =>
-      navigation.navigate('Shadowing', { lineId: line.id, filter }),
+      navigation.navigate('Shadowing', {
+        lineId: line.id,
+        filter: filter.mastery,
+        isLookup: filter.query.trim() !== '',
+      }),
     [navigation, filter],
   );
   const openNotes = useCallback(

@@ -1,103 +1,174 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '../../core/routes';
-import { matcherOf, NO_FILTER } from '../../domain/lines/filter';
+import { matcherOf } from '../../domain/lines/filter';
+import type { Line } from '../../domain/lines/lines';
+import type { Passage } from '../../domain/lines/passages';
 import { findAdjacent } from '../../domain/lines/timeline';
-import { canPlay } from '../../domain/takes/audioOwner';
+import {
+  compareSpeech,
+  type Comparison,
+  type Hint,
+} from '../../domain/speech/compareSpeech';
+import type { Take } from '../../domain/takes/take';
 import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectEnglishLines,
   selectMasteries,
+  selectNotedLineIds,
 } from '../../stores/openFilm/selectors';
-import { enterLine, leaveLine } from '../../stores/shadowing/visit';
-import { required } from '../../utils/required';
+import { enterLine } from '../../stores/shadowing/listening';
+import { leaveLine } from '../../stores/shadowing/recording';
+import { selectPassage, selectTake } from '../../stores/shadowing/selectors';
+import { loadReferenceSound } from '../../stores/shadowing/takes';
+import { loadPassageSound } from '../../stores/sounds';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
-import { ScrollArea } from '../common/ScrollArea';
+import { MasteryPicker } from '../lines/MasteryPicker';
 import { Feedback } from '../shadowing/Feedback';
 import { LineStage } from '../shadowing/LineStage';
 import { ListeningOptions } from '../shadowing/ListeningOptions';
-import { MasteryPicker } from '../shadowing/MasteryPicker';
-import { PrepareLine } from '../shadowing/PrepareLine';
-import { useLineSpan } from '../shadowing/useLineSpan';
-import { useScrollToWhatMatters } from '../shadowing/useScrollToWhatMatters';
-import { useSound } from '../shadowing/useSound';
+import { useLoopSpan, useReference, useSound } from '../shadowing/useSound';
 import { VoiceButtons } from '../shadowing/VoiceButtons';
 import { WaveformCard } from '../shadowing/WaveformCard';
 import { IconButton } from '../ui/IconButton';
+
+const MELODY_HINTS: Hint[] = [
+  'flatMelody',
+  'fallAtEnd',
+  'riseAtEnd',
+  'followMelody',
+];
 
 export function ShadowingScreen({
   navigation,
   route,
 }: ScreenProps<'Shadowing'>): ReactElement {
-  const { lineId, filter = NO_FILTER } = route.params;
+  const { lineId, filter = 'all', isLookup = false } = route.params;
   const { t } = useTranslation();
   const { practicePlayer } = useDependencies();
   const dispatch = useAppDispatch();
-  const sentences = useAppSelector(selectEnglishLines);
-  const passesFilter = matcherOf(filter, useAppSelector(selectMasteries));
-  const canMoveOn = useAppSelector(state => canPlay(state.shadowing.audio));
+  const hasNotes = useAppSelector(selectNotedLineIds).has(lineId);
+  const lines = useAppSelector(selectEnglishLines);
+  const masteries = useAppSelector(selectMasteries);
+  const passage = useAppSelector(state => selectPassage(state, lineId));
+  const take = useAppSelector(state => selectTake(state, passage));
+  const comparison = useComparison(passage, take);
 
-  const index = sentences.findIndex(({ id }) => id === lineId);
-  const line = required(sentences[index], 'line to shadow');
-  const previous = findAdjacent(sentences, index, -1, passesFilter);
-  const next = findAdjacent(sentences, index, 1, passesFilter);
+  const index = lines.indexOf(passage.first);
+  const passesFilter = matcherOf({ mastery: filter, query: '' }, masteries);
+  const previous = findAdjacent(lines, index, -1, passesFilter);
+  const next = findAdjacent(
+    lines,
+    lines.indexOf(passage.last),
+    1,
+    passesFilter,
+  );
   const place = t('shadowing.title', {
     number: index + 1,
-    total: sentences.length,
+    total: lines.length,
   });
-  const filterName =
-    filter.mastery === 'all'
-      ? filter.query.trim()
-      : t(`lines.mastery.${filter.mastery}`);
-  const span = useLineSpan(line);
-  const sound = useSound(span);
-  const scroll = useScrollToWhatMatters();
+  const goTo = (line: Line): void =>
+    navigation.setParams({ lineId: line.id, isLookup: false });
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(enterLine(lineId));
+      dispatch(enterLine(lineId, { movesBookmark: !isLookup }));
       return () => dispatch(leaveLine());
-    }, [dispatch, lineId]),
+    }, [dispatch, lineId, isLookup]),
   );
+  useLoadSounds(passage, next);
   useEffect(() => practicePlayer.unload, [practicePlayer]);
 
   return (
     <Page
       header={
         <Header
-          title={filterName ? `${place} · ${filterName}` : place}
+          title={
+            filter === 'all'
+              ? place
+              : `${place} · ${t(`lines.mastery.${filter}`)}`
+          }
           action={
             <IconButton
               icon="document-text-outline"
               label={t('notes.ofLine')}
-              onPress={() => navigation.navigate('Notes', { lineId })}
+              onPress={() =>
+                navigation.navigate(hasNotes ? 'Notes' : 'NoteEditor', {
+                  lineId,
+                })
+              }
             />
           }
         />
       }
       footer={
         <>
-          <ListeningOptions line={line} />
-          <VoiceButtons />
-          <MasteryPicker lineId={lineId} />
+          <Feedback passage={passage} comparison={comparison} />
+          <View>
+            <ListeningOptions hasTake={take !== undefined} />
+            <VoiceButtons
+              hasTake={take !== undefined}
+              onPrevious={previous && (() => goTo(previous))}
+              onNext={next && (() => goTo(next))}
+            />
+          </View>
+          <MasteryPicker lines={passage.lines} />
         </>
       }
     >
-      <ScrollArea {...scroll} gap={10}>
-        <LineStage
-          line={line}
-          previous={canMoveOn ? previous : undefined}
-          next={canMoveOn ? next : undefined}
-          onGo={({ id }) => navigation.setParams({ lineId: id })}
+      <LineStage passage={passage}>
+        <WaveformCard
+          passage={passage}
+          showsReferenceMelody={
+            comparison !== null && MELODY_HINTS.includes(comparison.hint)
+          }
         />
-        <WaveformCard span={span} sound={sound} />
-        <Feedback sound={sound} />
-      </ScrollArea>
-      {next && sound !== 'loading' && <PrepareLine line={next} />}
+      </LineStage>
     </Page>
   );
+}
+
+function useComparison(
+  passage: Passage,
+  take: Take | undefined,
+): Comparison | null {
+  const sound = useSound(useReference(passage));
+  return useMemo(
+    () =>
+      take?.speech && sound.status === 'ready'
+        ? compareSpeech(sound.speech, take.speech, take.speed)
+        : null,
+    [sound, take],
+  );
+}
+
+/** Analyses the passage, then what its take is compared with, and then the next passage in advance. */
+function useLoadSounds(passage: Passage, nextLine: Line | undefined): void {
+  const dispatch = useAppDispatch();
+  const loop = useLoopSpan(passage);
+  const reference = useReference(passage);
+  const next = useAppSelector(
+    state => nextLine && selectPassage(state, nextLine.id),
+  );
+
+  useEffect(() => {
+    let isCurrent = true;
+    const isWanted = (): boolean => isCurrent;
+
+    async function load(): Promise<void> {
+      await dispatch(loadPassageSound(passage, isWanted));
+      await dispatch(loadReferenceSound(passage, isWanted));
+      if (next) await dispatch(loadPassageSound(next, isWanted));
+    }
+
+    void load();
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, passage, loop, reference, next]);
 }

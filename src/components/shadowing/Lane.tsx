@@ -1,17 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useSize } from '../../hooks/useSize';
+import { TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import type { Canvas } from './axis';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+import type { Canvas } from './TimeAxis';
 
 interface Props {
   heading: ReactNode;
   lengthMs?: number;
+  /** Chips at the end of the heading. */
+  actions?: ReactNode;
   axisMs: number;
   /** Shown in place of a drawing. */
   message?: string;
@@ -22,6 +26,7 @@ interface Props {
 export function Lane({
   heading,
   lengthMs,
+  actions,
   axisMs,
   message,
   children,
@@ -32,12 +37,17 @@ export function Lane({
 
   return (
     <View style={styles.lane}>
-      <Row isSpread style={styles.heading}>
+      <Row gap={6} style={styles.heading}>
         {heading}
         {lengthMs !== undefined && (
           <Text type="label" colour="quiet">
             {format.seconds(lengthMs, 1)}
           </Text>
+        )}
+        {actions && (
+          <Row gap={4} style={styles.actions}>
+            {actions}
+          </Row>
         )}
       </Row>
       <View onLayout={onLayout} style={styles.canvas}>
@@ -54,10 +64,31 @@ export function Lane({
   );
 }
 
+/** A lane's heading as a full-size target that takes only a label's height from the card. */
+export function HeadingButton(
+  props: PropsWithChildren<TouchableProps>,
+): ReactElement {
+  const { children, ...touchable } = props;
+  return (
+    <Touchable {...touchable} style={useStyles().headingButton}>
+      {children}
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles(palette => ({
   lane: { flexGrow: 1, gap: 4 },
   heading: { zIndex: 1 },
-  canvas: { flexGrow: 1, minHeight: 52, overflow: 'hidden' },
+  headingButton: {
+    height: TOUCH_TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    marginVertical: -14,
+  },
+  actions: { marginLeft: 'auto', marginRight: -4, marginVertical: -8 },
+  canvas: { flexGrow: 1, minHeight: 44, overflow: 'hidden' },
   empty: {
     flexGrow: 1,
     paddingHorizontal: 16,

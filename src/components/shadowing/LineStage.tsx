@@ -1,70 +1,136 @@
-import type { ReactElement } from 'react';
+import {
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Line } from '../../domain/lines/lines';
+import type { Passage } from '../../domain/lines/passages';
 import { useDependencies } from '../../hooks/services';
+import { useAppSelector } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
+import { useSize } from '../../hooks/useSize';
+import { selectFilm } from '../../stores/openFilm/selectors';
+import { selectSentence } from '../../stores/shadowing/selectors';
+import { TOUCH_TARGET } from '../../theme/tokens';
+import { sum } from '../../utils/statistics';
+import { ScrollArea } from '../common/ScrollArea';
+import { Dimmed, SpokenText } from '../lines/SpokenText';
 import { VideoFrame } from '../player/VideoFrame';
-import { IconButton } from '../ui/IconButton';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
-import { LineText } from './LineText';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const PICTURE_SHARE = { phone: 0.147, tablet: 0.2 };
+/** The picture gets only the height that is left once the waveforms have this much. */
+const MIN_CARD_HEIGHT = 224;
+const PICTURE_HEIGHT = { min: 64, phone: 124, tablet: 240 };
+const GAP = 8;
+/** How many letters fit in two rows of the large type. */
+const MAX_LARGE_TYPE_LENGTH = 60;
 
-interface Props {
-  line: Line;
-  previous: Line | undefined;
-  next: Line | undefined;
-  onGo(line: Line): void;
-}
-
-/** The line between Previous and Next, under its picture where there is height for one. */
-export function LineStage({ line, previous, next, onGo }: Props): ReactElement {
-  const { t } = useTranslation();
+/** The film's picture and the line's words, over the waveforms. */
+export function LineStage({
+  passage,
+  children,
+}: PropsWithChildren<{ passage: Passage }>): ReactElement {
   const { VideoView } = useDependencies().practicePlayer;
-  const { isShort, isTablet, isLandscape } = useScreenShape();
-  const share = PICTURE_SHARE[isTablet && !isLandscape ? 'tablet' : 'phone'];
-  const height = useWindowDimensions().height * share;
+  const { isTablet } = useScreenShape();
+  const aspectRatio =
+    useAppSelector(state => selectFilm(state).aspectRatio) ?? 16 / 9;
+  const [area, onAreaLayout] = useSize();
+  const [text, onTextLayout] = useSize();
+
+  const height = Math.min(
+    area.height - text.height - MIN_CARD_HEIGHT - 2 * GAP,
+    area.width / aspectRatio,
+    isTablet ? PICTURE_HEIGHT.tablet : PICTURE_HEIGHT.phone,
+  );
 
   return (
-    <View style={styles.stage}>
-      <Row isSpread style={isShort && styles.fromTop}>
-        <IconButton
-          icon="play-skip-back"
-          label={t('lines.previous')}
-          isDisabled={!previous}
-          onPress={() => previous && onGo(previous)}
-        />
-        <VideoFrame
-          isRounded
-          style={isShort ? styles.offscreen : [styles.picture, { height }]}
-        >
-          <VideoView />
-        </VideoFrame>
-        {isShort && (
-          <View style={layout.fill}>
-            <LineText line={line} />
-          </View>
+    <ScrollArea gap={GAP} onLayout={onAreaLayout}>
+      <VideoFrame
+        isRounded
+        style={
+          height < PICTURE_HEIGHT.min
+            ? styles.offscreen
+            : [styles.picture, { height, aspectRatio }]
+        }
+      >
+        <VideoView />
+      </VideoFrame>
+      <View onLayout={onTextLayout}>
+        <PassageText passage={passage} />
+      </View>
+      {children}
+    </ScrollArea>
+  );
+}
+
+/** A tap hides the words, for practising by ear. They keep their room, so nothing jumps. */
+function PassageText({ passage }: { passage: Passage }): ReactElement {
+  const { t } = useTranslation();
+  const sentence = useAppSelector(state =>
+    selectSentence(state, passage.first.id),
+  );
+  const [isHidden, setIsHidden] = useState(false);
+  const english = passage.lines.map(line => line.english).join(' ');
+  // One native cue often translates several lines.
+  const native = [...new Set(passage.lines.map(line => line.native))]
+    .join(' ')
+    .trim();
+  const isLong =
+    sum(sentence.lines.map(line => line.english.length)) >
+    MAX_LARGE_TYPE_LENGTH;
+
+  return (
+    <Touchable
+      label={
+        isHidden
+          ? t('shadowing.showText')
+          : `${english} ${native} ${t('shadowing.hideText')}`
+      }
+      onPress={() => setIsHidden(!isHidden)}
+      style={styles.text}
+    >
+      <View aria-hidden={isHidden} style={isHidden && styles.hidden}>
+        <Text type={isLong ? 'lineCurrent' : 'lineLarge'} isCentred>
+          {sentence.lines.map((line, index) => (
+            <Fragment key={line.id}>
+              {index > 0 && ' '}
+              {passage.lines.includes(line) ? (
+                <SpokenText text={line.english} />
+              ) : (
+                <Dimmed>{line.english}</Dimmed>
+              )}
+            </Fragment>
+          ))}
+        </Text>
+        {native !== '' && (
+          <Text type="small" colour="quiet" isCentred>
+            {native}
+          </Text>
         )}
-        <IconButton
-          icon="play-skip-forward"
-          label={t('lines.next')}
-          isDisabled={!next}
-          onPress={() => next && onGo(next)}
-        />
-      </Row>
-      {!isShort && <LineText line={line} />}
-    </View>
+      </View>
+      {isHidden && (
+        <Row style={[layout.absoluteFill, layout.centre]}>
+          <Icon name="eye-off-outline" colour="quiet" />
+          <Text type="quote" colour="quiet" style={layout.shrink}>
+            {t('shadowing.showText')}
+          </Text>
+        </Row>
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { gap: 10 },
-  // So that the buttons stay under the thumb, however long the line.
-  fromTop: { alignItems: 'flex-start' },
-  picture: { flexShrink: 1, aspectRatio: 16 / 9 },
-  // Out of sight but mounted, since the system only looks after players that have a view.
+  picture: { alignSelf: 'center' },
+  // It stays mounted, since the system pauses only players that have a view.
   offscreen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+  text: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  hidden: { opacity: 0 },
 });

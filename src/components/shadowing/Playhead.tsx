@@ -1,18 +1,18 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 
 import { useDependencies } from '../../hooks/services';
 import { themedStyles } from '../../theme/useTheme';
 import { layout } from '../ui/layout';
-import type { Canvas } from './axis';
+import type { Canvas } from './TimeAxis';
 
 interface Props {
   /** The time, in the film or in the take, at the canvas's left edge. */
@@ -36,8 +36,11 @@ export function FilmPlayhead(props: Props): ReactElement {
 /** Runs once through a take. It carries meaning, so it moves under Reduce Motion too. */
 export function TakePlayhead({
   durationMs,
-  ...props
-}: Props & { durationMs: number }): ReactElement {
+  canvas,
+}: {
+  durationMs: number;
+  canvas: Canvas;
+}): ReactElement {
   const timeMs = useSharedValue(0);
 
   useEffect(() => {
@@ -50,10 +53,10 @@ export function TakePlayhead({
     );
   }, [timeMs, durationMs]);
 
-  return <Playhead timeMs={timeMs} {...props} />;
+  return <Playhead timeMs={timeMs} originMs={0} canvas={canvas} />;
 }
 
-/** A line at the sound's place, and a veil over the bars that are still to come. */
+/** A line at the playing position. The bars after it are dimmed. */
 function Playhead({
   timeMs,
   originMs,

@@ -1,37 +1,43 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { Take } from '../../domain/takes/take';
-import type { Waveform } from '../../domain/takes/waveform';
+import { MARGIN_MS, type Waveform } from '../../domain/takes/waveform';
 import { useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { Lane } from './Lane';
+import { HeadingButton, Lane } from './Lane';
 import { TakePlayhead } from './Playhead';
 import { TakesSheet } from './TakesSheet';
+import { placeOnAxis } from './TimeAxis';
 import { Bars, Melody } from './Waveform';
 
-interface Props {
-  take: Take;
+interface Placement {
   waveform: Waveform;
-  original: Waveform | undefined;
+  /** How far along the axis it starts, so that a phrase's take lies under that phrase. */
+  offsetMs: number;
   axisMs: number;
+}
+
+interface Props extends Placement {
+  take: Take;
+  takes: Take[];
+  /** The actor's melody, to be dotted in under the take's. */
+  reference: Waveform | undefined;
 }
 
 export function TakeLane({
   take,
+  takes,
   waveform,
-  original,
+  reference,
+  offsetMs,
   axisMs,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const takes = useAppSelector(state => state.shadowing.takes) ?? [];
   const isPlaying = useAppSelector(state => state.shadowing.isTakePlaying);
   const [isListOpen, setIsListOpen] = useState(false);
   const number = takes.indexOf(take) + 1;
@@ -40,16 +46,15 @@ export function TakeLane({
     <>
       <Lane
         heading={
-          <Touchable
+          <HeadingButton
             label={t('shadowing.takes')}
             onPress={() => setIsListOpen(true)}
-            style={styles.opener}
           >
             <Text type="label" colour="violet">
               {t('shadowing.mine')} · {t('shadowing.take', { number })}
             </Text>
             <Icon name="caret-down" size={11} colour="violet" />
-          </Touchable>
+          </HeadingButton>
         }
         lengthMs={waveform.voiceMs}
         axisMs={axisMs}
@@ -61,19 +66,16 @@ export function TakeLane({
             aria-label={t('shadowing.takeWaveform', {
               length: format.seconds(waveform.voiceMs, 1),
             })}
-            style={layout.absoluteFill}
+            style={shiftedBy(offsetMs, axisMs)}
           >
             <Bars waveform={waveform} colour="violet" {...canvas} />
             {isPlaying && (
               <TakePlayhead
-                originMs={waveform.startMs}
-                durationMs={take.durationMs}
+                durationMs={waveform.voiceMs + 2 * MARGIN_MS}
                 canvas={canvas}
               />
             )}
-            {take.speech?.voice && (
-              <Melody waveform={waveform} reference={original} {...canvas} />
-            )}
+            <Melody waveform={waveform} reference={reference} {...canvas} />
           </View>
         )}
       </Lane>
@@ -88,13 +90,33 @@ export function TakeLane({
   );
 }
 
-const styles = StyleSheet.create({
-  // A full-size target that takes only a label's height from the card.
-  opener: {
-    height: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    marginVertical: -14,
-  },
-});
+/** The take as it grows. */
+export function LiveLane({
+  waveform,
+  offsetMs,
+  axisMs,
+}: Placement): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Lane
+      heading={
+        <Text type="label" colour="error">
+          ● {t('shadowing.recording')}
+        </Text>
+      }
+      lengthMs={waveform.voiceMs}
+      axisMs={axisMs}
+    >
+      {canvas => (
+        <View style={shiftedBy(offsetMs, axisMs)}>
+          <Bars waveform={waveform} colour="violet" {...canvas} />
+        </View>
+      )}
+    </Lane>
+  );
+}
+
+function shiftedBy(offsetMs: number, axisMs: number): ViewStyle {
+  return placeOnAxis({ startMs: 0, endMs: axisMs }, -offsetMs, axisMs);
+}

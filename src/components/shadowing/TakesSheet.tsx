@@ -1,11 +1,13 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Take } from '../../domain/takes/take';
-import { useAppDispatch } from '../../hooks/store';
+import { lengthOf } from '../../domain/span';
+import { type Take, voiceOf } from '../../domain/takes/take';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { playMine } from '../../stores/shadowing/listening';
+import { playMine, stopPlaying } from '../../stores/shadowing/listening';
+import { selectAudioOwner } from '../../stores/shadowing/selectors';
 import { takeChosen } from '../../stores/shadowing/slice';
 import { removeTake } from '../../stores/shadowing/takes';
 import { Dialog } from '../common/Dialog';
@@ -26,6 +28,7 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
+  const playing = useAppSelector(selectAudioOwner) === 'mine' ? chosen : null;
   const [takeToDelete, setTakeToDelete] = useState<Take | null>(null);
   const numberOf = (take: Take): { number: number } => ({
     number: takes.indexOf(take) + 1,
@@ -53,9 +56,13 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
           <Divider />
           <Row>
             <IconButton
-              icon="play"
-              label={t('shadowing.playTake', numberOf(take))}
+              icon={take === playing ? 'stop' : 'play'}
+              label={t(
+                take === playing ? 'shadowing.stopTake' : 'shadowing.playTake',
+                numberOf(take),
+              )}
               onPress={() => {
+                if (take === playing) return dispatch(stopPlaying());
                 dispatch(takeChosen(take.id));
                 void dispatch(playMine());
               }}
@@ -64,7 +71,7 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
               <ListRow
                 role="radio"
                 label={t('shadowing.take', numberOf(take))}
-                detail={`${format.seconds(take.durationMs, 1)} · ${format.day(take.createdAt)}`}
+                detail={`${format.seconds(lengthOf(voiceOf(take)), 1)} · ${format.dayAndTime(take.createdAt)}`}
                 isOn={take === chosen}
                 endIcon={
                   take === chosen ? 'radio-button-on' : 'radio-button-off'

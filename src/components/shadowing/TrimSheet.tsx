@@ -2,76 +2,89 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Line } from '../../domain/lines/lines';
+import type { Passage } from '../../domain/lines/passages';
 import {
-  moveEdge,
-  NO_TRIM,
-  TRIM_STEP_MS,
   type Edge,
-  type Trim,
+  MAX_EXTENSION_MS,
+  TRIM_STEP_MS,
+  trimEdgeTo,
 } from '../../domain/lines/trim';
+import { padSpan } from '../../domain/span';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
-import { selectDurationMs, selectTrim } from '../../stores/openFilm/selectors';
-import { trimLine } from '../../stores/shadowing/visit';
+import { selectDurationMs } from '../../stores/openFilm/selectors';
+import { trimPassage } from '../../stores/shadowing/listening';
 import { Sheet } from '../common/Sheet';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Stepper } from '../ui/Stepper';
 import { TrimWaveform } from './TrimWaveform';
+import { useLoopSpan } from './useSound';
+
+const EDGES = [
+  { edge: 'startMs', name: 'start' },
+  { edge: 'endMs', name: 'end' },
+] as const;
 
 interface Props {
-  line: Line;
+  passage: Passage;
   onClose(): void;
 }
 
 /** Each change is saved and played at once, so that it can be judged by ear. */
-export function TrimSheet({ line, onClose }: Props): ReactElement {
+export function TrimSheet({ passage, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const dispatch = useAppDispatch();
-  const durationMs = useAppSelector(selectDurationMs);
-  const trim = useAppSelector(state => selectTrim(state, line));
-  const change = (to: Trim): void => void dispatch(trimLine(line.id, to));
-
-  function trimAfter(edge: Edge, steps: number): Trim {
-    const toMs = trim[edge] + steps * TRIM_STEP_MS;
-    return moveEdge(line, trim, { edge, toMs }, durationMs);
-  }
+  const reset = (): void =>
+    EDGES.forEach(({ edge }) => dispatch(trimPassage(edge, undefined)));
 
   return (
     <Sheet
       title={t('shadowing.trim.title')}
-      action={
-        <Chip
-          label={t('shadowing.trim.reset')}
-          onPress={() => change(NO_TRIM)}
-        />
-      }
+      action={<Chip label={t('shadowing.trim.reset')} onPress={reset} />}
       onClose={onClose}
     >
       <View style={styles.parts}>
-        <TrimWaveform
-          line={line}
-          trim={trim}
-          durationMs={durationMs}
-          onChange={change}
-        />
-        {(['startMs', 'endMs'] as const).map(edge => (
-          <Stepper
-            key={edge}
-            label={t(
-              edge === 'startMs'
-                ? 'shadowing.trim.start'
-                : 'shadowing.trim.end',
-            )}
-            valueAfter={steps => format.shift(trimAfter(edge, steps)[edge], 2)}
-            onStep={steps => change(trimAfter(edge, steps))}
-          />
-        ))}
+        <TrimControls passage={passage} />
         <Button label={t('common.done')} onPress={onClose} />
       </View>
     </Sheet>
+  );
+}
+
+function TrimControls({ passage }: { passage: Passage }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const durationMs = useAppSelector(selectDurationMs);
+  const loop = useLoopSpan(passage);
+
+  const trimAfter = (edge: Edge, byMs: number): number =>
+    trimEdgeTo(passage, loop, { edge, toMs: loop[edge] + byMs }, durationMs);
+
+  return (
+    <>
+      <TrimWaveform
+        span={padSpan(passage, MAX_EXTENSION_MS, durationMs)}
+        loop={loop}
+        edgeAfter={(edge, byMs) => passage[edge] + trimAfter(edge, byMs)}
+        onMove={(edge, byMs) =>
+          dispatch(trimPassage(edge, trimAfter(edge, byMs)))
+        }
+      />
+      {EDGES.map(({ edge, name }) => (
+        <Stepper
+          key={edge}
+          label={t(`shadowing.trim.${name}`)}
+          valueAfter={steps =>
+            format.shift(trimAfter(edge, steps * TRIM_STEP_MS), 2)
+          }
+          onStep={steps =>
+            dispatch(trimPassage(edge, trimAfter(edge, steps * TRIM_STEP_MS)))
+          }
+        />
+      ))}
+    </>
   );
 }
 

@@ -1,65 +1,67 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
-import {
-  applyTrim,
-  moveEdge,
-  WIDEST_TRIM,
-  type Trim,
-} from '../../domain/lines/trim';
+import type { Edge } from '../../domain/lines/trim';
 import { lengthOf, type Span } from '../../domain/span';
 import { wholeClip } from '../../domain/takes/waveform';
+import { useAppDispatch } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { useSize } from '../../hooks/useSize';
+import { loadSound } from '../../stores/sounds';
 import { themedStyles } from '../../theme/useTheme';
-import { DragArea, type Drag } from '../ui/DragArea';
+import { type Drag, DragArea } from '../ui/DragArea';
 import { Spinner } from '../ui/Spinner';
-import { placeOnAxis } from './axis';
+import { placeOnAxis } from './TimeAxis';
 import { useSound } from './useSound';
 import { Bars } from './Waveform';
 
 interface Props {
-  line: Span;
-  trim: Trim;
-  durationMs: number;
-  onChange(trim: Trim): void;
+  /** The film that is drawn. */
+  span: Span;
+  loop: Span;
+  /** Where an edge would land if it were moved so far. */
+  edgeAfter(edge: Edge, byMs: number): number;
+  onMove(edge: Edge, byMs: number): void;
 }
 
 /** The line among its surroundings. A drag moves whichever edge it began nearer to. */
 export function TrimWaveform({
-  line,
-  trim,
-  durationMs,
-  onChange,
+  span,
+  loop,
+  edgeAfter,
+  onMove,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const dispatch = useAppDispatch();
   const [size, onLayout] = useSize();
-  const [dragged, setDragged] = useState<Trim | null>(null);
-  const wide = applyTrim(line, WIDEST_TRIM, durationMs);
-  const kept = applyTrim(line, dragged ?? trim, durationMs);
-  const axisMs = lengthOf(wide);
-  const sound = useSound(wide);
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const sound = useSound(span);
   const waveform = useMemo(
     () =>
-      typeof sound !== 'string' && wholeClip(sound.frameMs, sound.levels, []),
+      sound.status === 'ready' &&
+      wholeClip(sound.speech.frameMs, sound.speech.levels, []),
     [sound],
   );
 
-  function trimOf({ from, to }: Drag): Trim {
-    const { startMs, endMs } = applyTrim(line, trim, durationMs);
-    const edge =
-      wide.startMs + from * axisMs < (startMs + endMs) / 2
-        ? 'startMs'
-        : 'endMs';
-    const toMs = trim[edge] + (to - from) * axisMs;
-    return moveEdge(line, trim, { edge, toMs }, durationMs);
-  }
+  const { startMs, endMs } = span;
+  useEffect(() => {
+    void dispatch(loadSound({ startMs, endMs }, () => true));
+  }, [dispatch, startMs, endMs]);
 
-  const place = (startMs: number, endMs: number) =>
-    placeOnAxis({ startMs, endMs }, wide.startMs, axisMs);
+  const axisMs = lengthOf(span);
+  const edgeOf = ({ from }: Drag): Edge =>
+    startMs + from * axisMs < (loop.startMs + loop.endMs) / 2
+      ? 'startMs'
+      : 'endMs';
+  const distanceOf = ({ from, to }: Drag): number => (to - from) * axisMs;
+  const kept = drag
+    ? { ...loop, [edgeOf(drag)]: edgeAfter(edgeOf(drag), distanceOf(drag)) }
+    : loop;
+  const place = (fromMs: number, toMs: number): ViewStyle =>
+    placeOnAxis({ startMs: fromMs, endMs: toMs }, startMs, axisMs);
 
   return (
     <DragArea
@@ -69,8 +71,8 @@ export function TrimWaveform({
       aria-label={t('shadowing.trim.waveform', {
         length: format.seconds(lengthOf(kept), 2),
       })}
-      onDrag={drag => setDragged(drag && trimOf(drag))}
-      onDrop={drag => onChange(trimOf(drag))}
+      onDrag={setDrag}
+      onDrop={dropped => onMove(edgeOf(dropped), distanceOf(dropped))}
       style={styles.area}
     >
       <View onLayout={onLayout} style={styles.bars}>
@@ -78,12 +80,12 @@ export function TrimWaveform({
           <Bars waveform={waveform} colour="gold" axisMs={axisMs} {...size} />
         )}
       </View>
-      <View style={[styles.dimmed, place(wide.startMs, kept.startMs)]} />
-      <View style={[styles.dimmed, place(kept.endMs, wide.endMs)]} />
+      <View style={[styles.dimmed, place(startMs, kept.startMs)]} />
+      <View style={[styles.dimmed, place(kept.endMs, endMs)]} />
       <View style={place(kept.startMs, kept.endMs)}>
         <View style={styles.handles} />
       </View>
-      {sound === 'loading' && <Spinner />}
+      {sound.status === 'loading' && <Spinner />}
     </DragArea>
   );
 }

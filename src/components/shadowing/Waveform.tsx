@@ -5,7 +5,7 @@ import type { Waveform } from '../../domain/takes/waveform';
 import type { Colour } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
 import { layout } from '../ui/layout';
-import type { Canvas } from './axis';
+import type { Canvas } from './TimeAxis';
 import { BAR_WIDTH, barsPath, melodyPath } from './waveformPaths';
 
 const LINE = {
@@ -41,7 +41,7 @@ export const Bars = memo(function Bars({
   );
 });
 
-/** A voice's melody, over the dotted ghost of the one that it is copying. */
+/** A voice's melody, over a dotted line for the one that it is copying. */
 export const Melody = memo(function Melody({
   waveform,
   reference,
@@ -73,6 +73,7 @@ export const Melody = memo(function Melody({
             stroke={palette.gold}
             strokeWidth={2.2}
             strokeDasharray="1.5 4"
+            testID="reference-melody"
           />
         </>
       )}

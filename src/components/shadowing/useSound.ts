@@ -1,24 +1,25 @@
-import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import type { Passage } from '../../domain/lines/passages';
 import type { Span } from '../../domain/span';
 import { useDevice } from '../../hooks/services';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSound, type Sound } from '../../stores/shadowing/selectors';
-import { loadSound } from '../../stores/shadowing/sounds';
+import { useAppSelector } from '../../hooks/store';
+import { selectReference } from '../../stores/shadowing/selectors';
+import { selectLoopSpan, selectSound, type Sound } from '../../stores/sounds';
 
-/** The film's analysed sound for a span, loading it if need be. */
+/** The film's analysed sound for a span. Something else must load it. */
 export function useSound(span: Span): Sound {
-  const dispatch = useAppDispatch();
   const { system } = useDevice();
-  const { startMs, endMs } = span;
+  return useAppSelector(
+    state => selectSound(state, span, system),
+    shallowEqual,
+  );
+}
 
-  useEffect(() => {
-    let isWanted = true;
-    void dispatch(loadSound({ startMs, endMs }, () => isWanted));
-    return () => {
-      isWanted = false;
-    };
-  }, [dispatch, startMs, endMs]);
+export function useLoopSpan(passage: Passage): Span {
+  return useAppSelector(state => selectLoopSpan(state, passage), shallowEqual);
+}
 
-  return useAppSelector(state => selectSound(state, span, system));
+export function useReference(passage: Passage): Span & { speed: number } {
+  return useAppSelector(state => selectReference(state, passage), shallowEqual);
 }

@@ -1,7 +1,7 @@
 import { MARGIN_MS, type Waveform } from '../../domain/takes/waveform';
 import { clamp } from '../../utils/clamp';
 import { mean } from '../../utils/statistics';
-import type { Canvas } from './axis';
+import type { Canvas } from './TimeAxis';
 
 export const BAR_WIDTH = 2.6;
 const BAR_PITCH = 4.4;

@@ -1,19 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, TOUCH_TARGET, type Colour } from '../../theme/tokens';
+import { type Colour, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
-  /** What is written on it, where that is shorter than the label. */
+  /** What is written on it, where that is shorter than the label. Empty for an icon alone. */
   text?: string;
   icon?: IconName;
   badge?: ReactNode;
   colour?: Colour;
   isGold?: boolean;
+  /** Filled with gold, as the main action among chips. */
+  isPrimary?: boolean;
 }
 
 export function Chip({
@@ -22,20 +24,26 @@ export function Chip({
   badge,
   colour = 'quiet',
   isGold,
+  isPrimary = false,
   ...touch
 }: Props): ReactElement {
   const styles = useStyles();
   const isLit = isGold ?? touch.isOn;
-  const ink = isLit ? 'goldText' : colour;
+  const outlinedInk = isLit ? 'goldText' : colour;
+  const ink = isPrimary ? 'onGold' : outlinedInk;
 
   return (
     <Touchable {...touch} style={styles.target}>
-      <View style={[styles.pill, isLit && styles.lit]}>
+      <View
+        style={[styles.pill, isLit && styles.lit, isPrimary && styles.primary]}
+      >
         {icon && <Icon name={icon} size={15} colour={ink} />}
         {badge}
-        <Text type="control" colour={ink} style={styles.text}>
-          {text ?? touch.label}
-        </Text>
+        {text !== '' && (
+          <Text type="control" colour={ink} style={styles.text}>
+            {text ?? touch.label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -61,5 +69,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.chip,
   },
   lit: { borderColor: palette.gold, backgroundColor: palette.goldTint },
+  primary: { borderColor: palette.gold, backgroundColor: palette.gold },
   text: { flexShrink: 1 },
 }));

@@ -9,6 +9,21 @@ const SAME_LENGTH_MS = 1000;
 /** Which pair of buttons the iOS lock screen shows. Android shows both. */
 export type LockScreenButtons = 'seconds' | 'lines';
 
+export interface ShadowingOptions {
+  isLooping: boolean;
+  /** A pause after each pass, in which to say the line. */
+  hasGap: boolean;
+  speed: number;
+  isWholeSentence: boolean;
+}
+
+export const DEFAULT_SHADOWING_OPTIONS: ShadowingOptions = {
+  isLooping: true,
+  hasGap: false,
+  speed: 1,
+  isWholeSentence: false,
+};
+
 /** A video in the app's storage. */
 export interface FilmVideo {
   videoPath: string;
@@ -32,6 +47,7 @@ export interface Film extends FilmVideo {
   subtitleMode: SubtitleMode | null;
   isAudioOnly: boolean;
   lockScreenButtons: LockScreenButtons;
+  shadowingOptions: ShadowingOptions;
   createdAt: string;
   /** When the film was last played or practised. */
   updatedAt: string;
@@ -51,6 +67,7 @@ export function newFilm(
     subtitleMode: null,
     isAudioOnly: false,
     lockScreenButtons: 'seconds',
+    shadowingOptions: DEFAULT_SHADOWING_OPTIONS,
     updatedAt: start.createdAt,
   };
 }

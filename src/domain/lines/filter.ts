@@ -1,8 +1,8 @@
 import { hasEnglish, type Line } from './lines';
-import { MASTERIES, masteryOf, type Masteries } from './mastery';
+import { MASTERIES, type Masteries, masteryOf } from './mastery';
 
 export const MASTERY_FILTERS = ['all', 'notLearned', ...MASTERIES] as const;
-type MasteryFilter = (typeof MASTERY_FILTERS)[number];
+export type MasteryFilter = (typeof MASTERY_FILTERS)[number];
 
 export interface LineFilter {
   mastery: MasteryFilter;

@@ -1,51 +1,56 @@
 import { clamp } from '../../utils/clamp';
-import { lengthOf, type Span } from '../span';
+import { lengthOf, padSpan, type Span } from '../span';
 
 export const TRIM_STEP_MS = 50;
+/** How far an edge may move outwards. Inwards it may go until it meets the other. */
+export const MAX_EXTENSION_MS = 2000;
 const MIN_LOOP_MS = 200;
-const MAX_TRIM_MS = 2000;
 
 export type Edge = keyof Span;
 
-/** How far each edge of a line is moved. Later is positive. */
-export type Trim = Record<Edge, number>;
+/** How far the learner has moved a cue's edges. Later is positive. */
+export type Trim = Partial<Record<Edge, number>>;
 
-export const NO_TRIM: Trim = { startMs: 0, endMs: 0 };
-export const WIDEST_TRIM: Trim = { startMs: -MAX_TRIM_MS, endMs: MAX_TRIM_MS };
+/** The learner's trim comes first. An edge without one is where `words` has it. */
+export function applyTrim(
+  cue: Span,
+  words: Span,
+  trim: Trim,
+  durationMs: number,
+): Span {
+  function edgeMs(edge: Edge): number {
+    const byMs = trim[edge];
+    return byMs === undefined ? words[edge] : cue[edge] + byMs;
+  }
 
-export function applyTrim(line: Span, trim: Trim, durationMs: number): Span {
   // New timing can push a trimmed line against either end of the film.
-  const startMs = clamp(
-    line.startMs + trim.startMs,
-    0,
-    durationMs - MIN_LOOP_MS,
-  );
-  const endMs = clamp(
-    line.endMs + trim.endMs,
-    startMs + MIN_LOOP_MS,
-    durationMs,
-  );
-  return { startMs, endMs };
+  const startMs = clamp(edgeMs('startMs'), 0, durationMs - MIN_LOOP_MS);
+  return {
+    startMs,
+    endMs: clamp(edgeMs('endMs'), startMs + MIN_LOOP_MS, durationMs),
+  };
 }
 
-/** Sets one edge to the nearest step that stays in the film and clear of the other edge. */
-export function moveEdge(
-  line: Span,
-  trim: Trim,
-  move: { edge: Edge; toMs: number },
+/** The trim that brings one edge of the loop nearest to `toMs`, in whole steps from the cue's edge. */
+export function trimEdgeTo(
+  cue: Span,
+  loop: Span,
+  { edge, toMs }: { edge: Edge; toMs: number },
   durationMs: number,
-): Trim {
-  const spareMs = Math.max(0, lengthOf(line) - MIN_LOOP_MS);
+): number {
+  const widest = padSpan(cue, MAX_EXTENSION_MS, durationMs);
   const [earliestMs, latestMs] =
-    move.edge === 'startMs'
-      ? [-line.startMs, trim.endMs + spareMs]
-      : [trim.startMs - spareMs, durationMs - line.endMs];
+    edge === 'startMs'
+      ? [widest.startMs, loop.endMs - MIN_LOOP_MS]
+      : [loop.startMs + MIN_LOOP_MS, widest.endMs];
+  const stepsTo = (ms: number): number => (ms - cue[edge]) / TRIM_STEP_MS;
+
   const steps = clamp(
-    Math.round(move.toMs / TRIM_STEP_MS),
-    Math.ceil(Math.max(earliestMs, -MAX_TRIM_MS) / TRIM_STEP_MS),
-    Math.floor(Math.min(latestMs, MAX_TRIM_MS) / TRIM_STEP_MS),
+    Math.round(stepsTo(toMs)),
+    Math.ceil(stepsTo(earliestMs)),
+    Math.floor(stepsTo(latestMs)),
   );
-  return { ...trim, [move.edge]: steps * TRIM_STEP_MS };
+  return steps * TRIM_STEP_MS;
 }
 
 /** The part of a line between two moments, or null if that is too short to loop. */

@@ -1,4 +1,5 @@
 import { createYielder } from '../../utils/createYielder';
+import { toMono } from '../speech/channels';
 import { ANALYSIS_RATE } from '../speech/speech';
 
 export const ACTIVITY_FRAME_MS = 20;
@@ -85,12 +86,4 @@ function movingMean(values: number[], widthMs: number): number[] {
     const end = Math.min(values.length, frame + radius + 1);
     return ((sums[end] ?? 0) - (sums[start] ?? 0)) / (end - start);
   });
-}
-
-/** Surround sound has its dialogue in the centre channel. */
-export function toMono(channels: Float32Array[]): Float32Array {
-  const [left = new Float32Array(), right, centre] = channels;
-  if (centre && channels.length > 3) return centre;
-  if (!right) return left;
-  return left.map((sample, at) => (sample + (right[at] ?? 0)) / 2);
 }

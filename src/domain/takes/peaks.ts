@@ -1,11 +1,16 @@
 import { clamp } from '../../utils/clamp';
-import type { Span } from '../span';
+import { quantile } from '../../utils/statistics';
+import { lengthOf, type Span } from '../span';
 
 /** How much of a recording each metering peak stands for. */
 export const PEAK_MS = 50;
 
-/** Beginners pause mid-line, so only a long silence ends a take. */
-const ENDING_SILENCE_MS = 4000;
+const FIRST_WORD_TIMEOUT_MS = 10_000;
+/** Beginners pause mid-line, so only a long silence ends a take that is still short. */
+const MID_LINE_SILENCE_MS = 4000;
+const FINAL_SILENCE_MS = 1200;
+/** A take that is this share of the actor's length may be complete. */
+const COMPLETE_SHARE = 0.8;
 /** About -42 dB: under a soft voice at arm's length, over a quiet room. */
 const MIN_VOICE_LEVEL = 0.008;
 /** This loud is a voice even in a held take with no quiet moment to compare it to. */
@@ -35,13 +40,23 @@ export function voiceInPeaks(peaks: number[]): Span | null {
   return startMs === null ? null : { startMs, endMs };
 }
 
-export function hasFallenSilent(peaks: number[]): boolean {
-  const lastVoiceMs = voiceInPeaks(peaks)?.endMs ?? 0;
-  return peaks.length * PEAK_MS - lastVoiceMs >= ENDING_SILENCE_MS;
+/** Whether a tapped take should stop. `expectedMs` is how long the actor takes to say it. */
+export function isTakeOver(peaks: number[], expectedMs: number): boolean {
+  const recordedMs = peaks.length * PEAK_MS;
+  const voice = voiceInPeaks(peaks);
+  if (!voice) return recordedMs >= FIRST_WORD_TIMEOUT_MS;
+
+  const isComplete = lengthOf(voice) >= expectedMs * COMPLETE_SHARE;
+  return (
+    recordedMs - voice.endMs >=
+    (isComplete ? FINAL_SILENCE_MS : MID_LINE_SILENCE_MS)
+  );
 }
 
 // A microphone that is still waking up reports zeros, which are not the room.
 function noiseFloor(peaks: number[]): number {
-  const heard = peaks.filter(peak => peak > 0).sort((a, b) => a - b);
-  return heard[Math.floor(heard.length * NOISE_QUANTILE)] ?? 0;
+  return quantile(
+    peaks.filter(peak => peak > 0),
+    NOISE_QUANTILE,
+  );
 }

@@ -2,9 +2,9 @@ import { lengthOf, type Span } from '../span';
 import { melodyOf } from '../speech/melody';
 import type { Speech } from '../speech/speech';
 import { PEAK_MS, voiceInPeaks } from './peaks';
-import type { Take } from './take';
+import { type Take, voiceOf } from './take';
 
-/** The breath of quiet that is drawn on either side of a voice. */
+/** The quiet that is drawn and played on either side of a voice. */
 export const MARGIN_MS = 100;
 
 /** A voice as it is drawn: from just before it starts, at its own loudness. */
@@ -24,18 +24,21 @@ export function speechWaveform(speech: Speech): Waveform {
 }
 
 /** A take is drawn from its metering peaks until it has been analysed. */
-export function takeWaveform({ speech, peaks }: Take): Waveform {
-  return speech
-    ? speechWaveform(speech)
-    : trimToVoice(liveWaveform(peaks), voiceInPeaks(peaks));
+export function takeWaveform(take: Take): Waveform {
+  return take.speech?.voice
+    ? speechWaveform(take.speech)
+    : trimToVoice(peaksWaveform(take.peaks), voiceOf(take));
 }
 
-/** A take that is still growing keeps its start, so that the bars stand still. */
+/** A take that is still growing. It starts with the first word, and so keeps under the actor's. */
 export function liveWaveform(peaks: number[]): Waveform {
-  // Until the voice comes, the room's hum must not be blown up to full height.
-  const loudest = voiceInPeaks(peaks) ? Math.max(...peaks) : 1;
-  const levels = peaks.map(peak => peak / loudest);
-  return wholeClip(PEAK_MS, levels, []);
+  const startMs = voiceInPeaks(peaks)?.startMs;
+  return startMs === undefined
+    ? wholeClip(PEAK_MS, [], [])
+    : trimToVoice(peaksWaveform(peaks), {
+        startMs,
+        endMs: peaks.length * PEAK_MS,
+      });
 }
 
 export function wholeClip(
@@ -45,6 +48,15 @@ export function wholeClip(
 ): Waveform {
   const voiceMs = levels.length * frameMs;
   return { frameMs, levels, melody, startMs: 0, voiceMs };
+}
+
+function peaksWaveform(peaks: number[]): Waveform {
+  const loudest = Math.max(...peaks);
+  return wholeClip(
+    PEAK_MS,
+    peaks.map(peak => peak / loudest),
+    [],
+  );
 }
 
 function trimToVoice(clip: Waveform, voice: Span | null): Waveform {

@@ -1,3 +1,4 @@
+import type { Span } from '../../domain/span';
 import type { ExternalFile } from '../files/FileStore';
 
 export interface RecorderListener {
@@ -24,10 +25,10 @@ export interface Recorder {
 
 export interface TakePlayer {
   /**
-   * Plays a take from its start. Resolves when it has ended, been stopped or
+   * Plays a span of a take. Resolves when it has ended, been stopped or
    * been interrupted, and rejects if it cannot be played.
    */
-  play(uri: string, onStart: () => void): Promise<void>;
+  play(uri: string, span: Span, onStart: () => void): Promise<void>;
   stop(): void;
 }
 

@@ -1,5 +1,6 @@
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
 
+import type { Span } from '../../domain/span';
 import type { TakePlayer } from './Audio';
 import { setAudioMode } from './audioMode';
 
@@ -7,27 +8,29 @@ import { setAudioMode } from './audioMode';
 const STATUS_INTERVAL_MS = 50;
 const START_TIMEOUT_MS = 5000;
 
+interface PlayOptions {
+  span: Span;
+  onStart(): void;
+  stopped: AbortSignal;
+}
+
 export function createPhoneTakePlayer(): TakePlayer {
   let playback: AbortController | undefined;
 
   return {
-    play(uri, onStart) {
+    play(uri, span, onStart) {
       playback?.abort();
       playback = new AbortController();
-      return playTake(uri, onStart, playback.signal);
+      return playTake(uri, { span, onStart, stopped: playback.signal });
     },
     stop: () => playback?.abort(),
   };
 }
 
 /** Each play has a native player of its own, so the system has none to resume unasked. */
-async function playTake(
-  uri: string,
-  onStart: () => void,
-  stopped: AbortSignal,
-): Promise<void> {
+async function playTake(uri: string, options: PlayOptions): Promise<void> {
   await setAudioMode('playback');
-  if (stopped.aborted) return;
+  if (options.stopped.aborted) return;
 
   const player = createAudioPlayer(uri, {
     updateInterval: STATUS_INTERVAL_MS,
@@ -35,7 +38,7 @@ async function playTake(
     keepAudioSessionActive: true,
   });
   try {
-    await playUntilOver(player, onStart, stopped);
+    await playUntilOver(player, options);
   } finally {
     // Android gives audio focus back only on pause, and forgets a player only on remove.
     player.pause();
@@ -46,9 +49,9 @@ async function playTake(
 
 function playUntilOver(
   player: AudioPlayer,
-  onStart: () => void,
-  stopped: AbortSignal,
+  { span, onStart, stopped }: PlayOptions,
 ): Promise<void> {
+  let isOver = false;
   let hasStarted = false;
   let startTimer: ReturnType<typeof setTimeout>;
 
@@ -61,17 +64,26 @@ function playUntilOver(
     player.addListener('playbackStatusUpdate', status => {
       // iOS also says "not playing" while it waits for data.
       const isInterrupted = hasStarted && !status.playing && player.paused;
+      const isFinished =
+        status.didJustFinish || status.currentTime * 1000 >= span.endMs;
       if (status.error) {
         reject(new Error(status.error));
-      } else if (status.didJustFinish || isInterrupted) {
+      } else if (isFinished || isInterrupted) {
         resolve();
       } else if (status.playing && !hasStarted) {
         hasStarted = true;
         onStart();
       }
     });
-    player.play();
+    // Without the two tolerances of 0, iOS may land anywhere near.
+    player
+      .seekTo(span.startMs / 1000, 0, 0)
+      .then(() => {
+        if (!isOver) player.play();
+      })
+      .catch(reject);
   }).finally(() => {
+    isOver = true;
     clearTimeout(startTimer);
     player.removeAllListeners('playbackStatusUpdate');
   });

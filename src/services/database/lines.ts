@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import type { Mastery } from '../../domain/lines/mastery';
 import type { LineWork, Successors } from '../../domain/lines/successors';
@@ -21,12 +21,12 @@ export async function readLineWork(db: Db, filmId: string): Promise<LineWork> {
   return work;
 }
 
-export async function updateLine(
+export async function updateLines(
   db: Db,
-  id: string,
+  ids: string[],
   changes: { mastery: Mastery } | { trim: Trim },
 ): Promise<void> {
-  await db.update(lines).set(changes).where(eq(lines.id, id));
+  await db.update(lines).set(changes).where(inArray(lines.id, ids));
 }
 
 /** Moves takes and notes to each line's successor, and sets the successors' mastery and trims. */

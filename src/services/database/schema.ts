@@ -9,7 +9,11 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
-import type { LockScreenButtons } from '../../domain/films/film';
+import {
+  DEFAULT_SHADOWING_OPTIONS,
+  type LockScreenButtons,
+  type ShadowingOptions,
+} from '../../domain/films/film';
 import type { SoundTrack } from '../../domain/films/video';
 import type { Interval } from '../../domain/laps/intervals';
 import type { LapSession } from '../../domain/laps/session';
@@ -17,6 +21,8 @@ import type { Stage, SubtitleMode } from '../../domain/laps/stages';
 import type { Mastery } from '../../domain/lines/mastery';
 import type { SyncStatus } from '../../domain/lines/tracks';
 import type { Trim } from '../../domain/lines/trim';
+import type { Span } from '../../domain/span';
+import type { LineAnalysis } from '../../domain/speech/analyseLine';
 import type { Speech } from '../../domain/speech/speech';
 import type { SubtitleFormat } from '../../domain/subtitles/cue';
 import { AS_WRITTEN, type Timing } from '../../domain/subtitles/timing';
@@ -46,6 +52,9 @@ export const films = sqliteTable('films', {
   subtitleMode: text().$type<SubtitleMode>(),
   isAudioOnly: flag().default(false),
   lockScreenButtons: text().$type<LockScreenButtons>().notNull(),
+  shadowingOptions: json<ShadowingOptions>()
+    .notNull()
+    .default(DEFAULT_SHADOWING_OPTIONS),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
 });
@@ -126,6 +135,8 @@ export const takes = sqliteTable(
   {
     id: text().primaryKey(),
     lineId: ownedBy(() => lines.id),
+    span: json<Span>(),
+    speed: real().notNull().default(1),
     path: text().notNull(),
     durationMs: integer().notNull(),
     peaks: json<number[]>().notNull(),
@@ -157,7 +168,7 @@ export const sounds = sqliteTable(
   {
     filmId: ownedBy(() => films.id),
     key: text().notNull(),
-    speech: json<Speech>().notNull(),
+    analysis: json<LineAnalysis>().notNull(),
   },
   table => [primaryKey({ columns: [table.filmId, table.key] })],
 );

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { Speech } from '../../domain/speech/speech';
+import type { LineAnalysis } from '../../domain/speech/analyseLine';
 import type { Db } from './repository';
 import { sounds } from './schema';
 
@@ -8,12 +8,12 @@ export async function readSound(
   db: Db,
   filmId: string,
   key: string,
-): Promise<Speech | undefined> {
+): Promise<LineAnalysis | undefined> {
   const [row] = await db
-    .select({ speech: sounds.speech })
+    .select({ analysis: sounds.analysis })
     .from(sounds)
     .where(and(eq(sounds.filmId, filmId), eq(sounds.key, key)));
-  return row?.speech;
+  return row?.analysis;
 }
 
 export async function insertSound(

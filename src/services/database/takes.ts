@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Speech } from '../../domain/speech/speech';
 import type { Take } from '../../domain/takes/take';
@@ -6,11 +6,14 @@ import type { Db } from './repository';
 import { lines, takes } from './schema';
 
 /** Oldest first. */
-export async function listTakesOfLine(db: Db, lineId: string): Promise<Take[]> {
+export async function listTakesOfLines(
+  db: Db,
+  lineIds: string[],
+): Promise<Take[]> {
   return db
     .select()
     .from(takes)
-    .where(eq(takes.lineId, lineId))
+    .where(inArray(takes.lineId, lineIds))
     .orderBy(sql`rowid`);
 }
 
@@ -35,6 +38,18 @@ export async function updateTakeSpeech(
   speech: Speech,
 ): Promise<void> {
   await db.update(takes).set({ speech }).where(eq(takes.id, id));
+}
+
+/** In another cut of the film the old times hold other words, so takes go back to their lines. */
+export async function clearTakeSpans(db: Db, filmId: string): Promise<void> {
+  const filmLines = db
+    .select({ id: lines.id })
+    .from(lines)
+    .where(eq(lines.filmId, filmId));
+  await db
+    .update(takes)
+    .set({ span: null })
+    .where(inArray(takes.lineId, filmLines));
 }
 
 export async function deleteTake(db: Db, id: string): Promise<void> {

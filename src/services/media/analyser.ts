@@ -1,14 +1,21 @@
-import { lengthOf, type Span } from '../../domain/span';
+import { lengthOf, padSpan, shiftSpan, type Span } from '../../domain/span';
+import {
+  analyseLineInSteps,
+  type LineAnalysis,
+} from '../../domain/speech/analyseLine';
 import {
   analyseSpeechInSteps,
   ANALYSIS_RATE,
 } from '../../domain/speech/analyseSpeech';
+import { toMono } from '../../domain/speech/channels';
 import type { Speech } from '../../domain/speech/speech';
-import { toMono } from '../../domain/subtitles/speechActivity';
 import { createQueue } from '../../utils/async';
 import { createYielder } from '../../utils/createYielder';
 import type { Services } from '../Services';
 import { type FilmSound, openFilmSound } from './filmSound';
+
+/** The film on either side of a line shows its music, and where its words begin and end. */
+const CONTEXT_MS = 1000;
 
 /** One audio track of a film. */
 export interface AudioSource {
@@ -17,16 +24,24 @@ export interface AudioSource {
   durationMs: number;
 }
 
-export type FilmClip = AudioSource & Span;
+export interface Clip {
+  span: Span;
+  /** Otherwise an edge that cuts through a word moves to the nearest pause. */
+  isExact: boolean;
+}
 
 /** Decodes and analyses sound a little at a time, so that loops keep their timing. */
 export interface Analyser {
-  /** Opens the index of the clip's track: the one step that holds the thread throughout. */
-  prepare(clip: FilmClip): Promise<void>;
-  /** Null if, by its turn, the clip is no longer wanted. */
-  ofClip(clip: FilmClip, isWanted: () => boolean): Promise<Speech | null>;
+  /** Opens the track's index, which is the one step that cannot be done in slices. */
+  prepare(source: AudioSource): Promise<void>;
   readSound(source: AudioSource, span: Span): Promise<Float32Array[]>;
-  ofTake(path: string): Promise<Speech>;
+  /** Its span is in film time. Null if, by its turn, the clip is no longer wanted. */
+  analyseClip(
+    source: AudioSource,
+    clip: Clip,
+    isWanted: () => boolean,
+  ): Promise<LineAnalysis | null>;
+  analyseTake(path: string): Promise<Speech>;
   /** Lets go of the film, whose index takes tens of megabytes. */
   closeFilm(): Promise<void>;
 }
@@ -71,23 +86,37 @@ export function createAnalyser({
     });
   }
 
+  async function analyseClip(
+    source: AudioSource,
+    clip: Clip,
+  ): Promise<LineAnalysis> {
+    const context = padSpan(clip.span, CONTEXT_MS, source.durationMs);
+    const channels = await readSound(source, context);
+    const cue = shiftSpan(clip.span, -context.startMs);
+    const { span, speech } = await runInSlices(
+      analyseLineInSteps(channels, cue, clip.isExact),
+    );
+    return { span: shiftSpan(span, context.startMs), speech };
+  }
+
   return {
-    prepare: clip =>
-      enqueue(async () => (await soundOf(clip)).prepare(clip.trackIndex)),
-    ofClip: (clip, isWanted) =>
-      enqueue(async () =>
-        isWanted() ? analyse(toMono(await readSound(clip, clip))) : null,
-      ),
+    prepare: source =>
+      enqueue(async () => (await soundOf(source)).prepare(source.trackIndex)),
     readSound: (source, span) => enqueue(() => readSound(source, span)),
-    ofTake: async path =>
-      analyse(toMono(await decodeAudio(await files.read(path), ANALYSIS_RATE))),
+    analyseClip: (source, clip, isWanted) =>
+      enqueue(async () => (isWanted() ? analyseClip(source, clip) : null)),
+    async analyseTake(path) {
+      const channels = await decodeAudio(await files.read(path), ANALYSIS_RATE);
+      return runInSlices(analyseSpeechInSteps(toMono(channels)));
+    },
     closeFilm: () => enqueue(async () => closeFilm()),
   };
 }
 
-async function analyse(samples: Float32Array): Promise<Speech> {
+async function runInSlices<Result>(
+  steps: Generator<void, Result>,
+): Promise<Result> {
   const yieldIfBusy = createYielder();
-  const steps = analyseSpeechInSteps(samples);
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     await yieldIfBusy();

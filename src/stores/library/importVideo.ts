@@ -9,6 +9,7 @@ import type { VideoProblem } from '../../domain/films/video';
 import type { Db } from '../../services/database/repository';
 import { deleteSounds } from '../../services/database/sounds';
 import { requestRefit } from '../../services/database/subtitles';
+import { clearTakeSpans } from '../../services/database/takes';
 import type { ExternalFile, FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
 import { inspectStoredVideo } from '../../services/media/inspectVideo';
@@ -77,6 +78,7 @@ export function replaceVideo(
     async function forgetOldSound(db: Db): Promise<void> {
       await deleteSounds(db, filmId);
       await requestRefit(db, filmId);
+      if (!isSameCut) await clearTakeSpans(db, filmId);
     }
 
     const isSaved = await dispatch(

@@ -1,25 +1,29 @@
+import type { Line } from '../../domain/lines/lines';
 import type { Mastery } from '../../domain/lines/mastery';
 import type { Trim } from '../../domain/lines/trim';
 import type { Note } from '../../domain/note';
-import { updateLine } from '../../services/database/lines';
+import { updateLines } from '../../services/database/lines';
 import { deleteNote, upsertNote } from '../../services/database/notes';
 import type { AsyncThunk } from '../store';
 import { tryWriting } from '../trySaving';
 import { masteryChanged, noteDeleted, noteSaved, trimChanged } from './slice';
 
-export function setMastery(lineId: string, mastery: Mastery): AsyncThunk {
+export function setMastery(lines: Line[], mastery: Mastery): AsyncThunk {
   return async dispatch => {
-    if (await dispatch(tryWriting(db => updateLine(db, lineId, { mastery })))) {
-      dispatch(masteryChanged({ lineId, mastery }));
-    }
+    const lineIds = lines.map(line => line.id);
+    const isSaved = await dispatch(
+      tryWriting(db => updateLines(db, lineIds, { mastery })),
+    );
+    if (isSaved) dispatch(masteryChanged({ lineIds, mastery }));
   };
 }
 
-export function setTrim(lineId: string, trim: Trim): AsyncThunk {
-  return async dispatch => {
-    if (await dispatch(tryWriting(db => updateLine(db, lineId, { trim })))) {
-      dispatch(trimChanged({ lineId, trim }));
-    }
+/** Shown before it is saved, since a quick second tap steps on from here. */
+export function changeTrim({ id: lineId }: Line, changes: Trim): AsyncThunk {
+  return async (dispatch, getState) => {
+    const trim = { ...getState().openFilm.trims[lineId], ...changes };
+    dispatch(trimChanged({ lineId, trim }));
+    await dispatch(tryWriting(db => updateLines(db, [lineId], { trim })));
   };
 }
 

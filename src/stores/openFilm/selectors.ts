@@ -4,11 +4,10 @@ import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
 import type { Film } from '../../domain/films/film';
 import type { PhoneSystem } from '../../domain/films/video';
 import type { AvailableSubtitles, Stage } from '../../domain/laps/stages';
-import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
+import { buildLines, hasEnglish } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
+import { findSentences } from '../../domain/lines/passages';
 import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
-import { applyTrim, NO_TRIM, type Trim } from '../../domain/lines/trim';
-import type { Span } from '../../domain/span';
 import type { AudioSource } from '../../services/media/analyser';
 import { required } from '../../utils/required';
 import { selectEntry } from '../library/selectors';
@@ -103,11 +102,13 @@ export const selectNotedLineIds = createSelector(
   notes => new Set(notes.map(note => note.lineId)),
 );
 
-export function selectTrim(state: RootState, line: Line): Trim {
-  return state.openFilm.trims[line.id] ?? NO_TRIM;
-}
-
-/** The stretch of film that a line's loop plays. */
-export function selectLineSpan(state: RootState, line: Line): Span {
-  return applyTrim(line, selectTrim(state, line), selectDurationMs(state));
-}
+/** For each English line, by id, the sentence that it is part of. */
+export const selectSentencesByLineId = createSelector(
+  selectEnglishLines,
+  lines =>
+    new Map(
+      findSentences(lines).flatMap(sentence =>
+        sentence.lines.map(({ id }) => [id, sentence]),
+      ),
+    ),
+);

@@ -60,9 +60,9 @@ export const openFilmSlice = createSlice({
     },
     masteryChanged(
       open,
-      { payload }: PayloadAction<{ lineId: string; mastery: Mastery }>,
+      { payload }: PayloadAction<{ lineIds: string[]; mastery: Mastery }>,
     ) {
-      open.masteries[payload.lineId] = payload.mastery;
+      for (const id of payload.lineIds) open.masteries[id] = payload.mastery;
     },
     trimChanged(
       open,

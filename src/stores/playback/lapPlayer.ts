@@ -3,16 +3,13 @@ import type { Action } from '@reduxjs/toolkit';
 import { audibleTracks } from '../../domain/films/checkVideo';
 import { hasPlayedThroughout } from '../../domain/laps/playhead';
 import type { Line } from '../../domain/lines/lines';
+import { passageOf } from '../../domain/lines/passages';
 import { adjacentSpan } from '../../domain/lines/timeline';
 import { i18n } from '../../i18n/index';
 import type { PlayerEvent, PlayerState } from '../../services/player/Player';
 import { restartFilm } from '../library/changeFilm';
-import {
-  selectFilm,
-  selectFilmId,
-  selectLines,
-  selectLineSpan,
-} from '../openFilm/selectors';
+import { selectFilm, selectFilmId, selectLines } from '../openFilm/selectors';
+import { loadPassageSound, selectLoopSpan } from '../sounds';
 import type { AsyncThunk, RootState, Thunk } from '../store';
 import { saveIfDue } from './saving';
 import {
@@ -184,8 +181,13 @@ function sendSeekAndPlay(): Thunk {
 
 function startLoop(line: Line, speed: number): Thunk {
   return (dispatch, getState, { lapLoop }) => {
+    const passage = passageOf(line);
+    const isLooping = (): boolean =>
+      selectPlayer(getState()).loop?.line === line;
+    void dispatch(loadPassageSound(passage, isLooping));
+
     lapLoop.start({
-      getSpan: () => selectLineSpan(getState(), line),
+      getSpan: () => selectLoopSpan(getState(), passage),
       speed,
       repeat: 'loop',
       onRepeat: () => dispatch(loopRepeated()),

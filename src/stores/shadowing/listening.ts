@@ -1,116 +1,174 @@
-import { type AudioOwner, canTransition } from '../../domain/takes/audioOwner';
+import type { ShadowingOptions } from '../../domain/films/film';
+import type { Edge } from '../../domain/lines/trim';
+import { padSpan, type Span } from '../../domain/span';
+import { canPlay } from '../../domain/takes/audioOwner';
+import { voiceOf } from '../../domain/takes/take';
+import { MARGIN_MS } from '../../domain/takes/waveform';
 import type { PracticeLoop } from '../../services/player/practicePlayer';
-import { required } from '../../utils/required';
-import {
-  selectFilm,
-  selectLinesById,
-  selectLineSpan,
-} from '../openFilm/selectors';
+import { logError } from '../../utils/logError';
+import { setFilmOptions } from '../library/changeFilm';
+import { changeTrim } from '../openFilm/lineWork';
+import { selectFilm, selectIsVideoMissing } from '../openFilm/selectors';
 import type { AsyncThunk, Thunk } from '../store';
-import { toastShown } from '../toast';
-import { selectTake } from './selectors';
+import { failureResolved, toastShown } from '../toast';
+import {
+  selectAudioOwner,
+  selectPassage,
+  selectPracticeSpan,
+  selectReference,
+  selectShadowingOptions,
+  selectTake,
+} from './selectors';
 import {
   audioOwnerChanged,
-  type ListeningOptions,
-  optionsChanged,
+  lineEntered,
+  phraseChanged,
   takePlaybackStarted,
 } from './slice';
+import { loadTakes } from './takes';
 
-/** Returns false, and changes nothing, where the state machine forbids it. */
-export function setAudioOwner(owner: AudioOwner): Thunk<boolean> {
+export function enterLine(
+  lineId: string,
+  { movesBookmark = true } = {},
+): Thunk {
+  return dispatch => {
+    dispatch(lineEntered(lineId));
+    void dispatch(playOriginal());
+    void dispatch(loadTakes(lineId));
+    if (movesBookmark) {
+      void dispatch(
+        setFilmOptions({
+          lastLineId: lineId,
+          updatedAt: new Date().toISOString(),
+        }),
+      );
+    }
+  };
+}
+
+export function playOriginal(): AsyncThunk<boolean> {
   return (dispatch, getState) => {
-    const isAllowed = canTransition(getState().shadowing.audio, owner);
-    if (isAllowed) dispatch(audioOwnerChanged(owner));
-    return isAllowed;
-  };
-}
-
-export function playOriginal(
-  repeat?: PracticeLoop['repeat'],
-): AsyncThunk<boolean> {
-  return (dispatch, getState, { practicePlayer, takePlayer }) => {
-    const state = getState();
-    const { lineId, phrase, speed } = state.shadowing;
-    const line = required(selectLinesById(state).get(lineId ?? ''), 'line');
-
+    const { isLooping, hasGap, speed } = selectShadowingOptions(getState());
+    const looping = hasGap ? 'loopWithGap' : 'loop';
     return dispatch(
-      playExclusively('original', () => {
-        takePlayer.stop();
-        return practicePlayer.play(selectFilm(state), {
-          getSpan: () => phrase ?? selectLineSpan(state, line),
-          speed,
-          repeat: repeat ?? chosenRepeat(state.shadowing),
-        });
+      playFilm({
+        getSpan: () => selectPracticeSpan(getState()),
+        speed,
+        repeat: isLooping ? looping : 'once',
       }),
     );
   };
 }
 
-export function playMine(): AsyncThunk<boolean> {
+export function playMine(): AsyncThunk {
   return async (dispatch, getState, { files, practicePlayer, takePlayer }) => {
-    const take = selectTake(getState());
-    if (!take) return false;
+    const take = selectTake(getState(), selectPassage(getState()));
+    if (!take) return;
 
-    return dispatch(
-      playExclusively('mine', async () => {
+    const span = padSpan(voiceOf(take), MARGIN_MS, take.durationMs);
+    await dispatch(
+      playExclusively('mine', () => {
         practicePlayer.stop();
-        const uri = files.uriOf(take.path);
-        await takePlayer.play(uri, () => dispatch(takePlaybackStarted()));
+        return takePlayer.play(files.uriOf(take.path), span, () =>
+          dispatch(takePlaybackStarted()),
+        );
       }),
     );
   };
 }
 
+/** Plays what the take was recorded to, at that speed, and then the take. */
 export function playBackToBack(): AsyncThunk {
-  return async dispatch => {
-    if (await dispatch(playOriginal('once'))) await dispatch(playMine());
+  return async (dispatch, getState) => {
+    const { speed, ...span } = selectReference(
+      getState(),
+      selectPassage(getState()),
+    );
+    const hasFinished = await dispatch(
+      playFilm({ getSpan: () => span, speed, repeat: 'once' }),
+    );
+    if (hasFinished) await dispatch(playMine());
   };
 }
 
 export function stopPlaying(): Thunk {
   return (dispatch, getState, { practicePlayer, takePlayer }) => {
-    const { audio } = getState().shadowing;
-    if (audio !== 'original' && audio !== 'mine') return;
-    dispatch(setAudioOwner('nobody'));
+    const owner = selectAudioOwner(getState());
+    if (owner !== 'original' && owner !== 'mine') return;
+
+    dispatch(audioOwnerChanged('nobody'));
     practicePlayer.stop();
     takePlayer.stop();
   };
 }
 
 /** A playing original starts again with the new options. */
-export function changeOptions(changes: Partial<ListeningOptions>): Thunk {
+export function changeOptions(changes: Partial<ShadowingOptions>): Thunk {
   return (dispatch, getState) => {
-    dispatch(optionsChanged(changes));
-    if (getState().shadowing.audio === 'original') {
+    const shadowingOptions = {
+      ...selectShadowingOptions(getState()),
+      ...changes,
+    };
+    void dispatch(setFilmOptions({ shadowingOptions }));
+    if (selectAudioOwner(getState()) === 'original')
       void dispatch(playOriginal());
-    }
+  };
+}
+
+/** Plays the phrase, or with null the whole passage again. */
+export function playPhrase(phrase: Span | null): Thunk {
+  return (dispatch, getState) => {
+    if (!canPlay(selectAudioOwner(getState()))) return;
+    dispatch(phraseChanged(phrase));
+    void dispatch(playOriginal());
+  };
+}
+
+/** Sets how far one edge of the passage is moved, or with undefined resets it, and plays the result. */
+export function trimPassage(edge: Edge, byMs: number | undefined): Thunk {
+  return (dispatch, getState) => {
+    const { first, last } = selectPassage(getState());
+    void dispatch(
+      changeTrim(edge === 'startMs' ? first : last, { [edge]: byMs }),
+    );
+    dispatch(playPhrase(null));
+  };
+}
+
+function playFilm(loop: PracticeLoop): AsyncThunk<boolean> {
+  return async (dispatch, getState, { practicePlayer, takePlayer }) => {
+    if (selectIsVideoMissing(getState())) return false;
+    return dispatch(
+      playExclusively('original', () => {
+        takePlayer.stop();
+        return practicePlayer.play(selectFilm(getState()), loop);
+      }),
+    );
   };
 }
 
 /** Resolves to whether the sound ended with nobody having taken the audio from it. */
 function playExclusively(
   owner: 'original' | 'mine',
-  play: (isCurrent: () => boolean) => Promise<void>,
+  play: () => Promise<void>,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
-    if (!dispatch(setAudioOwner(owner))) return false;
+    if (!canPlay(selectAudioOwner(getState()))) return false;
+    dispatch(audioOwnerChanged(owner));
+    dispatch(failureResolved('playFailed'));
     const { requestId } = getState().shadowing;
     const isCurrent = (): boolean =>
       getState().shadowing.requestId === requestId;
 
     try {
-      await play(isCurrent);
+      await play();
       return isCurrent();
-    } catch {
+    } catch (error) {
+      logError('Playing in Shadowing', error);
       dispatch(toastShown({ kind: 'playFailed' }));
       return false;
     } finally {
-      if (isCurrent()) dispatch(setAudioOwner('nobody'));
+      if (isCurrent()) dispatch(audioOwnerChanged('nobody'));
     }
   };
-}
-
-function chosenRepeat(options: ListeningOptions): PracticeLoop['repeat'] {
-  if (!options.isLooping) return 'once';
-  return options.pausesAfterPass ? 'loopWithGap' : 'loop';
 }

@@ -1,86 +1,184 @@
-import {
-  hasFallenSilent,
-  PEAK_MS,
-  voiceInPeaks,
-} from '../../domain/takes/peaks';
+import type { PhoneSystem } from '../../domain/films/video';
+import { masteryOf } from '../../domain/lines/mastery';
+import { lengthOf } from '../../domain/span';
+import { canPlay, isRecording } from '../../domain/takes/audioOwner';
+import { isTakeOver, PEAK_MS, voiceInPeaks } from '../../domain/takes/peaks';
 import { MAX_TAKE_MS } from '../../domain/takes/take';
-import { required } from '../../utils/required';
-import { selectFilmId } from '../openFilm/selectors';
-import type { AsyncThunk, Thunk } from '../store';
-import { toastShown } from '../toast';
-import { setAudioOwner } from './listening';
-import { micAnswered, peakRecorded } from './slice';
+import type { RecordedSound } from '../../services/audio/Audio';
+import { logError } from '../../utils/logError';
+import { setMastery } from '../openFilm/lineWork';
+import { selectFilmId, selectMasteries } from '../openFilm/selectors';
+import { selectSound } from '../sounds';
+import type { AsyncThunk, RootState, Thunk } from '../store';
+import { toastHidden, toastShown } from '../toast';
+import { playBackToBack, playOriginal, stopPlaying } from './listening';
+import {
+  selectAudioOwner,
+  selectPassage,
+  selectPracticeSpan,
+  selectShadowingOptions,
+  selectTakes,
+} from './selectors';
+import {
+  audioOwnerChanged,
+  lineLeft,
+  micAnswered,
+  peakRecorded,
+} from './slice';
 import { saveTake } from './takes';
 
 export function startRecording(): AsyncThunk {
-  return async (dispatch, _, { files, recorder }) => {
-    if (!dispatch(setAudioOwner('askingForMic'))) return;
+  return async (dispatch, getState) => {
+    const ownerBefore = selectAudioOwner(getState());
+    if (!canPlay(ownerBefore)) return;
 
     try {
-      const isOpen = await dispatch(openMic());
-      if (isOpen && dispatch(setAudioOwner('recording'))) return;
-      // The learner stopped or left while the microphone was opening.
-      const unwanted = isOpen && (await recorder.stop());
-      if (unwanted) await files.discard(unwanted.file);
-    } catch {
+      await dispatch(openMic());
+    } catch (error) {
+      logError('Opening the microphone', error);
       dispatch(toastShown({ kind: 'micFailed' }));
     }
-    dispatch(setAudioOwner('closingMic'));
-    dispatch(setAudioOwner('nobody'));
+
+    const owner = selectAudioOwner(getState());
+    if (owner === 'recording') return;
+    dispatch(audioOwnerChanged('nobody'));
+    // A microphone that is denied or fails does not stop the loop. The learner leaving does.
+    if (ownerBefore === 'original' && owner !== 'closingMic')
+      void dispatch(playOriginal());
   };
 }
 
-export function stopRecording(): AsyncThunk {
+/** Stops the take, and plays the original and the take back to back. */
+export function finishRecording(): AsyncThunk {
+  return async (dispatch, getState) => {
+    const isSaved = await dispatch(stopRecording());
+    if (isSaved && !getState().shadowing.hasLeft)
+      await dispatch(playBackToBack());
+  };
+}
+
+/** Resolves to whether a take was saved. */
+export function stopRecording(): AsyncThunk<boolean> {
   return async (dispatch, getState, { files, recorder }) => {
-    const { audio, livePeaks: peaks, lineId } = getState().shadowing;
-    // Before the microphone is open, this hand-over is all it takes: startRecording backs out.
-    if (!dispatch(setAudioOwner('closingMic')) || audio !== 'recording') return;
+    const state = getState();
+    const { audio, livePeaks: peaks } = state.shadowing;
+    if (!isRecording(audio)) return false;
+    dispatch(audioOwnerChanged('closingMic'));
+    // The microphone is still opening, and openMic will close it.
+    if (audio !== 'recording') return false;
 
-    const filmId = selectFilmId(getState());
-    const sound = await recorder.stop();
+    const recording = await recorder.stop();
+    let isSaved = false;
     if (!voiceInPeaks(peaks)) dispatch(toastShown({ kind: 'takeSilent' }));
-    else if (!sound) dispatch(toastShown({ kind: 'takeNotSaved' }));
-    else {
-      const place = { filmId, lineId: required(lineId, 'line') };
-      await dispatch(saveTake({ ...sound, ...place, peaks }));
-    }
-    if (sound) await files.discard(sound.file);
-    dispatch(setAudioOwner('nobody'));
+    else if (!recording) dispatch(toastShown({ kind: 'takeNotSaved' }));
+    else isSaved = await dispatch(saveRecording(recording, state));
+
+    if (recording) await files.discard(recording.file);
+    dispatch(audioOwnerChanged('nobody'));
+    return isSaved;
   };
 }
 
-function openMic(): AsyncThunk<boolean> {
+/** Silences everything. A take in progress is stopped and kept. */
+export function leaveLine(): Thunk {
+  return dispatch => {
+    dispatch(lineLeft());
+    dispatch(stopPlaying());
+    void dispatch(stopRecording());
+  };
+}
+
+export function interruptShadowing(): Thunk {
+  return (dispatch, getState) => {
+    // The system's own microphone prompt also covers the app.
+    if (selectAudioOwner(getState()) !== 'askingForMic') dispatch(leaveLine());
+  };
+}
+
+/** `atStop` is the state when the take ended, since the learner may have moved on by now. */
+function saveRecording(
+  recording: RecordedSound,
+  atStop: RootState,
+): AsyncThunk<boolean> {
+  return async (dispatch, getState) => {
+    const passage = selectPassage(atStop);
+    const isSaved = await dispatch(
+      saveTake({
+        ...recording,
+        filmId: selectFilmId(atStop),
+        lineId: passage.first.id,
+        span: selectPracticeSpan(atStop),
+        speed: selectShadowingOptions(atStop).speed,
+        peaks: atStop.shadowing.livePeaks,
+      }),
+    );
+
+    const isFirstTake = !selectTakes(atStop, passage)?.length;
+    const masteries = selectMasteries(getState());
+    const newLines = passage.lines.filter(
+      ({ id }) => masteryOf(masteries, id) === 'new',
+    );
+    if (isSaved && isFirstTake)
+      await dispatch(setMastery(newLines, 'practising'));
+    return isSaved;
+  };
+}
+
+/** The learner may stop or leave during each wait, which makes the owner `closingMic`. */
+function openMic(): AsyncThunk {
   return async (
     dispatch,
     getState,
-    { practicePlayer, recorder, takePlayer },
+    { files, practicePlayer, recorder, takePlayer },
   ) => {
+    const isCancelled = (): boolean =>
+      selectAudioOwner(getState()) === 'closingMic';
+
+    dispatch(audioOwnerChanged('askingForMic'));
     takePlayer.stop();
-    const audioFreed = practicePlayer.releaseAudio();
+    const audioReleased = practicePlayer.releaseAudio();
     const isAllowed = await recorder.requestPermission();
     dispatch(micAnswered(isAllowed));
-    if (!isAllowed || !dispatch(setAudioOwner('openingMic'))) return false;
+    if (!isAllowed || isCancelled()) return;
 
-    await audioFreed;
-    if (getState().shadowing.audio !== 'openingMic') return false;
+    dispatch(audioOwnerChanged('openingMic'));
+    await audioReleased;
+    if (isCancelled()) return;
+
     await recorder.start({
       onPeak: peak => dispatch(handlePeak(peak)),
       onInterrupted: () => void dispatch(stopRecording()),
     });
-    return true;
+    if (isCancelled()) {
+      const unwanted = await recorder.stop();
+      if (unwanted) await files.discard(unwanted.file);
+      return;
+    }
+
+    dispatch(audioOwnerChanged('recording'));
+    dispatch(toastHidden());
   };
 }
 
 function handlePeak(peak: number): Thunk {
-  return (dispatch, getState) => {
-    if (getState().shadowing.audio !== 'recording') return;
+  return (dispatch, getState, { device }) => {
+    if (selectAudioOwner(getState()) !== 'recording') return;
     dispatch(peakRecorded(peak));
 
     const { livePeaks, isRecordHeld } = getState().shadowing;
+    const expectedMs = selectExpectedMs(getState(), device.system);
     const isAtLimit = livePeaks.length * PEAK_MS >= MAX_TAKE_MS;
     if (isAtLimit) dispatch(toastShown({ kind: 'takeAtLimit' }));
-    if (isAtLimit || (!isRecordHeld && hasFallenSilent(livePeaks))) {
-      void dispatch(stopRecording());
+    if (isAtLimit || (!isRecordHeld && isTakeOver(livePeaks, expectedMs))) {
+      void dispatch(finishRecording());
     }
   };
+}
+
+/** How long the actor takes to say it, at the speed that the learner heard. */
+function selectExpectedMs(state: RootState, system: PhoneSystem): number {
+  const span = selectPracticeSpan(state);
+  const sound = selectSound(state, span, system);
+  const voice = sound.status === 'ready' ? sound.speech.voice : null;
+  return lengthOf(voice ?? span) / selectShadowingOptions(state).speed;
 }

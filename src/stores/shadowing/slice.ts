@@ -1,26 +1,19 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Span } from '../../domain/span';
 import type { Speech } from '../../domain/speech/speech';
 import type { AudioOwner } from '../../domain/takes/audioOwner';
 import type { Take } from '../../domain/takes/take';
-import { videoChecked } from '../library/slice';
-import { filmOpened } from '../openFilm/slice';
+import { tracksAdjusted } from '../openFilm/slice';
 
-export interface ListeningOptions {
-  isLooping: boolean;
-  pausesAfterPass: boolean;
-  speed: number;
-  /** Played in place of the whole line, in film time. */
-  phrase: Span | null;
-}
-
-interface Shadowing extends ListeningOptions {
+interface Shadowing {
   lineId: string | null;
+  /** A part of the line that plays in place of the whole, in film time. */
+  phrase: Span | null;
   audio: AudioOwner;
-  /** Goes up at each hand-over, so that work which was overtaken can tell. */
+  /** Goes up at each change of owner, so that playback which was overtaken can tell. */
   requestId: number;
-  /** The line's takes, oldest first. Null while they load. */
+  /** The takes of the line's whole sentence, oldest first. Null while they load. */
   takes: Take[] | null;
   /** Null for the newest. */
   chosenTakeId: string | null;
@@ -30,16 +23,13 @@ interface Shadowing extends ListeningOptions {
   livePeaks: number[];
   isRecordHeld: boolean;
   isMicDenied: boolean;
-  /** The open film's analysed clips, by `clipKey`. */
-  sounds: Record<string, Speech | 'failed'>;
+  /** The line or the app was left since the last take began, so that take is not played back. */
+  hasLeft: boolean;
 }
 
 const INITIAL: Shadowing = {
-  isLooping: true,
-  pausesAfterPass: false,
-  speed: 1,
-  phrase: null,
   lineId: null,
+  phrase: null,
   audio: 'nobody',
   requestId: 0,
   takes: null,
@@ -49,7 +39,7 @@ const INITIAL: Shadowing = {
   livePeaks: [],
   isRecordHeld: false,
   isMicDenied: false,
-  sounds: {},
+  hasLeft: false,
 };
 
 export const shadowingSlice = createSlice({
@@ -57,19 +47,18 @@ export const shadowingSlice = createSlice({
   initialState: INITIAL,
   reducers: {
     lineEntered(shadowing, { payload: lineId }: PayloadAction<string>) {
+      shadowing.phrase = null;
       if (lineId === shadowing.lineId) return;
       shadowing.lineId = lineId;
-      shadowing.phrase = null;
       shadowing.takes = null;
       shadowing.chosenTakeId = null;
-      shadowing.livePeaks = [];
       shadowing.isMicDenied = false;
     },
-    optionsChanged(
-      shadowing,
-      { payload }: PayloadAction<Partial<ListeningOptions>>,
-    ) {
-      Object.assign(shadowing, payload);
+    lineLeft(shadowing) {
+      shadowing.hasLeft = true;
+    },
+    phraseChanged(shadowing, { payload: phrase }: PayloadAction<Span | null>) {
+      shadowing.phrase = phrase;
     },
     audioOwnerChanged(
       shadowing,
@@ -81,6 +70,7 @@ export const shadowingSlice = createSlice({
       if (owner !== 'askingForMic') return;
       shadowing.livePeaks = [];
       shadowing.isRecordHeld = false;
+      shadowing.hasLeft = false;
     },
     takePlaybackStarted(shadowing) {
       shadowing.isTakePlaying = shadowing.audio === 'mine';
@@ -101,7 +91,6 @@ export const shadowingSlice = createSlice({
       if (payload.lineId === shadowing.lineId) shadowing.takes = payload.takes;
     },
     takeAdded(shadowing, { payload: take }: PayloadAction<Take>) {
-      if (take.lineId !== shadowing.lineId) return;
       shadowing.takes?.push(take);
       shadowing.chosenTakeId = null;
     },
@@ -112,7 +101,7 @@ export const shadowingSlice = createSlice({
       const take = shadowing.takes?.find(({ id }) => id === payload.id);
       if (take) take.speech = payload.speech;
     },
-    takeNotAnalysed(shadowing, { payload: id }: PayloadAction<string>) {
+    takeAnalysisFailed(shadowing, { payload: id }: PayloadAction<string>) {
       shadowing.unreadableTakeIds.push(id);
     },
     takeChosen(shadowing, { payload: id }: PayloadAction<string>) {
@@ -121,22 +110,18 @@ export const shadowingSlice = createSlice({
     takeDeleted(shadowing, { payload: id }: PayloadAction<string>) {
       shadowing.takes &&= shadowing.takes.filter(take => take.id !== id);
     },
-    soundLoaded(
-      shadowing,
-      { payload }: PayloadAction<{ key: string; sound: Speech | 'failed' }>,
-    ) {
-      shadowing.sounds[payload.key] = payload.sound;
-    },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(filmOpened, videoChecked), shadowing => {
-      shadowing.sounds = {};
+    // With new timing, the phrase's place in the film is no longer within the line.
+    builder.addCase(tracksAdjusted, shadowing => {
+      shadowing.phrase = null;
     }),
 });
 
 export const {
   lineEntered,
-  optionsChanged,
+  lineLeft,
+  phraseChanged,
   audioOwnerChanged,
   takePlaybackStarted,
   micAnswered,
@@ -145,8 +130,7 @@ export const {
   takesLoaded,
   takeAdded,
   takeAnalysed,
-  takeNotAnalysed,
+  takeAnalysisFailed,
   takeChosen,
   takeDeleted,
-  soundLoaded,
 } = shadowingSlice.actions;

@@ -1,64 +1,83 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { masteryOf } from '../../domain/lines/mastery';
+import type { Passage } from '../../domain/lines/passages';
 import type { Take } from '../../domain/takes/take';
 import type { RecordedSound } from '../../services/audio/Audio';
 import {
   deleteTake,
   insertTake,
-  listTakesOfLine,
+  listTakesOfLines,
   updateTakeSpeech,
 } from '../../services/database/takes';
 import { filePath } from '../../services/files/paths';
+import { logError } from '../../utils/logError';
 import { deleteFiles } from '../files';
-import { setMastery } from '../openFilm/lineWork';
-import { selectMasteries } from '../openFilm/selectors';
+import { loadSound } from '../sounds';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
 import { tryWriting } from '../trySaving';
 import { stopPlaying } from './listening';
+import { selectReference, selectSentence } from './selectors';
 import {
   takeAdded,
   takeAnalysed,
+  takeAnalysisFailed,
   takeDeleted,
-  takeNotAnalysed,
   takesLoaded,
 } from './slice';
 
 type NewTake = RecordedSound &
-  Pick<Take, 'lineId' | 'peaks'> & { filmId: string };
+  Pick<Take, 'lineId' | 'span' | 'speed' | 'peaks'> & { filmId: string };
 
 export function loadTakes(lineId: string): AsyncThunk {
-  return async (dispatch, _, { repository }) => {
-    const takes = await repository.read(db => listTakesOfLine(db, lineId));
+  return async (dispatch, getState, { repository }) => {
+    const lineIds = selectSentence(getState(), lineId).lines.map(
+      ({ id }) => id,
+    );
+    const takes = await repository.read(db => listTakesOfLines(db, lineIds));
     dispatch(takesLoaded({ lineId, takes }));
-    for (const take of takes) {
+
+    // Newest first, since that is the one on screen.
+    for (const take of [...takes].reverse()) {
       if (!take.speech) await dispatch(analyseTake(take));
     }
   };
 }
 
-export function saveTake({ file, filmId, ...recorded }: NewTake): AsyncThunk {
-  return async (dispatch, getState, { files, repository, orphanCleanup }) => {
+export function loadReferenceSound(
+  passage: Passage,
+  isWanted: () => boolean,
+): AsyncThunk {
+  return async (dispatch, getState) => {
+    if (isWanted())
+      await dispatch(loadSound(selectReference(getState(), passage), isWanted));
+  };
+}
+
+export function saveTake({
+  file,
+  filmId,
+  ...recorded
+}: NewTake): AsyncThunk<boolean> {
+  return async (dispatch, _, { files, repository, orphanCleanup }) => {
     const id = nanoid();
     const path = filePath(filmId, 'takes', { id, name: file.name });
     const createdAt = new Date().toISOString();
     const take: Take = { ...recorded, id, path, speech: null, createdAt };
-    const startsPractice =
-      !getState().shadowing.takes?.length &&
-      masteryOf(selectMasteries(getState()), take.lineId) === 'new';
 
     try {
       await orphanCleanup;
       await files.importFile(file, path);
       await repository.write(db => insertTake(db, take));
-    } catch {
+    } catch (error) {
+      logError('Saving a take', error);
       dispatch(toastShown({ kind: 'takeNotSaved' }));
-      return dispatch(deleteFiles([path]));
+      await dispatch(deleteFiles([path]));
+      return false;
     }
     dispatch(takeAdded(take));
     void dispatch(analyseTake(take));
-    if (startsPractice) await dispatch(setMastery(take.lineId, 'practising'));
+    return true;
   };
 }
 
@@ -75,12 +94,13 @@ export function removeTake(take: Take): AsyncThunk {
 function analyseTake({ id, path }: Take): AsyncThunk {
   return async (dispatch, _, { analyser, repository }) => {
     try {
-      const speech = await analyser.ofTake(path);
+      const speech = await analyser.analyseTake(path);
       dispatch(takeAnalysed({ id, speech }));
       await repository.write(db => updateTakeSpeech(db, id, speech));
-    } catch {
+    } catch (error) {
+      logError('Analysing a take', error);
       // The take still plays and shows its peaks. Its line's next visit tries again.
-      dispatch(takeNotAnalysed(id));
+      dispatch(takeAnalysisFailed(id));
     }
   };
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addLineNote,
   addNote,
   openFilmHome,
   openShadowing,
@@ -95,9 +96,7 @@ describe('on the film', () => {
 it("a line's note is reached from Sentences, and leads back to its line", async () => {
   await openShadowing();
   await tap('Next line');
-  await tap('Notes on this line');
-  await addNote('A silent gh.');
-  await tap('Back');
+  await addLineNote('A silent gh.');
   await tap('Back');
   await tap('Notes on this line');
 

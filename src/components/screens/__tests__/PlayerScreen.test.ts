@@ -32,7 +32,7 @@ describe('subtitles', () => {
     const shown = within(screen.getByTestId('picture-frame')).queryByText(
       /\?$/,
     );
-    expect(shown && shown.props.children).toBe(text);
+    expect(shown && shown.props.children.props.text).toBe(text);
   });
 
   it('loop their line when tapped', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   control,
@@ -7,12 +7,13 @@ import {
   restartApp,
   tap,
   type,
+  wait,
 } from '../../../../test/learner';
 
 const listed = () =>
   screen
     .queryAllByText(/^(Is|Not until|Then|Mind) /)
-    .map(text => text.props.children);
+    .map(text => text.props.children.props.text);
 
 async function masterSecondLine() {
   await openShadowing();
@@ -79,4 +80,42 @@ it('marks the last line practised, after a restart too', async () => {
   await tap('Sentences');
 
   expect(control(/^Not until it's light.*Mastered$/)).toBeSelected();
+});
+
+describe('a search result', () => {
+  beforeEach(async () => {
+    await openShadowing();
+    await tap('Back');
+    await tap('Search lines');
+    await type('Search lines', 'walk');
+    await tap(/^Then we walk/);
+  });
+
+  it("leads on to the film's next line", async () => {
+    await tap('Next line');
+
+    expect(screen.getByText('Line 4 of 4')).toBeOnTheScreen();
+  });
+
+  it('does not move the line that Film home goes to at stage 4', async () => {
+    for (const button of ['Back', 'Back', /^Stage 4/]) await tap(button);
+
+    await tap('Line 1');
+
+    expect(screen.getByText('Line 1 of 4')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Sentences', ['Sentences']],
+  ["the Player's list", ['Start lap', 'Show lines']],
+])("sets a line's mastery from its ring in %s", async (_, buttons) => {
+  await openFilmHome();
+  for (const button of buttons) await tap(button);
+
+  fireEvent.press(screen.getAllByLabelText('Mastery, New')[2]);
+  fireEvent.press(within(screen.getByLabelText('Mastery')).getByText('Almost'));
+  await wait(100);
+
+  expect(control(/^Then we walk.*Almost$/)).toBeOnTheScreen();
 });

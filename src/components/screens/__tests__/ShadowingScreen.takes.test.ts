@@ -1,24 +1,109 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  choose,
   control,
+  drag,
   openShadowing,
   phone,
   recordTake,
   tap,
   wait,
 } from '../../../../test/learner';
+import { join, LINE, room, say } from '../../../../test/speech';
+import { FIRST_LINE, OTHER_LINE } from '../../../../test/voices';
+import { lengthOf } from '../../../domain/span';
 
 const storedTakes = () => phone.files.list('films/film/takes');
 
 beforeEach(() => openShadowing());
 
-it('gives a take that matches the original three full meters', async () => {
-  await recordTake();
+describe('the meters', () => {
+  const meters = () =>
+    screen
+      .queryAllByLabelText(/^(Pace|Rhythm|Melody), /)
+      .map(meter => meter.props['aria-label']);
+  const FULL = ['Pace, 3 of 3', 'Rhythm, 3 of 3', 'Melody, 3 of 3'];
 
-  for (const meter of ['Pace', 'Rhythm', 'Melody']) {
-    expect(screen.getByLabelText(`${meter}, 3 of 3`)).toBeOnTheScreen();
-  }
+  it('are full for a take that matches the original', async () => {
+    await recordTake(FIRST_LINE);
+
+    expect(meters()).toEqual(FULL);
+  });
+
+  it('give other, shorter words 1 for pace', async () => {
+    await recordTake(OTHER_LINE);
+
+    expect(meters()).toContain('Pace, 1 of 3');
+  });
+
+  it('are full for a copy at 0.75x, even after the speed has changed', async () => {
+    await choose('Speed', '0.75×');
+    await recordTake(say(LINE, { stretch: 1 / 0.75 }));
+
+    await choose('Speed', '1×');
+
+    expect(meters()).toEqual(FULL);
+  });
+
+  it('are full for a copy of a phrase, even after it is cleared', async () => {
+    await drag('original', 0.4, 0.95);
+    await recordTake(say(LINE.slice(3)));
+
+    await tap('Phrase · tap to clear');
+
+    expect(meters()).toEqual(FULL);
+  });
+
+  it("are hidden when the actor's voice cannot be found", async () => {
+    phone.state.filmSound = (_, span) => room(lengthOf(span));
+    await tap('Back');
+    await tap(/^Mind the tide/);
+
+    await recordTake();
+
+    expect(meters()).toEqual([]);
+    expect(
+      screen.getByText(/^The actor's voice can't be picked out/),
+    ).toBeOnTheScreen();
+  });
+
+  it('are announced to a screen reader', async () => {
+    await recordTake();
+
+    expect(phone.state.announcements).toEqual([
+      `${FULL.join('. ')}. That is very close to the actor.`,
+    ]);
+  });
+});
+
+it.each([
+  ['a close take', LINE, false],
+  [
+    'a flat take',
+    LINE.map(syllable => ({ ...syllable, semitones: [0, 0] })),
+    true,
+  ],
+])(
+  "dots in the actor's melody under %s: only for a hint about melody",
+  async (_, syllables, isDotted) => {
+    await recordTake(say(syllables));
+
+    expect(screen.queryByTestId('reference-melody') !== null).toBe(isDotted);
+  },
+);
+
+it('announces nothing while the microphone is on', async () => {
+  await tap('Record');
+  phone.database.failNext(/^update "lines"/);
+
+  await tap('Almost');
+  expect(phone.state.announcements).toEqual([]);
+
+  await wait(3400);
+  expect(phone.state.announcements).toContainEqual(
+    expect.stringMatching(/^Pace/),
+  );
 });
 
 it('shows a take from its peaks while it is still being decoded', async () => {
@@ -43,12 +128,57 @@ it('leaves a mastery that the learner has set', async () => {
   expect(control('Almost')).toBeChecked();
 });
 
-it('stops a tapped take after 4 s of silence', async () => {
+describe('after 8 s of hesitation, a take', () => {
+  beforeEach(() => recordTake(join(room(8000), FIRST_LINE)));
+
+  it('plays without its silence', async () => {
+    await tap('Play mine');
+
+    expect(phone.state.playedTakeSpan).toEqual({
+      startMs: expect.closeTo(8200, -2),
+      endMs: expect.closeTo(10_100, -2),
+    });
+  });
+
+  it('has one length in its lane and in the sheet, where its time of day shows', async () => {
+    expect(
+      screen.getByRole('img', { name: 'Your voice, 1.7 s long' }),
+    ).toBeOnTheScreen();
+
+    await tap('Takes of this line');
+
+    expect(control(/^Take 1, 1\.7 s · \d+:\d\d/)).toBeOnTheScreen();
+  });
+});
+
+it('stops a take that is playing in the sheet', async () => {
+  await recordTake();
+  await tap('Takes of this line');
+  await tap('Play take 1');
+
+  await tap('Stop take 1');
+
+  expect(phone.state.playingTakeUri).toBeNull();
+});
+
+it('starts no new take on a double tap of Stop', async () => {
+  await tap('Record');
+  await wait(2500);
+
+  await tap('Stop');
+  await tap('Record');
+  await wait(500);
+
+  expect(phone.state.mic).toBeNull();
+});
+
+it('stops a tapped take 1.2 s after the whole line has been said', async () => {
   await tap('Record');
 
-  await wait(5500);
+  await wait(3100);
   expect(control('Stop')).toBeOnTheScreen();
-  await wait(1000);
+
+  await wait(300);
 
   expect(screen.getByText('Mine · Take 1')).toBeOnTheScreen();
 });
@@ -69,7 +199,7 @@ it('keeps a held take going through silence, until the finger lifts', async () =
 
 it('does not start again when a take stops itself under a finger on Stop', async () => {
   await tap('Record');
-  await wait(5500);
+  await wait(3000);
   const button = control('Stop');
   fireEvent(button, 'pressIn');
   await wait(1000);
@@ -121,20 +251,20 @@ describe('with the microphone denied', () => {
   });
 
   it('still loops', async () => {
-    await tap('Play original');
+    await wait(5000);
 
     expect(phone.practicePlayer.isPlaying).toBe(true);
   });
 });
 
-it('plays the original and then mine, back to back', async () => {
+it('plays the original and then mine by themselves, after a take', async () => {
   const whoPlays = () => [
     phone.practicePlayer.isPlaying,
     phone.state.playingTakeUri !== null,
   ];
-  await recordTake();
+  await tap('Record');
 
-  await tap('Back to back');
+  await wait(3500);
   expect(whoPlays()).toEqual([true, false]);
   await wait(2200);
 

@@ -1,5 +1,5 @@
 import { wholeClip } from '../../../domain/takes/waveform';
-import { axisTicksMs } from '../axis';
+import { axisTicksMs } from '../TimeAxis';
 import { barsPath, melodyPath } from '../waveformPaths';
 
 const CANVAS = { width: 440, height: 60, axisMs: 2000 };

@@ -1,26 +1,31 @@
 import * as fc from 'fast-check';
 
-import { applyTrim, moveEdge, NO_TRIM, phraseBetween } from '../trim';
+import { applyTrim, phraseBetween, trimEdgeTo } from '../trim';
 
 const FILM_MS = 60_000;
 const LINE = { startMs: 10_000, endMs: 13_000 };
 
-it('moves an edge in steps of 50 ms', () => {
-  expect(
-    moveEdge(LINE, NO_TRIM, { edge: 'endMs', toMs: 234 }, FILM_MS),
-  ).toEqual({ startMs: 0, endMs: 250 });
+it.each([
+  ['in steps of 50 ms', 'endMs', 13_234, 250],
+  ['outwards by 2 s at most', 'startMs', 5000, -2000],
+  ['inwards until 200 ms are left', 'startMs', 20_000, 2800],
+] as const)('moves an edge %s', (_, edge, toMs, byMs) => {
+  expect(trimEdgeTo(LINE, LINE, { edge, toMs }, FILM_MS)).toBe(byMs);
 });
 
-it('moves an edge by 2 s at most', () => {
-  expect(
-    moveEdge(LINE, NO_TRIM, { edge: 'startMs', toMs: -5000 }, FILM_MS).startMs,
-  ).toBe(-2000);
+it("takes a trimmed edge from the learner, and the other from the line's words", () => {
+  const words = { startMs: 9700, endMs: 13_400 };
+
+  expect(applyTrim(LINE, words, { startMs: 0 }, FILM_MS)).toEqual({
+    startMs: 10_000,
+    endMs: 13_400,
+  });
 });
 
 it('always plays exactly what its steps say, inside the film', () => {
   const move = fc.record({
     edge: fc.constantFrom('startMs' as const, 'endMs' as const),
-    toMs: fc.integer({ min: -4000, max: 4000 }),
+    toMs: fc.integer({ min: -4000, max: 9000 }),
   });
 
   fc.assert(
@@ -30,12 +35,12 @@ it('always plays exactly what its steps say, inside the film', () => {
       fc.array(move),
       (startMs, lengthMs, moves) => {
         const line = { startMs, endMs: startMs + lengthMs };
-        const trim = moves.reduce(
-          (before, next) => moveEdge(line, before, next, 5000),
-          NO_TRIM,
-        );
+        const trim = { startMs: 0, endMs: 0 };
+        const loop = () => applyTrim(line, line, trim, 5000);
+        for (const next of moves)
+          trim[next.edge] = trimEdgeTo(line, loop(), next, 5000);
 
-        expect(applyTrim(line, trim, 5000)).toEqual({
+        expect(loop()).toEqual({
           startMs: line.startMs + trim.startMs,
           endMs: line.endMs + trim.endMs,
         });

@@ -1,4 +1,4 @@
-import { hasFallenSilent, PEAK_MS, voiceInPeaks } from '../peaks';
+import { isTakeOver, PEAK_MS, voiceInPeaks } from '../peaks';
 
 const held = (level: number, ms: number) => Array(ms / PEAK_MS).fill(level);
 const room = (ms: number) => held(0.002, ms);
@@ -28,8 +28,18 @@ it.each([
 });
 
 it.each([
-  [3950, false],
-  [4000, true],
-])('ends a take after %d ms of silence: %s', (silenceMs, expected) => {
-  expect(hasFallenSilent([...voice(1000), ...room(silenceMs)])).toBe(expected);
-});
+  ['no word yet', 0, 10_000],
+  ["half of the actor's 2 s", 1000, 4000],
+  ["most of the actor's 2 s", 1600, 1200],
+])(
+  'with %s, ends a take after its silence and not before',
+  (_, voiceMs, silenceMs) => {
+    const after = (ms: number) =>
+      isTakeOver([...voice(voiceMs), ...room(ms)], 2000);
+
+    expect([after(silenceMs - PEAK_MS), after(silenceMs)]).toEqual([
+      false,
+      true,
+    ]);
+  },
+);

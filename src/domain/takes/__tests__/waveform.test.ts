@@ -23,6 +23,6 @@ it('scales a quiet voice to full height', () => {
   ]);
 });
 
-it('leaves the room flat until there is a voice', () => {
-  expect(liveWaveform(ROOM).levels).toEqual(ROOM);
+it('draws nothing until there is a voice', () => {
+  expect(liveWaveform(ROOM).levels).toEqual([]);
 });

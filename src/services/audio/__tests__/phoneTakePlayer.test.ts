@@ -1,8 +1,8 @@
 import {
-  createAudioPlayer,
-  setAudioModeAsync,
   type AudioPlayer,
   type AudioStatus,
+  createAudioPlayer,
+  setAudioModeAsync,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 
@@ -24,6 +24,7 @@ class SimulatedPlayer {
     this.calls.push('play');
     this.paused = false;
   }
+  seekTo = jest.fn(async () => {});
   pause = () => this.calls.push('pause');
   remove = () => this.calls.push('remove');
   release = () => this.calls.push('release');
@@ -57,10 +58,12 @@ function play(takePlayer = createPhoneTakePlayer()) {
     .mocked(createAudioPlayer)
     .mockReturnValue(native as unknown as AudioPlayer);
   const take = { takePlayer, native, onStart: jest.fn(), outcome: 'pending' };
-  takePlayer.play('file:///take.m4a', take.onStart).then(
-    () => (take.outcome = 'resolved'),
-    () => (take.outcome = 'rejected'),
-  );
+  takePlayer
+    .play('file:///take.m4a', { startMs: 1500, endMs: 60_000 }, take.onStart)
+    .then(
+      () => (take.outcome = 'resolved'),
+      () => (take.outcome = 'rejected'),
+    );
   return take;
 }
 
@@ -105,6 +108,20 @@ describe.each(['ios', 'android'] as const)('on %s', os => {
     await take.native.report({ didJustFinish: true });
     expect(take.outcome).toBe('resolved');
     expect(take.native.calls).toEqual(PLAYED_AND_FREED);
+  });
+
+  it("starts exactly at the span's start", async () => {
+    const take = await startPlaying();
+
+    expect(take.native.seekTo).toHaveBeenCalledWith(1.5, 0, 0);
+  });
+
+  it("resolves at the span's end, though the file goes on", async () => {
+    const take = await startPlaying();
+
+    await take.native.report({ playing: true, currentTime: 60 });
+
+    expect(take.outcome).toBe('resolved');
   });
 
   it('resolves when stopped', async () => {

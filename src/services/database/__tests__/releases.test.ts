@@ -1,7 +1,7 @@
 import { launchStore } from '../../../../test/films';
 import { createPhone } from '../../../../test/phone';
 import { selectLines } from '../../../stores/openFilm/selectors';
-import { enterLine } from '../../../stores/shadowing/visit';
+import { enterLine } from '../../../stores/shadowing/listening';
 import firstRelease from './release-1.0.0.sql';
 
 it('opens, whole, a library that release 1.0.0 stored', async () => {

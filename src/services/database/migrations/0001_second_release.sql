@@ -20,3 +20,15 @@ FROM `films` JOIN `subtitle_files` AS `english` ON `english`.`id` = `films`.`eng
 WHERE `native`.`id` = `films`.`native_subtitle_id`;--> statement-breakpoint
 UPDATE `subtitle_files` SET `manual_timing` = `timing` WHERE NOT `is_matched`;--> statement-breakpoint
 ALTER TABLE `subtitle_files` DROP COLUMN `is_matched`;--> statement-breakpoint
+
+ALTER TABLE `films` ADD `shadowing_options` text DEFAULT '{"isLooping":true,"hasGap":false,"speed":1,"isWholeSentence":false}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `takes` ADD `span` text;--> statement-breakpoint
+ALTER TABLE `takes` ADD `speed` real DEFAULT 1 NOT NULL;--> statement-breakpoint
+-- An edge that the learner never moved was stored as 0, and is now left out.
+UPDATE `lines` SET `trim` = json_remove(`trim`, '$.startMs') WHERE `trim` ->> 'startMs' = 0;--> statement-breakpoint
+UPDATE `lines` SET `trim` = json_remove(`trim`, '$.endMs') WHERE `trim` ->> 'endMs' = 0;--> statement-breakpoint
+
+-- The analysis has changed, so both of its caches are emptied.
+UPDATE `takes` SET `speech` = NULL;--> statement-breakpoint
+DELETE FROM `sounds`;--> statement-breakpoint
+ALTER TABLE `sounds` RENAME COLUMN `speech` TO `analysis`;

@@ -4,14 +4,20 @@ import { launchStore, storeFilm } from '../../../../test/films';
 import { createPhone } from '../../../../test/phone';
 import { selectLines } from '../../openFilm/selectors';
 import {
+  enterLine,
   playBackToBack,
   playMine,
   playOriginal,
   stopPlaying,
+  trimPassage,
 } from '../listening';
-import { startRecording, stopRecording } from '../recording';
+import {
+  finishRecording,
+  leaveLine,
+  startRecording,
+  stopRecording,
+} from '../recording';
 import { recordHeld } from '../slice';
-import { enterLine, leaveLine, trimLine } from '../visit';
 
 async function enterFirstLine() {
   const phone = await createPhone();
@@ -23,7 +29,7 @@ async function enterFirstLine() {
 
 const HAPPENINGS = {
   record: ({ dispatch }) => dispatch(startRecording()),
-  stop: ({ dispatch }) => dispatch(stopRecording()),
+  stop: ({ dispatch }) => dispatch(finishRecording()),
   original: ({ dispatch }) => dispatch(playOriginal()),
   mine: ({ dispatch }) => dispatch(playMine()),
   backToBack: ({ dispatch }) => dispatch(playBackToBack()),
@@ -126,11 +132,37 @@ it("records once the system's own prompt has been answered", async () => {
 });
 
 it('stays silent when the app is left while a trim is being saved', async () => {
-  const { phone, dispatch, getState } = await enterFirstLine();
-  dispatch(trimLine(getState().shadowing.lineId, { startMs: 0, endMs: 50 }));
+  const { phone, dispatch } = await enterFirstLine();
+  dispatch(trimPassage('endMs', 50));
 
   phone.leaveApp();
   await phone.pass(1000);
+
+  expect(phone.practicePlayer.isPlaying).toBe(false);
+});
+
+it('plays nothing back when the app is left while a take is being saved', async () => {
+  const { phone, dispatch } = await enterFirstLine();
+  dispatch(startRecording());
+  await phone.pass(2500);
+
+  dispatch(finishRecording());
+  phone.coverApp();
+  await phone.pass(500);
+
+  expect([
+    phone.database.count('takes'),
+    phone.practicePlayer.isPlaying,
+  ]).toEqual([1, false]);
+});
+
+it("lets no headset's Play run on through the film", async () => {
+  const { phone, dispatch } = await enterFirstLine();
+  await phone.pass(500);
+  dispatch(stopPlaying());
+
+  phone.practicePlayer.lockScreen.play();
+  await phone.pass(100);
 
   expect(phone.practicePlayer.isPlaying).toBe(false);
 });
