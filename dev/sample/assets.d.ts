@@ -7,3 +7,8 @@ declare module '*.srt' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.m4a' {
+  const asset: number;
+  export default asset;
+}

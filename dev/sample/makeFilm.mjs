@@ -1,4 +1,4 @@
-// Makes the preview's sample film and its subtitles: node dev/sample/makeFilm.mjs
+// Makes the preview's sample film, its subtitles and a take: node dev/sample/makeFilm.mjs
 // Needs an ffmpeg built with flite and librsvg, as Debian's is.
 // The dialogue and its Spanish translation are model-written.
 
@@ -11,6 +11,7 @@ import { fileURLToPath } from 'node:url';
 import { drawScene } from './drawScene.mjs';
 
 const FILM = fileURLToPath(new URL('The.Last.Ferry', import.meta.url));
+const TAKE = fileURLToPath(new URL('take.m4a', import.meta.url));
 const FILM_SECONDS = 60;
 const FRAME_RATE = 24;
 const SAMPLE_RATE = 32_000;
@@ -106,4 +107,8 @@ ffmpeg(
   -c:a aac -b:a 48k -movflags +faststart`,
   `${FILM}.mp4`,
 );
+// The first line, in a third voice, in a take of 4 s.
+save('line.txt', cues[0].en);
+ffmpeg(`-f lavfi -i ${voice('awb')},adelay=400,apad -t 4 -b:a 32k`, TAKE);
+
 rmSync(workFolder, { recursive: true });

@@ -1,6 +1,14 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
-import { control, dragAcross, pickFile, SAMPLE, shown, tap } from '../learner';
+import {
+  control,
+  dragAcross,
+  pickFile,
+  SAMPLE,
+  shown,
+  tap,
+  textFile,
+} from '../learner';
 
 /** Every journey also fails on anything that the page throws or warns of. */
 const test = base.extend({
@@ -15,6 +23,9 @@ const test = base.extend({
     expect(complaints).toEqual([]);
   },
 });
+
+const currentLine = (page: Page) =>
+  page.locator('[aria-selected=true]').filter({ hasText: /^0:/ });
 
 async function openSample(page: Page) {
   await page.goto('/preview.html');
@@ -121,10 +132,69 @@ test('a double tap does not answer the question that it opens', async ({
   await expect(shown(page, 'Delete all data?')).toBeVisible();
 });
 
+test('a double tap on "Back to lap" does not loop the line that appears beneath', async ({
+  page,
+}) => {
+  await openSample(page);
+  await tap(page, 'Start lap');
+  await tap(page, /^Not quite/);
+
+  await control(page, 'Back to lap').dblclick({ delay: 40 });
+
+  await expect(shown(page, /^Looping/)).toBeHidden();
+});
+
+test("a tablet's list follows the film after it is turned and turned back", async ({
+  page,
+}) => {
+  const cues = Array.from({ length: 290 }, (_, index) => {
+    const at = (ms: number) =>
+      new Date(index * 200 + ms).toISOString().slice(11, 23);
+    return `${at(0)} --> ${at(190)}\nLine ${index} is long enough to wrap in the narrow panel.\n`;
+  });
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.goto('/preview.html?empty');
+  await tap(page, 'Add film');
+  await pickFile(page, 'Choose video', SAMPLE.video);
+  await pickFile(
+    page,
+    'Choose English subtitles',
+    textFile('many.srt', cues.join('\n')),
+  );
+  await expect(shown(page, /^290 lines/)).toBeVisible();
+  for (const button of ['Save', /^Stage 3/, 'Start lap', 'Pause'])
+    await tap(page, button);
+  await dragAcross(page.getByRole('slider'), 0.1, 0.8);
+  await page.mouse.up();
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(currentLine(page)).toBeInViewport();
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(currentLine(page)).toBeInViewport();
+});
+
+test('a sheet follows the finger down, and closes when it is let go', async ({
+  page,
+}) => {
+  await openSample(page);
+  await tap(page, 'Film menu');
+  const title = page.getByRole('dialog').getByRole('heading');
+  await title.hover();
+  const { x, y } = (await title.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 150, { steps: 10 });
+  await expect
+    .poll(async () => (await title.boundingBox())!.y)
+    .toBeGreaterThan(y + 100);
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('Sentences keeps the last line practised in view', async ({ page }) => {
-  const lastLine = page
-    .locator('[aria-selected=true]')
-    .filter({ hasText: /^0:/ });
+  const lastLine = currentLine(page);
   await page.setViewportSize({ width: 375, height: 667 });
   await openSample(page);
   await tap(page, 'Sentences');

@@ -1,4 +1,4 @@
-import { dragAcross, shown, tap } from '../learner';
+import { control, dragAcross, shown, tap } from '../learner';
 import { starting, test } from './camera';
 
 test('shadowing a line', async ({ page, t, shoot }) => {
@@ -10,15 +10,9 @@ test('shadowing a line', async ({ page, t, shoot }) => {
     .filter({ hasText: /^0:\d\d/ })
     .first()
     .click();
-  for (const mastery of [
-    'mastered',
-    'mastered',
-    'almost',
-    'practising',
-  ] as const) {
-    await tap(page, t(`lines.mastery.${mastery}`));
-    await tap(page, t('lines.next'));
-  }
+  await shown(page, t('shadowing.meters.pace')).waitFor();
+  await shoot('shadowing-sample');
+  await tap(page, t('lines.next'));
   await page.getByTestId('original').waitFor();
   await shoot('shadowing-first');
 
@@ -45,6 +39,11 @@ test('shadowing a line', async ({ page, t, shoot }) => {
 
   await tap(page, t('common.back'));
   await shoot('sentences');
+  await control(page, starting(t('shadowing.mastery')))
+    .first()
+    .click();
+  await shoot('sentences-mastery');
+  await tap(page, t('lines.mastery.almost'));
   await tap(page, t('lines.search'));
   await page.getByRole('textbox').fill('zebra');
   await shoot('sentences-no-match');

@@ -27,7 +27,7 @@ it("4. counts a lap at 1.0x, and shades square 1 in stage 1's colour", async () 
   const blue = grid
     .UNSAFE_getAllByType(Path)
     .find(path => path.props.fill === LIGHT.blue);
-  expect(blue.props.d).toBe(squaresPath([0]));
+  expect(blue.props.d).toBe(squaresPath([0], 10));
 });
 
 it('5. warns at 2.0x, and adds no lap', async () => {

@@ -1,8 +1,6 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 
 import { Divider } from '../ui/Divider';
-import { Text } from '../ui/Text';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -18,9 +16,6 @@ export interface ChoiceProps<Value> {
   choices: Choice<Value>[];
   chosen: Value | undefined;
   onChoose(value: Value): void;
-  hint?: string;
-  /** Further rows, below the choices. */
-  children?: ReactNode;
 }
 
 export function ChoiceSheet<Value extends string | number>({
@@ -29,16 +24,9 @@ export function ChoiceSheet<Value extends string | number>({
   chosen,
   onChoose,
   onClose,
-  hint,
-  children,
 }: ChoiceProps<Value> & { onClose(): void }): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      {hint !== undefined && (
-        <Text type="small" colour="quiet" style={styles.hint}>
-          {hint}
-        </Text>
-      )}
       {choices.map(({ value, ...row }) => (
         <Fragment key={value}>
           <Divider />
@@ -54,9 +42,6 @@ export function ChoiceSheet<Value extends string | number>({
           />
         </Fragment>
       ))}
-      {children}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingBottom: 12 } });

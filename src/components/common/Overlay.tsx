@@ -1,10 +1,10 @@
 import {
+  type ReactNode,
   useContext,
   useEffect,
   useEffectEvent,
   useId,
   useLayoutEffect,
-  type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,12 +13,15 @@ import {
   KeyboardAvoidingView,
   Pressable,
 } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { AlwaysDark, themedStyles } from '../../theme/useTheme';
 import { required } from '../../utils/required';
 import { FadeIn } from '../ui/FadeIn';
 import { layout } from '../ui/layout';
 import { PortalContext } from './PortalHost';
+
+export const EXIT_MS = 200;
 
 interface Props {
   onClose(): void;
@@ -41,16 +44,18 @@ export function Overlay({ onClose, children }: Props): null {
     setLayer(
       id,
       <AlwaysDark value={isAlwaysDark}>
-        <FadeIn
-          onAccessibilityEscape={onClose}
-          style={[layout.absoluteFill, styles.scrim]}
-        >
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={layout.absoluteFill}
-          />
+        <FadeIn onAccessibilityEscape={onClose} style={layout.absoluteFill}>
+          <Animated.View
+            exiting={FadeOut.duration(EXIT_MS)}
+            style={[layout.absoluteFill, styles.scrim]}
+          >
+            <Pressable
+              role="button"
+              aria-label={t('common.close')}
+              onPress={onClose}
+              style={layout.fill}
+            />
+          </Animated.View>
           <KeyboardAvoidingView
             behavior="padding"
             style={[layout.fill, layout.passThrough]}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Directions,
-  Gesture,
-  GestureDetector,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { COLUMN_WIDTH, PAGE_MARGIN, RADIUS } from '../../theme/tokens';
@@ -13,8 +16,12 @@ import { FadeIn } from '../ui/FadeIn';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Overlay } from './Overlay';
+import { EXIT_MS, Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
+
+/** The sheet closes if the finger, going on as it was for a moment, would take it this far down. */
+const DISMISS_DISTANCE = 100;
+const MOMENTUM_SECONDS = 0.15;
 
 interface Props {
   title: string;
@@ -31,48 +38,67 @@ export function Sheet({
 }: Props): ReactElement {
   const styles = useStyles();
   const { paddingBottom } = usePageInsets();
-  const swipeDown = Gesture.Fling()
-    .direction(Directions.DOWN)
-    .runOnJS(true)
-    .onStart(() => onClose());
+  const dragY = useSharedValue(0);
+  const dragged = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragY.get() }],
+  }));
+
+  const pan = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(8)
+    .onUpdate(finger => dragY.set(Math.max(0, finger.translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY + velocityY * MOMENTUM_SECONDS > DISMISS_DISTANCE)
+        scheduleOnRN(onClose);
+      else dragY.set(withTiming(0));
+    });
 
   return (
     <Overlay onClose={onClose}>
-      <FadeIn
-        fromY={48}
-        role="dialog"
-        aria-modal
-        style={[styles.sheet, { paddingBottom }]}
+      <Animated.View
+        exiting={SlideOutDown.duration(EXIT_MS)}
+        style={styles.slot}
       >
-        <GestureDetector gesture={swipeDown}>
-          <View collapsable={false}>
-            <View style={styles.handle} />
-            <Row style={styles.heading}>
-              <Text
-                type="subheading"
-                role="heading"
-                numberOfLines={2}
-                style={layout.fill}
-              >
-                {title}
-              </Text>
-              {action}
-            </Row>
-          </View>
-        </GestureDetector>
-        <ScrollArea gap={0}>{children}</ScrollArea>
-      </FadeIn>
+        <FadeIn fromY={48} style={layout.shrink}>
+          <Animated.View
+            role="dialog"
+            aria-modal
+            style={[styles.sheet, { paddingBottom }, dragged]}
+          >
+            <GestureDetector gesture={pan}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <Row style={styles.heading}>
+                  <Text
+                    type="subheading"
+                    role="heading"
+                    numberOfLines={2}
+                    style={layout.fill}
+                  >
+                    {title}
+                  </Text>
+                  {action}
+                </Row>
+              </View>
+            </GestureDetector>
+            <ScrollArea gap={0}>{children}</ScrollArea>
+          </Animated.View>
+        </FadeIn>
+      </Animated.View>
     </Overlay>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  sheet: {
+  slot: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     maxHeight: '85%',
     alignSelf: 'center',
     marginTop: 'auto',
+  },
+  sheet: {
+    flexShrink: 1,
     paddingHorizontal: PAGE_MARGIN,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -80,5 +80,11 @@ function Tile({ icon, figure, ...touch }: TileProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch', marginBottom: 4 },
   tile: { flex: 1 },
-  face: { flexGrow: 1, minHeight: 76, gap: 4, padding: 10 },
+  face: {
+    flexGrow: 1,
+    minHeight: 68,
+    gap: 2,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+  },
 });

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { stageChange } from '../../domain/films/film';
-import { missingForStage, type Stage, STAGES } from '../../domain/laps/stages';
+import {
+  missingForStage,
+  SHADOWING_STAGE,
+  type Stage,
+  STAGES,
+} from '../../domain/laps/stages';
 import {
   useAppDispatch,
   useAppSelector,
@@ -12,18 +17,32 @@ import {
 import { restartFilm } from '../../stores/library/changeFilm';
 import {
   selectAvailableSubtitles,
-  selectFilmId,
+  selectEnglishLines,
+  selectFilm,
 } from '../../stores/openFilm/selectors';
 import { Dialog } from '../common/Dialog';
 import { InlineMessage } from '../common/InlineMessage';
+import { Chip } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
 
-export function StagePicker(): ReactElement {
+export function StagePicker({
+  onShadow,
+}: {
+  onShadow(lineId: string): void;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const filmId = useAppSelector(selectFilmId);
+  const { id: filmId, lastLineId } = useAppSelector(selectFilm);
+  const lines = useAppSelector(selectEnglishLines);
+  const lineIndex = Math.max(
+    0,
+    lines.findIndex(({ id }) => id === lastLineId),
+  );
+  const lastLine = lines[lineIndex];
   const available = useAppSelector(selectAvailableSubtitles);
   const lap = useLapSummary();
   const [askedStage, setAskedStage] = useState<Stage | null>(null);
@@ -35,9 +54,6 @@ export function StagePicker(): ReactElement {
 
   return (
     <View style={styles.picker}>
-      <Text type="label" colour="quiet">
-        {t('film.stage')}
-      </Text>
       <SegmentedControl
         label={t('film.stage')}
         segments={STAGES.map(stage => ({
@@ -53,10 +69,6 @@ export function StagePicker(): ReactElement {
         chosen={lap.stage}
         onChoose={lap.hasProgressToLose ? setAskedStage : changeTo}
       />
-      <View>
-        <Text type="subheading">{t(`film.stages.${lap.stage}.title`)}</Text>
-        <Text colour="quiet">{t(`film.stages.${lap.stage}.body`)}</Text>
-      </View>
       {!available.native && (
         <InlineMessage
           icon="lock-closed-outline"
@@ -69,6 +81,25 @@ export function StagePicker(): ReactElement {
           text={t('film.stageNeeds.english')}
         />
       )}
+      <View>
+        <Row isSpread>
+          <Text type="subheading" style={layout.shrink}>
+            {t('film.stageAndName', {
+              stage: lap.stage,
+              name: t(`film.stages.${lap.stage}.title`),
+            })}
+          </Text>
+          {lap.stage === SHADOWING_STAGE && lastLine && (
+            <Chip
+              isGold
+              icon="mic-outline"
+              label={t('film.lastLine', { number: lineIndex + 1 })}
+              onPress={() => onShadow(lastLine.id)}
+            />
+          )}
+        </Row>
+        <Text colour="quiet">{t(`film.stages.${lap.stage}.body`)}</Text>
+      </View>
       {askedStage && (
         <Dialog
           title={t('film.changeStage.title', { stage: askedStage })}
@@ -83,5 +114,5 @@ export function StagePicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: 8 },
+  picker: { gap: 6 },
 });

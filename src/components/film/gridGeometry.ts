@@ -1,27 +1,33 @@
 import { SQUARE_ROUNDING } from '../ui/StageSquare';
 
-const COLUMNS = 10;
 const PITCH = 10;
 export const SQUARE = 8.4;
-export const GRID = (COLUMNS - 1) * PITCH + SQUARE;
 export const CORNER = Number((SQUARE * SQUARE_ROUNDING).toFixed(1));
 
 const SIDE = (SQUARE - 2 * CORNER).toFixed(1);
-const turn = (dx: number, dy: number): string =>
+const arc = (dx: number, dy: number): string =>
   `a${CORNER} ${CORNER} 0 0 1 ${dx * CORNER} ${dy * CORNER}`;
-const OUTLINE = `m${CORNER} 0h${SIDE}${turn(1, 1)}v${SIDE}${turn(-1, 1)}h-${SIDE}${turn(-1, -1)}v-${SIDE}${turn(1, -1)}z`;
+const OUTLINE = `m${CORNER} 0h${SIDE}${arc(1, 1)}v${SIDE}${arc(-1, 1)}h-${SIDE}${arc(-1, -1)}v-${SIDE}${arc(1, -1)}z`;
 
-export function squareAt(index: number): { x: number; y: number } {
+/** The length of a row or a column of so many squares. */
+export function gridLength(count: number): number {
+  return (count - 1) * PITCH + SQUARE;
+}
+
+export function squareAt(
+  index: number,
+  columns: number,
+): { x: number; y: number } {
   return {
-    x: (index % COLUMNS) * PITCH,
-    y: Math.floor(index / COLUMNS) * PITCH,
+    x: (index % columns) * PITCH,
+    y: Math.floor(index / columns) * PITCH,
   };
 }
 
 /** Many squares as one path, so that a grid is six nodes and not a hundred. */
-export function squaresPath(indexes: number[]): string {
+export function squaresPath(indexes: number[], columns: number): string {
   return indexes
-    .map(squareAt)
+    .map(index => squareAt(index, columns))
     .map(({ x, y }) => `M${x} ${y}${OUTLINE}`)
     .join('');
 }

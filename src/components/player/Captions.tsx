@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isSentence } from '../../domain/subtitles/spokenText';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { loopLineOnScreen } from '../../stores/playback/controls';
+import { selectSubtitle } from '../../stores/playback/selectors';
 import { type Colour, DARK, TOUCH_TARGET } from '../../theme/tokens';
 import { SpokenText } from '../lines/SpokenText';
 import { layout } from '../ui/layout';
@@ -15,6 +19,23 @@ const SIZES = {
 const NATIVE_SCALE = 0.87;
 const NATIVE_ROWS = 2;
 const BOX_PADDING = 2;
+
+/** The lap's subtitles. A tap loops their line. */
+export function LapCaptions({ size }: Pick<Props, 'size'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const english = useAppSelector(state => selectSubtitle(state, 'english'));
+  const native = useAppSelector(state => selectSubtitle(state, 'native'));
+  const canLoop = isSentence(english || native || '');
+
+  return (
+    <Captions
+      english={english}
+      native={native}
+      size={size}
+      onPress={canLoop ? () => dispatch(loopLineOnScreen()) : undefined}
+    />
+  );
+}
 
 interface Props {
   /** Null for a track that is off. One that is on keeps its place while it is silent. */

@@ -25,14 +25,13 @@ import { selectSpeed } from '../../stores/playback/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { ScrollArea } from '../common/ScrollArea';
+import { NextLapGuard, SkipNotice } from '../film/LapAction';
 import { overflowLabel } from '../film/LapCount';
 import { LapGrid } from '../film/LapGrid';
-import { NextLapGuard } from '../film/NextLapGuard';
-import { SkipNotice } from '../film/SkipNotice';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { PlaybackErrorNotice } from './PlaybackErrorNotice';
+import { PlaybackErrorNotice } from './PlayerNotices';
 import { useAudioTracks } from './useAudioTracks';
 
 export function EndCard(): ReactElement {

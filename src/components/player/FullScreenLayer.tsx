@@ -1,6 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useAppSelector } from '../../hooks/store';
 import { usePageInsets } from '../../hooks/usePageInsets';
@@ -9,10 +13,9 @@ import { useSize } from '../../hooks/useSize';
 import { selectPlayer } from '../../stores/playback/selectors';
 import { DARK, PAGE_MARGIN } from '../../theme/tokens';
 import { ChipRow } from '../ui/ChipRow';
-import { Fade } from '../ui/Fade';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
-import { LapCaptions } from './LapCaptions';
+import { LapCaptions } from './Captions';
 import { PlayButtons } from './PlayButtons';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerNotices } from './PlayerNotices';
@@ -99,6 +102,24 @@ export function FullScreenLayer({
         </Fade>
       </View>
     </View>
+  );
+}
+
+/** Stays mounted while it is hidden, but out of reach of fingers and screen readers. */
+function Fade({
+  isShown,
+  style,
+  ...rest
+}: ViewProps & { isShown: boolean }): ReactElement {
+  const fade = useAnimatedStyle(() => ({
+    opacity: withTiming(isShown ? 1 : 0),
+  }));
+  return (
+    <Animated.View
+      aria-hidden={!isShown}
+      style={[style, fade, !isShown && layout.ignoreTouches]}
+      {...rest}
+    />
   );
 }
 

@@ -1,62 +1,126 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { coveragePercent } from '../../domain/laps/progress';
-import { useAppSelector, useViewing } from '../../hooks/store';
-import { selectLaps, selectLines } from '../../stores/openFilm/selectors';
-import { selectCurrentLineIndex } from '../../stores/playback/selectors';
-import { PAGE_MARGIN } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
+import { minutesUntilLap } from '../../domain/laps/progress';
+import { MAX_LAP_SPEED } from '../../domain/laps/session';
+import { unwrapRows } from '../../domain/subtitles/spokenText';
+import { useAppSelector, useLapSummary, useViewing } from '../../hooks/store';
+import { useFormat } from '../../hooks/useFormat';
+import { useScreenShape } from '../../hooks/useScreenShape';
+import { useSize } from '../../hooks/useSize';
+import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
+import {
+  selectPlayer,
+  selectSubtitle,
+  selectSubtitleMode,
+} from '../../stores/playback/selectors';
 import { LapGrid } from '../film/LapGrid';
 import { layout } from '../ui/layout';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-/** Covers the picture. It must stay mounted beneath, or the phone stops it on locking. */
+const MAX_GRID_SIDE = { phone: 256, tablet: 340 };
+/** Any smaller, and the squares could not be told apart. */
+const MIN_GRID_SIDE = 70;
+
+/** What Audio only shows in place of the picture. */
 export function ListeningView(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { isShort, isTablet } = useScreenShape();
+  const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
-  const { session, durationMs } = useViewing();
-  const line = useAppSelector(
-    state => selectLines(state)[selectCurrentLineIndex(state)],
-  );
-  const percent = coveragePercent(session, durationMs);
+  const hasSubtitles = useAppSelector(selectSubtitleMode) !== 'none';
+  const { status, stage, percent } = useLapSummary();
+  const [{ height: side }, onLayout] = useSize();
 
   return (
-    <Row gap={PAGE_MARGIN} style={[layout.absoluteFill, styles.view]}>
-      <View style={styles.grid}>
-        <LapGrid
-          laps={laps}
-          status={session.status}
-          stage={session.stage}
-          percent={percent}
-        />
-      </View>
-      <View style={styles.words}>
-        <Text type="label" colour="goldText">
-          {t('player.listening', { percent })}
-        </Text>
-        {line && (
-          <Text type="quote" numberOfLines={3}>
-            {line.english || line.native}
-          </Text>
+    <View style={[layout.fill, layout.centre, styles.view]}>
+      <Text type="label" colour="goldText">
+        {t('player.listening')}
+      </Text>
+      <Text type={isShort ? 'subheading' : 'title'} numberOfLines={1}>
+        {title}
+      </Text>
+      <View
+        onLayout={onLayout}
+        style={[
+          styles.grid,
+          {
+            height: isTablet ? MAX_GRID_SIDE.tablet : MAX_GRID_SIDE.phone,
+            width: side,
+          },
+        ]}
+      >
+        {side >= MIN_GRID_SIDE && (
+          <LapGrid
+            laps={laps}
+            status={status}
+            stage={stage}
+            percent={percent}
+          />
         )}
-        <Text type="small" colour="quiet" maxFontSizeMultiplier={1.15}>
+      </View>
+      <LapStatus />
+      {hasSubtitles ? (
+        <CurrentLine />
+      ) : (
+        <Text colour="quiet" maxFontSizeMultiplier={1.3}>
           {t('player.listeningHint')}
         </Text>
-      </View>
-    </Row>
+      )}
+    </View>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  view: {
-    justifyContent: 'center',
-    paddingHorizontal: PAGE_MARGIN,
-    backgroundColor: palette.page,
-  },
-  grid: { height: '66%', maxHeight: 240, aspectRatio: 1 },
-  words: { flex: 1, maxWidth: 320, gap: 8 },
-}));
+/** Says nothing while a notice explains why the lap is not moving on. */
+function LapStatus(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const viewing = useViewing();
+  const isLooping = useAppSelector(state => selectPlayer(state).loop !== null);
+  const minutes = minutesUntilLap(viewing);
+  const isEarning =
+    viewing.session.status === 'active' &&
+    viewing.playhead.speed <= MAX_LAP_SPEED;
+  if (isLooping || (minutes === null && !isEarning)) return null;
+
+  return (
+    <Text type="subheading" isCentred>
+      {minutes === null
+        ? t('player.notEnoughLeft')
+        : t('player.untilLap', { time: format.length(minutes * 60_000) })}
+    </Text>
+  );
+}
+
+function CurrentLine(): ReactElement {
+  const english = useAppSelector(state => selectSubtitle(state, 'english'));
+  const native = useAppSelector(state => selectSubtitle(state, 'native'));
+
+  return (
+    <View style={styles.line}>
+      <Text type="quote" isCentred numberOfLines={2}>
+        {unwrapRows(english ?? native ?? '')}
+      </Text>
+      {english !== null && native !== null && (
+        <Text
+          type="small"
+          colour="quiet"
+          isCentred
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {unwrapRows(native)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { gap: 6, overflow: 'hidden' },
+  // Yoga does not shrink the width of a box that has an aspect ratio, so the width is measured.
+  grid: { flexShrink: 1, marginVertical: 8 },
+  // Room for two rows in each language, so that the grid keeps still between lines.
+  line: { minHeight: 80 },
+});

@@ -31,14 +31,15 @@ export function PlayerHeader({
           : `${lap} · ${t(`film.stages.${stage}.name`)}`
       }
       action={
-        <IconButton
-          icon={fullScreen.isOn ? 'contract' : 'expand'}
-          label={t(
-            fullScreen.isOn ? 'player.leaveFullScreen' : 'player.fullScreen',
-          )}
-          isDisabled={!fullScreen.isAllowed}
-          onPress={fullScreen.toggle}
-        />
+        fullScreen.isAllowed && (
+          <IconButton
+            icon={fullScreen.isOn ? 'contract' : 'expand'}
+            label={t(
+              fullScreen.isOn ? 'player.leaveFullScreen' : 'player.fullScreen',
+            )}
+            onPress={fullScreen.toggle}
+          />
+        )
       }
     />
   );

@@ -15,16 +15,14 @@ import { PAGE_MARGIN } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { ChipStrip } from '../ui/ChipRow';
 import { layout } from '../ui/layout';
+import { LapCaptions } from './Captions';
 import { EndCard } from './EndCard';
 import { FullScreenLayer } from './FullScreenLayer';
-import { LapCaptions } from './LapCaptions';
-import { LinePanel } from './LinePanel';
 import { ListeningView } from './ListeningView';
-import { LockScreenChoice } from './LockScreenChoice';
-import { PhoneLines } from './PhoneLines';
 import { PlayButtons } from './PlayButtons';
 import { PlayerHeader } from './PlayerHeader';
-import { PlayerNotices } from './PlayerNotices';
+import { LinePanel, PlayerLines } from './PlayerLines';
+import { LockScreenChoice, PlayerNotices } from './PlayerNotices';
 import { PlayerOptions } from './PlayerOptions';
 import { ScrubBar } from './ScrubBar';
 import { useFullScreen } from './useFullScreen';
@@ -42,7 +40,8 @@ export function PlayerLayout(): ReactElement {
   const fullScreen = useFullScreen(!hasEnded && !isAudioOnly);
   const isFramed = !fullScreen.isOn && !hasEnded;
   const hasPanel = isFramed && isTablet;
-  const shape = !hasPanel ? 'alone' : isLandscape ? 'beside' : 'above';
+  // Above a tablet's panel, the picture sets the height.
+  const fills = !hasPanel || isLandscape || isAudioOnly;
 
   useKeepAwake(isPlaying && !isAudioOnly);
 
@@ -52,10 +51,10 @@ export function PlayerLayout(): ReactElement {
         style={[
           layout.fill,
           hasPanel && styles.panes,
-          shape === 'beside' && styles.sideBySide,
+          hasPanel && isLandscape && styles.sideBySide,
         ]}
       >
-        <View style={styles[shape]}>
+        <View style={fills && styles.mainPane}>
           {isFramed && (
             <View style={!isTablet && styles.margins}>
               <PlayerHeader fullScreen={fullScreen} />
@@ -63,6 +62,7 @@ export function PlayerLayout(): ReactElement {
           )}
           <VideoFrame
             isRounded={hasPanel}
+            isHidden={isAudioOnly}
             style={
               isFramed
                 ? [styles.picture, !isTablet && styles.phonePicture]
@@ -71,19 +71,28 @@ export function PlayerLayout(): ReactElement {
           >
             <VideoView />
             {fullScreen.isOn && <FullScreenLayer fullScreen={fullScreen} />}
-            {isFramed && isAudioOnly && <ListeningView />}
             {isFramed && !isAudioOnly && (
               <LapCaptions size={isTablet ? 'large' : 'small'} />
             )}
           </VideoFrame>
           {isFramed && (
             <View
-              style={[styles.below, !isTablet && [layout.fill, styles.margins]]}
+              style={[
+                styles.below,
+                (!isTablet || isAudioOnly) && layout.fill,
+                !isTablet && styles.margins,
+              ]}
             >
               <PlayerNotices />
-              <LockScreenChoice />
-              {!isTablet && <PhoneLines />}
+              {isTablet ? (
+                isAudioOnly && <ListeningView />
+              ) : (
+                <PlayerLines
+                  cover={isAudioOnly ? <ListeningView /> : undefined}
+                />
+              )}
               <View style={styles.controls}>
+                <LockScreenChoice />
                 <ScrubBar />
                 <PlayButtons />
                 <ChipStrip isCentred>
@@ -104,9 +113,7 @@ const useStyles = themedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.page },
   panes: { gap: 20, paddingHorizontal: 22, paddingVertical: 10 },
   sideBySide: { flexDirection: 'row' },
-  alone: { flex: 1 },
-  beside: { flex: 1.85 },
-  above: {},
+  mainPane: { flex: 1.85 },
   margins: { paddingHorizontal: PAGE_MARGIN },
   picture: {
     width: '100%',

@@ -6,11 +6,14 @@ import { AlwaysDark } from '../../theme/useTheme';
 
 interface Props extends ViewProps {
   isRounded?: boolean;
+  /** It stays mounted, since the system's background rules reach only players that have a view. */
+  isHidden?: boolean;
 }
 
 /** The black box that holds a film's picture and whatever lies over it. */
 export function VideoFrame({
   isRounded = false,
+  isHidden = false,
   style,
   ...rest
 }: Props): ReactElement {
@@ -18,7 +21,11 @@ export function VideoFrame({
     <AlwaysDark value>
       <View
         testID="picture-frame"
-        style={[styles.frame, isRounded && styles.rounded, style]}
+        style={[
+          styles.frame,
+          isRounded && styles.rounded,
+          isHidden ? styles.hidden : style,
+        ]}
         {...rest}
       />
     </AlwaysDark>
@@ -28,4 +35,5 @@ export function VideoFrame({
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: DARK.picture },
   rounded: { borderRadius: RADIUS.card },
+  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

@@ -1,62 +1,50 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '../../core/routes';
-import { useDependencies } from '../../hooks/services';
-import { useAppSelector } from '../../hooks/store';
+import { STAGES } from '../../domain/laps/stages';
+import { useAppSelector, useLapSummary } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
-import {
-  selectFilm,
-  selectIsVideoMissing,
-  selectLaps,
-} from '../../stores/openFilm/selectors';
+import { useSize } from '../../hooks/useSize';
+import { selectLaps, selectOpenEntry } from '../../stores/openFilm/selectors';
+import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { Header } from '../common/Header';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { ScrollArea } from '../common/ScrollArea';
 import { FilmMenu } from '../film/FilmMenu';
+import { FilmStill } from '../film/FilmStill';
 import { FilmTiles } from '../film/FilmTiles';
-import { GridCard } from '../film/GridCard';
 import { LapAction } from '../film/LapAction';
-import { LapCount } from '../film/LapCount';
+import { FilmTitle } from '../film/LapCount';
+import { LapGrid } from '../film/LapGrid';
 import { ReimportAction } from '../film/ReimportAction';
 import { StagePicker } from '../film/StagePicker';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
+import { StageSquare } from '../ui/StageSquare';
 import { Text } from '../ui/Text';
 
 const LONG_TITLE_LENGTH = 40;
+/** With less room than this, the still gives way altogether. */
+const MIN_STILL_HEIGHT = 72;
 
 export function FilmHomeScreen({
   navigation,
 }: ScreenProps<'FilmHome'>): ReactElement {
   const { t } = useTranslation();
-  const { analyser } = useDependencies();
-  const film = useAppSelector(selectFilm);
-  const { id: filmId, title } = film;
-  const laps = useAppSelector(selectLaps);
-  const isVideoMissing = useAppSelector(selectIsVideoMissing);
-  const isTight = useScreenShape().isShort || title.length > LONG_TITLE_LENGTH;
+  const { isShort, isTablet } = useScreenShape();
+  const { film, laps, isVideoMissing } = useAppSelector(selectOpenEntry);
+  const [{ height }, onTopLayout] = useSize();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  useEffect(() => () => void analyser.closeFilm(), [analyser]);
+  const hasStill = height >= MIN_STILL_HEIGHT;
+  const isTight = isShort || film.title.length > LONG_TITLE_LENGTH;
 
   return (
     <Page
-      header={
-        <Header
-          action={
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('film.menu')}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          }
-        />
-      }
       footer={
         <>
           <FilmTiles onOpen={screen => navigation.navigate(screen)} />
@@ -72,28 +60,46 @@ export function FilmHomeScreen({
               </ReimportAction>
             </>
           ) : (
-            <LapAction onPlay={() => navigation.navigate('Player')} />
+            <LapAction
+              filmId={film.id}
+              onPlay={() => navigation.navigate('Player')}
+            />
           )}
         </>
       }
     >
-      <ScrollArea>
-        <Row isSpread gap={0} style={styles.heading}>
-          <Text
-            type={isTight ? 'subheading' : 'heading'}
-            role="heading"
-            style={layout.shrink}
-          >
-            {title}
-          </Text>
-          <LapCount count={laps.length} />
-        </Row>
+      <View
+        testID="film-top"
+        onLayout={onTopLayout}
+        style={[styles.top, isTablet && styles.tabletTop]}
+      >
+        {hasStill && <FilmStill path={film.stillPath} />}
+        <View style={hasStill && styles.overStill}>
+          <Header
+            action={
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={t('film.menu')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            }
+          />
+        </View>
+      </View>
+      <ScrollArea gap={10} style={styles.body}>
+        <FilmTitle
+          title={film.title}
+          lapCount={laps.length}
+          type={isTight ? 'subheading' : 'heading'}
+        />
         <GridCard />
-        <StagePicker />
+        <StagePicker
+          onShadow={lineId => navigation.navigate('Shadowing', { lineId })}
+        />
       </ScrollArea>
       {isMenuOpen && (
         <FilmMenu
-          filmId={filmId}
+          filmId={film.id}
           onClose={() => setIsMenuOpen(false)}
           onDeleted={navigation.popToTop}
         />
@@ -102,11 +108,57 @@ export function FilmHomeScreen({
   );
 }
 
+function GridCard(): ReactElement {
+  const { t } = useTranslation();
+  const { isShort } = useScreenShape();
+  const laps = useAppSelector(selectLaps);
+  const { status, stage: openStage, percent } = useLapSummary();
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.grid, isShort && styles.smallGrid]}>
+        <LapGrid
+          laps={laps}
+          status={status}
+          stage={openStage}
+          percent={percent}
+        />
+      </View>
+      <View style={styles.legend}>
+        {STAGES.map(stage => (
+          <View key={stage} accessible style={isShort && styles.oneRow}>
+            <Row gap={6}>
+              <StageSquare stage={stage} />
+              <Text type="figure">
+                {laps.filter(lap => lap === stage).length}
+              </Text>
+            </Row>
+            <Text type="small" colour="quiet" maxFontSizeMultiplier={1.15}>
+              {t(`film.stages.${stage}.name`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  heading: {
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 12,
-    marginBottom: -4,
+  // The body keeps its own height, and the still gets what is left.
+  top: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 220,
+    marginBottom: 8,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
   },
+  tabletTop: { maxHeight: 400 },
+  overStill: { paddingHorizontal: 8, paddingTop: 6 },
+  body: { flexGrow: 0 },
+  card: { flexDirection: 'row', gap: 14, paddingVertical: 12 },
+  grid: { flex: 1.6, maxWidth: 220, justifyContent: 'center' },
+  smallGrid: { maxWidth: 132 },
+  legend: { flex: 1, justifyContent: 'space-between' },
+  oneRow: { flexDirection: 'row', gap: 6 },
 });

@@ -1,17 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useCallback,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '../../core/routes';
+import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectFilmSummaries } from '../../stores/library/selectors';
+import { selectEntries } from '../../stores/library/selectors';
+import type { LibraryEntry } from '../../stores/library/slice';
 import { openFilm } from '../../stores/openFilm/openFilm';
 import { EmptyState } from '../common/EmptyState';
 import { LIST_DEFAULTS } from '../common/lists';
 import { Page } from '../common/Page';
 import { FilmMenu } from '../film/FilmMenu';
-import { FilmCard } from '../library/FilmCard';
+import { FeaturedFilmCard, FilmCard } from '../library/FilmCard';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -22,14 +30,24 @@ export function LibraryScreen({
 }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const films = useAppSelector(selectFilmSummaries);
+  const { analyser } = useDependencies();
+  const entries = useAppSelector(selectEntries);
   const [menuFilmId, setMenuFilmId] = useState<string | null>(null);
-  const menuFilm = films.find(film => film.id === menuFilmId);
+  const menuFilm = entries.find(({ film }) => film.id === menuFilmId)?.film;
+  const [featured, ...others] = entries;
 
-  function open(filmId: string): void {
-    void dispatch(openFilm(filmId));
-    navigation.navigate('FilmHome');
+  useFocusEffect(useCallback(() => void analyser.closeFilm(), [analyser]));
+
+  function open({ film }: LibraryEntry, screen: 'FilmHome' | 'Player'): void {
+    void dispatch(openFilm(film.id));
+    navigation.navigate(screen);
   }
+
+  const cardProps = (entry: LibraryEntry): ComponentProps<typeof FilmCard> => ({
+    entry,
+    onPress: () => open(entry, 'FilmHome'),
+    onLongPress: () => setMenuFilmId(entry.film.id),
+  });
 
   return (
     <Page
@@ -53,12 +71,13 @@ export function LibraryScreen({
       footer={
         <Button
           icon="add"
+          tone={featured ? 'card' : 'gold'}
           label={t('library.addFilm')}
           onPress={() => navigation.navigate('AddFilm')}
         />
       }
     >
-      {films.length === 0 ? (
+      {!featured ? (
         <EmptyState
           title={t('library.emptyTitle')}
           body={t('library.emptyBody')}
@@ -66,14 +85,15 @@ export function LibraryScreen({
       ) : (
         <FlashList
           {...LIST_DEFAULTS}
-          data={films}
-          renderItem={({ item: film }) => (
-            <FilmCard
-              film={film}
-              onPress={() => open(film.id)}
-              onLongPress={() => setMenuFilmId(film.id)}
+          data={others}
+          keyExtractor={({ film }) => film.id}
+          ListHeaderComponent={
+            <FeaturedFilmCard
+              {...cardProps(featured)}
+              onPlay={() => open(featured, 'Player')}
             />
-          )}
+          }
+          renderItem={({ item }) => <FilmCard {...cardProps(item)} />}
         />
       )}
       {menuFilm && (

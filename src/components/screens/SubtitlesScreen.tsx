@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/store';
-import {
-  selectAvailableSubtitles,
-  selectEnglishLines,
-  selectLines,
-} from '../../stores/openFilm/selectors';
+import { selectLeadingLines } from '../../stores/openFilm/selectors';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { ScrollArea } from '../common/ScrollArea';
@@ -19,13 +15,11 @@ import { Spinner } from '../ui/Spinner';
 export function SubtitlesScreen(): ReactElement {
   const { t } = useTranslation();
   const changes = useSubtitleChanges();
-  const englishLines = useAppSelector(selectEnglishLines);
-  const hasEnglishFile = useAppSelector(selectAvailableSubtitles).english;
-  const lines = useAppSelector(selectLines);
+  const lines = useAppSelector(selectLeadingLines);
 
   return (
     <Page header={<Header title={t('subtitles.title')} />}>
-      <TimingPreview lines={hasEnglishFile ? englishLines : lines}>
+      <TimingPreview lines={lines}>
         {preview => (
           <ScrollArea>
             <TrackCard slot="english" changes={changes} preview={preview} />

@@ -54,11 +54,8 @@ export function LineStage({
     <ScrollArea gap={GAP} onLayout={onAreaLayout}>
       <VideoFrame
         isRounded
-        style={
-          height < PICTURE_HEIGHT.min
-            ? styles.offscreen
-            : [styles.picture, { height, aspectRatio }]
-        }
+        isHidden={height < PICTURE_HEIGHT.min}
+        style={[styles.picture, { height, aspectRatio }]}
       >
         <VideoView />
       </VideoFrame>
@@ -129,8 +126,6 @@ function PassageText({ passage }: { passage: Passage }): ReactElement {
 
 const styles = StyleSheet.create({
   picture: { alignSelf: 'center' },
-  // It stays mounted, since the system pauses only players that have a view.
-  offscreen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
   text: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   hidden: { opacity: 0 },
 });

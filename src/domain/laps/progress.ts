@@ -1,4 +1,9 @@
-import { addInterval, subtractIntervals, totalMs } from './intervals';
+import {
+  addInterval,
+  type Interval,
+  subtractIntervals,
+  totalMs,
+} from './intervals';
 import {
   coverage,
   earnsLap,
@@ -78,14 +83,31 @@ export function outcomeOf(
   return session.maxSpeed > MAX_LAP_SPEED ? 'tooFast' : 'tooLittle';
 }
 
-/** Minutes of playing until the ending mark, or 0 from beyond it. */
-export function minutesToEnding(
-  positionMs: number,
-  speed: number,
-  durationMs: number,
-): number {
-  const leftMs = Math.max(0, durationMs * ENDING_MARK - positionMs);
-  return Math.ceil(leftMs / speed / MINUTE_MS);
+/** Minutes until the lap counts if the film plays on from here, or null if that would not be enough. */
+export function minutesUntilLap({
+  session,
+  playhead,
+  durationMs,
+}: Viewing): number | null {
+  const { positionMs, speed } = playhead;
+  let countsAtMs = session.playedIntoEnding
+    ? positionMs
+    : durationMs * ENDING_MARK;
+  if (session.status !== 'active' || countsAtMs < positionMs) return null;
+
+  const ahead: Interval[] =
+    speed <= MAX_LAP_SPEED ? [[positionMs, durationMs]] : [];
+  let neededMs = durationMs * MIN_COVERAGE - totalMs(session.coveredIntervals);
+  for (const [startMs, endMs] of subtractIntervals(
+    ahead,
+    session.coveredIntervals,
+  )) {
+    if (neededMs <= 0) break;
+    countsAtMs = Math.max(countsAtMs, startMs + neededMs);
+    neededMs -= endMs - startMs;
+  }
+  if (neededMs > 0) return null;
+  return Math.max(1, Math.ceil((countsAtMs - positionMs) / speed / MINUTE_MS));
 }
 
 /** Just before the ending if that was jumped over, or else the longest gap. */

@@ -28,10 +28,14 @@ export function openFilm(filmId: string): AsyncThunk {
     if (getState().openFilm.filmId !== filmId) return;
 
     const film = selectFilm(getState());
-    dispatch(addStill(film)).catch(error => logError('Taking a still', error));
-    dispatch(addVideoFacts(film)).catch(error =>
-      logError('Reading the video', error),
-    );
+    await Promise.all([
+      dispatch(addStill(film)).catch(error =>
+        logError('Taking a still', error),
+      ),
+      dispatch(addVideoFacts(film)).catch(error =>
+        logError('Reading the video', error),
+      ),
+    ]);
   };
 }
 

@@ -4,7 +4,7 @@ import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
 import type { Film } from '../../domain/films/film';
 import type { PhoneSystem } from '../../domain/films/video';
 import type { AvailableSubtitles, Stage } from '../../domain/laps/stages';
-import { buildLines, hasEnglish } from '../../domain/lines/lines';
+import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
 import { findSentences } from '../../domain/lines/passages';
 import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
@@ -85,6 +85,13 @@ export const selectLines = createSelector(
 export const selectEnglishLines = createSelector(selectLines, lines =>
   lines.filter(hasEnglish),
 );
+
+/** The English lines, or the native ones if there is no English file. */
+export function selectLeadingLines(state: RootState): Line[] {
+  return selectTracks(state).english
+    ? selectEnglishLines(state)
+    : selectLines(state);
+}
 
 export const selectLinesById = createSelector(
   selectLines,

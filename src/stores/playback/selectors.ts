@@ -9,7 +9,7 @@ import {
   coveragePercent,
   hasProgressToLose,
   lacksOnlyEnding,
-  minutesToEnding,
+  minutesUntilLap,
 } from '../../domain/laps/progress';
 import type { LapSession } from '../../domain/laps/session';
 import {
@@ -59,8 +59,8 @@ export interface LapSummary extends Pick<LapSession, 'status' | 'stage'> {
   percent: number;
   hasStarted: boolean;
   hasProgressToLose: boolean;
-  /** 0 unless the ending is all that the lap still lacks. */
-  minutesLeft: number;
+  /** Null unless the ending is all that the lap still lacks. */
+  minutesLeft: number | null;
 }
 
 /** A film's session, rounded so that most time updates leave it equal. */
@@ -68,17 +68,17 @@ export function selectLapSummary(
   state: RootState,
   filmId?: string,
 ): LapSummary {
-  const { session, playhead, durationMs } = selectViewing(state, filmId);
-  const { positionMs, speed } = playhead;
+  const viewing = selectViewing(state, filmId);
+  const { session, playhead, durationMs } = viewing;
   return {
     status: session.status,
     stage: session.stage,
     percent: coveragePercent(session, durationMs),
-    hasStarted: positionMs > 0 || session.coveredIntervals.length > 0,
+    hasStarted: playhead.positionMs > 0 || session.coveredIntervals.length > 0,
     hasProgressToLose: hasProgressToLose(session, durationMs),
     minutesLeft: lacksOnlyEnding(session, durationMs)
-      ? minutesToEnding(positionMs, speed, durationMs)
-      : 0,
+      ? minutesUntilLap(viewing)
+      : null,
   };
 }
 

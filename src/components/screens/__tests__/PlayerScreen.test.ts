@@ -10,6 +10,7 @@ import {
   openFilmHome,
   openPlayer,
   phone,
+  resize,
   restartApp,
   tap,
   wait,
@@ -52,6 +53,23 @@ describe('subtitles', () => {
     await choose('Subtitles', 'English');
 
     expect(control('Then we walk. New')).toBeOnTheScreen();
+  });
+
+  it('in my language lead the list with that language', async () => {
+    await openPlayer();
+
+    await choose('Subtitles', 'My language');
+
+    expect(control('Entonces caminamos. Then we walk. New')).toBeOnTheScreen();
+  });
+
+  it("when off, fold a tablet's panel too", async () => {
+    await openPlayer();
+
+    resize(1180, 820);
+
+    expect(screen.queryByText('Then we walk.')).toBeNull();
+    expect(control('Show lines')).toBeOnTheScreen();
   });
 
   it('when off, leave the list folded behind "Show lines"', async () => {

@@ -1,11 +1,12 @@
 import {
   coveragePercent,
   hasProgressToLose,
-  minutesToEnding,
+  minutesUntilLap,
   missedPositionMs,
   outcomeOf,
   skippedPercent,
 } from '../progress';
+import { newViewing } from '../viewing';
 import { FILM_MS, FRESH, jump, minutes, watch } from './sessions';
 
 it.each([
@@ -28,8 +29,31 @@ it.each([
   );
 });
 
-it('counts the minutes left at the playing speed', () => {
-  expect(minutesToEnding(minutes(92), 1.5, FILM_MS)).toBe(4);
+it.each([
+  ['to the 98% mark, at the playing speed', watch(FRESH, 0, 92), 92, 1.5, 4],
+  [
+    'to 90% coverage, once the ending is played',
+    watch(FRESH, 30, 100),
+    0,
+    1,
+    20,
+  ],
+  ['as none when too much is missing behind', FRESH, 20, 1, null],
+  ['as none at 2x', watch(FRESH, 0, 50), 50, 2, null],
+  [
+    'as none from beyond a mark that was jumped',
+    watch(FRESH, 0, 95),
+    99,
+    1,
+    null,
+  ],
+])('counts the minutes left %s', (_, session, atMin, speed, left) => {
+  const viewing = newViewing(session, FILM_MS, {
+    lastPositionMs: minutes(atMin),
+    speed,
+  });
+
+  expect(minutesUntilLap(viewing)).toBe(left);
 });
 
 describe('what was missed', () => {
