@@ -133,6 +133,8 @@ test('iOS asks only for the microphone', () => {
   assert.deepEqual(reasons.sort(), [
     'NSLocalNetworkUsageDescription',
     'NSMicrophoneUsageDescription',
+    // Never shown. The App Store wants it for code that expo-sensors links.
+    'NSMotionUsageDescription',
   ]);
   // The development client strips its own reason from release builds.
   assert.match(info.NSLocalNetworkUsageDescription, /Expo Dev Launcher/);

@@ -29,8 +29,13 @@ export function useFullScreen(isAllowed: boolean): FullScreen {
     if (mayTurn) return () => device.setOrientation('upright');
   }, [device, mayTurn]);
 
+  // On Android, hiding both bars is what makes them hide again after a swipe.
   useEffect(
-    () => navigation.setOptions({ statusBarHidden: isOn }),
+    () =>
+      navigation.setOptions({
+        statusBarHidden: isOn,
+        navigationBarHidden: isOn,
+      }),
     [navigation, isOn],
   );
 

@@ -87,7 +87,12 @@ const useStyles = themedStyles(palette => ({
     gap: 5,
     marginVertical: -14,
   },
-  actions: { marginLeft: 'auto', marginRight: -4, marginVertical: -8 },
+  actions: {
+    marginLeft: 'auto',
+    marginRight: -4,
+    marginTop: -10,
+    marginBottom: -5,
+  },
   canvas: { flexGrow: 1, minHeight: 44, overflow: 'hidden' },
   empty: {
     flexGrow: 1,

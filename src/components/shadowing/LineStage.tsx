@@ -26,7 +26,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** The picture gets only the height that is left once the waveforms have this much. */
-const MIN_CARD_HEIGHT = 224;
+const MIN_CARD_HEIGHT = 244;
 const PICTURE_HEIGHT = { min: 64, phone: 124, tablet: 240 };
 const GAP = 8;
 /** How many letters fit in two rows of the large type. */

@@ -40,11 +40,9 @@ export const phoneFiles: FileStore = {
     const timer = setInterval(report, PROGRESS_INTERVAL_MS);
 
     try {
-      // copyAsync streams. File.copy takes a cloud provider's pipe for an empty file.
+      const source = new File(file.uri);
       await replace(target, file.sizeBytes, () =>
-        file.isTemporary
-          ? new File(file.uri).move(target)
-          : copyAsync({ from: file.uri, to: target.uri }),
+        file.isTemporary ? source.move(target) : copyPicked(source, target),
       );
     } finally {
       clearInterval(timer);
@@ -106,6 +104,16 @@ export const phoneFiles: FileStore = {
   // Paths.availableDiskSpace omits what iOS can purge and counts what Android reserves.
   freeBytes: () => getFreeDiskStorageAsync(),
 };
+
+/**
+ * File.copy takes a cloud provider's pipe for an empty file. copyAsync streams
+ * one, but holds the thread that the file picker and the players also use.
+ */
+async function copyPicked(source: File, target: File): Promise<void> {
+  await source.copy(target);
+  if (sizeOfEntry(target) === 0)
+    await copyAsync({ from: source.uri, to: target.uri });
+}
 
 /** The library neither notices a short file nor cleans up after a failure. */
 async function replace(

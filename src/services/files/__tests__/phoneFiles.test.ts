@@ -38,13 +38,13 @@ async function pickOn(
 }
 
 function copyWith(copy: (target: File) => Promise<void>) {
-  jest.mocked(copyAsync).mockImplementation(({ to }) => copy(new File(to)));
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockImplementation(target => copy(new File(target.uri)));
 }
 
 const isThere = (file: ExternalFile) => new File(file.uri).exists;
 const wait = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
-
-beforeEach(() => copyWith(async target => target.write(FILM)));
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -180,7 +180,10 @@ describe('on Android', () => {
 
   it("copies from a cloud provider's pipe, whose size reads as 0", async () => {
     const picked = await pickOn('android', {});
-    new File(picked.uri).write(new Uint8Array());
+    copyWith(async target => target.write(new Uint8Array()));
+    jest
+      .mocked(copyAsync)
+      .mockImplementation(async ({ to }) => new File(to).write(FILM));
 
     await phoneFiles.importFile(picked, PATH);
 
