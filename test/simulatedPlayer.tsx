@@ -6,8 +6,8 @@ import type { PhoneSystem } from '../src/domain/films/video';
 import type {
   Player,
   PlayerEvent,
-  PlayerState,
   PlayerSource,
+  PlayerState,
 } from '../src/services/player/Player';
 
 const SEEK_DELAY_MS = 60;
@@ -102,9 +102,14 @@ export class SimulatedPlayer implements Player {
     this.seek = { toMs, leftMs: this.isPlaying ? SEEK_DELAY_MS : 0 };
   }
 
+  /** expo-video answers a new interval with an update at once. */
+  setUpdateInterval(ms: number) {
+    this.updateIntervalMs = ms;
+    this.listener({ type: 'timeUpdate', positionMs: this.readPositionMs() });
+  }
+
   readPositionMs = () => Math.round(this.positionMs);
   setSpeed = (speed: number) => void (this.speed = speed);
-  setUpdateInterval = (ms: number) => void (this.updateIntervalMs = ms);
   selectAudioTrack = (id: string) => void (this.audioTrackId = id);
   setBackgroundPlay = (buttons: LockScreenButtons | null) =>
     void (this.backgroundButtons = buttons);

@@ -34,7 +34,7 @@ interface TitleProps {
 export function FilmTitle({ title, lapCount, type }: TitleProps): ReactElement {
   return (
     <Row isSpread gap={0} style={styles.title}>
-      <Text type={type} role="heading" style={layout.shrink}>
+      <Text type={type} role="heading" numberOfLines={2} style={layout.shrink}>
         {title}
       </Text>
       <LapCount count={lapCount} />

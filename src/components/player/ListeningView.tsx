@@ -4,15 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { minutesUntilLap } from '../../domain/laps/progress';
 import { MAX_LAP_SPEED } from '../../domain/laps/session';
-import { unwrapRows } from '../../domain/subtitles/spokenText';
+import { SLOTS_OF_MODE } from '../../domain/laps/stages';
 import { useAppSelector, useLapSummary, useViewing } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useSize } from '../../hooks/useSize';
-import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
 import {
+  selectFilm,
+  selectLaps,
+  selectLines,
+} from '../../stores/openFilm/selectors';
+import {
+  selectCurrentLineIndex,
   selectPlayer,
-  selectSubtitle,
   selectSubtitleMode,
 } from '../../stores/playback/selectors';
 import { LapGrid } from '../film/LapGrid';
@@ -35,12 +39,16 @@ export function ListeningView(): ReactElement {
 
   return (
     <View style={[layout.fill, layout.centre, styles.view]}>
-      <Text type="label" colour="goldText">
-        {t('player.listening')}
-      </Text>
-      <Text type={isShort ? 'subheading' : 'title'} numberOfLines={1}>
-        {title}
-      </Text>
+      {!isShort && (
+        <View style={[layout.centre, styles.heading]}>
+          <Text type="label" colour="goldText">
+            {t('player.listening')}
+          </Text>
+          <Text type="title" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+      )}
       <View
         onLayout={onLayout}
         style={[
@@ -93,24 +101,21 @@ function LapStatus(): ReactElement | null {
   );
 }
 
+/** The last line said, in the chosen subtitles alone. */
 function CurrentLine(): ReactElement {
-  const english = useAppSelector(state => selectSubtitle(state, 'english'));
-  const native = useAppSelector(state => selectSubtitle(state, 'native'));
+  const line = useAppSelector(
+    state => selectLines(state)[selectCurrentLineIndex(state)],
+  );
+  const [leading, second] = SLOTS_OF_MODE[useAppSelector(selectSubtitleMode)];
 
   return (
-    <View style={styles.line}>
-      <Text type="quote" isCentred numberOfLines={2}>
-        {unwrapRows(english ?? native ?? '')}
+    <View style={second ? styles.bothLanguages : styles.oneLanguage}>
+      <Text type="quote" isCentred>
+        {leading && line?.[leading]}
       </Text>
-      {english !== null && native !== null && (
-        <Text
-          type="small"
-          colour="quiet"
-          isCentred
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-        >
-          {unwrapRows(native)}
+      {second && (
+        <Text type="small" colour="quiet" isCentred maxFontSizeMultiplier={1.3}>
+          {line?.[second]}
         </Text>
       )}
     </View>
@@ -119,8 +124,10 @@ function CurrentLine(): ReactElement {
 
 const styles = StyleSheet.create({
   view: { gap: 6, overflow: 'hidden' },
+  heading: { alignSelf: 'stretch', gap: 6 },
   // Yoga does not shrink the width of a box that has an aspect ratio, so the width is measured.
   grid: { flexShrink: 1, marginVertical: 8 },
   // Room for two rows in each language, so that the grid keeps still between lines.
-  line: { minHeight: 80 },
+  oneLanguage: { minHeight: 42, justifyContent: 'center' },
+  bothLanguages: { minHeight: 80, justifyContent: 'center' },
 });

@@ -69,7 +69,6 @@ export function FilmHomeScreen({
       }
     >
       <View
-        testID="film-top"
         onLayout={onTopLayout}
         style={[styles.top, isTablet && styles.tabletTop]}
       >
@@ -110,14 +109,20 @@ export function FilmHomeScreen({
 
 function GridCard(): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useScreenShape();
+  const { isShort, isTablet } = useScreenShape();
   const laps = useAppSelector(selectLaps);
   const { status, stage: openStage, percent } = useLapSummary();
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.grid, isShort && styles.smallGrid]}>
+      <View
+        style={[
+          styles.grid,
+          isTablet ? styles.wideGrid : isShort && styles.smallGrid,
+        ]}
+      >
         <LapGrid
+          columns={isTablet ? 20 : 10}
           laps={laps}
           status={status}
           stage={openStage}
@@ -126,7 +131,11 @@ function GridCard(): ReactElement {
       </View>
       <View style={styles.legend}>
         {STAGES.map(stage => (
-          <View key={stage} accessible style={isShort && styles.oneRow}>
+          <View
+            key={stage}
+            accessible
+            style={(isShort || isTablet) && styles.oneRow}
+          >
             <Row gap={6}>
               <StageSquare stage={stage} />
               <Text type="figure">
@@ -159,6 +168,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 14, paddingVertical: 12 },
   grid: { flex: 1.6, maxWidth: 220, justifyContent: 'center' },
   smallGrid: { maxWidth: 132 },
+  wideGrid: { flex: 3, maxWidth: '100%' },
   legend: { flex: 1, justifyContent: 'space-between' },
   oneRow: { flexDirection: 'row', gap: 6 },
 });

@@ -88,6 +88,7 @@ const useStyles = themedStyles(palette => ({
     marginVertical: -14,
   },
   actions: {
+    flexShrink: 1,
     marginLeft: 'auto',
     marginRight: -4,
     marginTop: -10,

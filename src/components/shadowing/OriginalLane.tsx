@@ -154,15 +154,17 @@ function PassageActions({ passage }: { passage: Passage }): ReactElement {
   return (
     <>
       {hasSwitch && (
-        <Chip
-          role="switch"
-          label={t('shadowing.wholeSentence')}
-          isOn={isWholeSentence}
-          isDisabled={isBusy}
-          onPress={() =>
-            dispatch(changeOptions({ isWholeSentence: !isWholeSentence }))
-          }
-        />
+        <View style={layout.shrink}>
+          <Chip
+            role="switch"
+            label={t('shadowing.wholeSentence')}
+            isOn={isWholeSentence}
+            isDisabled={isBusy}
+            onPress={() =>
+              dispatch(changeOptions({ isWholeSentence: !isWholeSentence }))
+            }
+          />
+        </View>
       )}
       <Chip
         icon="cut-outline"

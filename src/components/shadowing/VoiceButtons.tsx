@@ -161,6 +161,7 @@ function CaptionedButton(props: RoundButtonProps): ReactElement {
 const styles = StyleSheet.create({
   middle: { flex: 1, maxWidth: 330, alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center', gap: 2 },
-  caption: { fontSize: 12 },
+  // A caption may reach a little past its column, since the longer ones have room beside them.
+  caption: { fontSize: 12, maxWidth: '125%' },
   disabled: { opacity: 0.4 },
 });

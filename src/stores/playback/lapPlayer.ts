@@ -119,9 +119,10 @@ function apply(action: Action): Thunk {
 }
 
 function syncPlayer(before: RootState): Thunk {
-  return (dispatch, getState, { lapPlayer }) => {
+  return (dispatch, getState, { device, lapPlayer }) => {
     const state = getState();
-    const { status } = selectPlayer(state);
+    const player = selectPlayer(state);
+    const { status } = player;
     const isNewStatus = status !== selectPlayer(before).status;
     const hasChanged = (select: (state: RootState) => unknown): boolean =>
       isNewStatus || select(state) !== select(before);
@@ -134,6 +135,11 @@ function syncPlayer(before: RootState): Thunk {
       return;
     }
 
+    // First, since a player may answer a command with a time update at once.
+    if (player.needsSeek || player.isPlaying !== player.isNativePlaying) {
+      dispatch(commandsSent(device.nowMs()));
+    }
+
     const track = selectAudioTrack(state);
     if (track && hasChanged(selectAudioTrack))
       lapPlayer.selectAudioTrack(track.id);
@@ -141,7 +147,7 @@ function syncPlayer(before: RootState): Thunk {
     if (hasChanged(selectUpdateInterval)) {
       lapPlayer.setUpdateInterval(selectUpdateInterval(state));
     }
-    dispatch(sendSeekAndPlay());
+    dispatch(seekAndPlay(player));
   };
 }
 
@@ -162,13 +168,13 @@ function enterStatus(status: LapPlayerState['status']): Thunk {
   };
 }
 
-function sendSeekAndPlay(): Thunk {
-  return (dispatch, getState, { device, lapLoop, lapPlayer }) => {
-    const { isPlaying, isNativePlaying, needsSeek, loop } =
-      selectPlayer(getState());
-    if (!needsSeek && isPlaying === isNativePlaying) return;
-    dispatch(commandsSent(device.nowMs()));
-
+function seekAndPlay({
+  isPlaying,
+  isNativePlaying,
+  needsSeek,
+  loop,
+}: LapPlayerState): Thunk {
+  return (dispatch, getState, { lapLoop, lapPlayer }) => {
     if (isNativePlaying && !isPlaying) lapPlayer.pause();
     if (needsSeek && loop) dispatch(startLoop(loop.line, loop.speed));
     if (needsSeek && !loop) {

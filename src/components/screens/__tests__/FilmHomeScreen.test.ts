@@ -38,6 +38,14 @@ it('starts the lap at a stage that was chosen only an instant before', async () 
   expect(screen.getByText('Lap 1 · English')).toBeOnTheScreen();
 });
 
+it('continues a lap from where it was left', async () => {
+  await leaveLapAt(30_000);
+
+  await tap('Continue lap · 30%');
+
+  expect(screen.getByText('0:30')).toBeOnTheScreen();
+});
+
 it('names what a change of stage would lose', async () => {
   await leaveLapAt(30_000);
 
