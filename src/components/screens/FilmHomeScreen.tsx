@@ -109,7 +109,7 @@ export function FilmHomeScreen({
 
 function GridCard(): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isTablet } = useScreenShape();
+  const { isShort, isTablet, isLandscape } = useScreenShape();
   const laps = useAppSelector(selectLaps);
   const { status, stage: openStage, percent } = useLapSummary();
 
@@ -122,7 +122,7 @@ function GridCard(): ReactElement {
         ]}
       >
         <LapGrid
-          columns={isTablet ? 20 : 10}
+          columns={isTablet && isLandscape ? 20 : 10}
           laps={laps}
           status={status}
           stage={openStage}
