@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ENGLISH, SPANISH, srt } from '../films';
 import {
-  addNote,
+  addLineNote,
   control,
   openEmptyLibrary,
   openShadowing,
@@ -85,9 +85,8 @@ it('9. pairs lines by time when the native file has an extra first cue', async (
 it('12. deletes a film with its recordings and notes, leaving the Library empty', async () => {
   await openShadowing();
   await recordTake();
-  await tap('Notes on this line');
-  await addNote('Rises at the end.');
-  for (let depth = 4; depth > 0; depth--) await tap('Back');
+  await addLineNote('Rises at the end.');
+  for (let depth = 3; depth > 0; depth--) await tap('Back');
 
   fireEvent(control(/^Low Tide/), 'longPress');
   await tap('Delete');

@@ -12,5 +12,5 @@ it('10. shows both waveforms after a take, and "Play mine" plays it', async () =
     screen.getByRole('img', { name: /^The actor's voice/ }),
   ).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: /^Your voice/ })).toBeOnTheScreen();
-  expect(phone.state.playingTakeUri).toMatch(/\/takes\/.+\.wav$/);
+  expect(phone.state.playingTakeUri).toMatch(/\/takes\/.+\.raw$/);
 });

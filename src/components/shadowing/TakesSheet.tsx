@@ -42,6 +42,7 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
         confirmLabel={t('common.delete')}
         onConfirm={() => {
           setTakeToDelete(null);
+          dispatch(stopPlaying());
           void dispatch(removeTake(takeToDelete));
         }}
         onClose={() => setTakeToDelete(null)}

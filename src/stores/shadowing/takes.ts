@@ -16,7 +16,6 @@ import { loadSound } from '../sounds';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
 import { tryWriting } from '../trySaving';
-import { stopPlaying } from './listening';
 import { selectReference, selectSentence } from './selectors';
 import {
   takeAdded,
@@ -83,7 +82,6 @@ export function saveTake({
 
 export function removeTake(take: Take): AsyncThunk {
   return async dispatch => {
-    dispatch(stopPlaying());
     if (await dispatch(tryWriting(db => deleteTake(db, take.id)))) {
       dispatch(takeDeleted(take.id));
       await dispatch(deleteFiles([take.path]));
