@@ -7,7 +7,7 @@ import { findChromium } from './findChromium';
 const SIDE_PX = 1024;
 
 const COLUMN_HEIGHTS = [1, 3, 5, 2, 4];
-// In steps of the mark's grid.
+// In steps of the logo's grid.
 const SQUARE_SIDE = 0.84;
 const CORNER_RADIUS = 0.23;
 const LOGO_SIDE = COLUMN_HEIGHTS.length - 1 + SQUARE_SIDE;
@@ -17,7 +17,7 @@ const LIGHT = ['#35588A', '#7C5CBF', '#D0664A', '#3F8B7B', '#C58B1B'];
 const DARK = ['#5B86C4', '#B59CEB', '#E07A5F', '#4CAF9A', '#FFD166'];
 const WHITE = COLUMN_HEIGHTS.map(() => '#FFFFFF');
 
-// How much of a picture's side the mark takes. Android keeps only a circle:
+// How much of a picture's side the logo takes. Android keeps only a circle:
 // 66/108 of an adaptive icon's side, and 192 dp of the splash screen.
 const IOS_SHARE = 0.64;
 const ADAPTIVE_SHARE = 0.42;

@@ -79,8 +79,8 @@ export async function openShadowing(
 
 /** Lets time pass, and then whatever the new screen has started. */
 export async function wait(ms: number) {
-  await act(() => phone.pass(ms));
-  await act(() => phone.pass(0));
+  await act(() => phone.advance(ms));
+  await act(() => phone.advance(0));
 }
 
 export function control(name: Name) {

@@ -15,7 +15,7 @@ export interface MemoryFiles extends FileStore {
   ): ExternalFile;
   /** Makes a file as the recorder does. */
   putTemporary(name: string, bytes: Uint8Array): ExternalFile;
-  /** How many temporary files have been neither brought in nor discarded. */
+  /** How many temporary files have been neither imported nor discarded. */
   temporaryCount(): number;
   /** Every file in the app's storage, sorted. */
   paths(): string[];

@@ -163,7 +163,7 @@ export async function createPhone({
     },
 
     /** Behind a locked screen, Android runs no timers. */
-    async pass(ms: number, { runsTimers = true } = {}) {
+    async advance(ms: number, { runsTimers = true } = {}) {
       for (let passedMs = 0; passedMs < ms; passedMs += STEP_MS) {
         if (passedMs % SETTLE_EVERY_MS === 0) await settle();
         nowMs += STEP_MS;

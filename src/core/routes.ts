@@ -15,7 +15,7 @@ export type Routes = {
     /** Previous and Next pass over the lines that it leaves out. */
     filter?: MasteryFilter;
     /** The line was reached by a search or a note, which does not move the bookmark. */
-    isLookup?: boolean;
+    keepsBookmark?: boolean;
   };
   Subtitles: undefined;
   Notes: { lineId: string } | undefined;

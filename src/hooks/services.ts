@@ -4,7 +4,7 @@ import type { Device } from '../services/device/Device';
 import type { Dependencies } from '../stores/store';
 import { required } from '../utils/required';
 
-/** Apart from the tools, since the screen that reports a failed launch needs it too. */
+/** Separate from the dependencies, because the launch error screen needs it too. */
 export const DeviceContext = createContext<Device | null>(null);
 export const DependenciesContext = createContext<Dependencies | null>(null);
 

@@ -12,7 +12,7 @@ export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 /** The open film's viewing. It redraws once a second of film, or when the lap's state changes. */
-export function useViewing(): Viewing {
+export function useViewingEachSecond(): Viewing {
   return useAppSelector(selectViewing, (a, b) =>
     shallowEqual(roundViewing(a), roundViewing(b)),
   );

@@ -4,7 +4,7 @@ import {
   filmFolder,
   FILMS_FOLDER,
   partFolder,
-  PICKED_SUBTITLES_PATH,
+  PICKED_FOLDER,
 } from '../services/files/paths';
 import { createYielder } from '../utils/createYielder';
 import { logError } from '../utils/logError';
@@ -36,7 +36,7 @@ export async function deleteOrphanedFiles(
   const filmsInUse = new Set(pathsInUse.map(path => path.split('/')[1]));
   const yieldIfBusy = createYielder();
 
-  await files.remove(PICKED_SUBTITLES_PATH);
+  await files.remove(PICKED_FOLDER);
   for (const filmId of await files.list(FILMS_FOLDER)) {
     if (!filmsInUse.has(filmId)) await files.remove(filmFolder(filmId));
 

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { defaultSettings, type Settings } from '../domain/settings';
 import { i18n } from '../i18n/index';
 import type { Services } from '../services/Services';
+import { logError } from '../utils/logError';
 import type { AsyncThunk } from './store';
 import { trySaving } from './trySaving';
 
@@ -21,7 +22,9 @@ export async function loadSettings({
   device,
   preferences,
 }: Services): Promise<Settings> {
-  const chosen = await preferences.load();
+  const chosen = await preferences
+    .load()
+    .catch(error => logError('Reading the settings', error));
   const settings = { ...defaultSettings(device.languageTags()), ...chosen };
   await i18n.changeLanguage(settings.uiLanguage);
   return settings;

@@ -7,8 +7,8 @@ import { lengthOf, type Span } from '../domain/span';
 import type { LineAnalysis } from '../domain/speech/analyseLine';
 import type { Speech } from '../domain/speech/speech';
 import { MAX_TAKE_MS } from '../domain/takes/take';
-import { insertSound, readSound } from '../services/database/sounds';
-import type { Clip } from '../services/media/analyser';
+import { insertAnalysis, readAnalysis } from '../services/database/sounds';
+import type { ClipRequest } from '../services/media/analyser';
 import { logError } from '../utils/logError';
 import { filmChanged, videoChecked } from './library/slice';
 import {
@@ -41,14 +41,14 @@ export const soundsSlice = createSlice({
   reducers: {
     clipAnalysed(
       sounds,
-      { payload }: PayloadAction<{ clip: Clip; analysis: LineAnalysis }>,
+      { payload }: PayloadAction<{ clip: ClipRequest; analysis: LineAnalysis }>,
     ) {
       const { span, speech } = payload.analysis;
       sounds.bySpan[spanKey(span)] = { status: 'ready', speech };
       if (!payload.clip.isExact)
         sounds.wordSpans[spanKey(payload.clip.span)] = span;
     },
-    clipFailed(sounds, { payload: clip }: PayloadAction<Clip>) {
+    clipFailed(sounds, { payload: clip }: PayloadAction<ClipRequest>) {
       sounds.bySpan[spanKey(clip.span)] ??= {
         status: 'unavailable',
         reason: 'failed',
@@ -119,7 +119,7 @@ export function prepareSound(): AsyncThunk {
 }
 
 /** Gets a clip's analysis from memory, or the database, or the film itself. */
-function loadClip(clip: Clip, isWanted: () => boolean): AsyncThunk {
+function loadClip(clip: ClipRequest, isWanted: () => boolean): AsyncThunk {
   return async (dispatch, getState, { analyser, device, repository }) => {
     const isNeeded = (): boolean =>
       isWanted() && !selectIsLoaded(getState(), clip);
@@ -132,7 +132,7 @@ function loadClip(clip: Clip, isWanted: () => boolean): AsyncThunk {
     const isSameFilm = (): boolean => getState().openFilm.filmId === filmId;
 
     try {
-      const cached = await repository.read(db => readSound(db, filmId, key));
+      const cached = await repository.read(db => readAnalysis(db, filmId, key));
       const analysis =
         cached ?? (await analyser.analyseClip(source, clip, isNeeded));
       if (!analysis || !isSameFilm()) return;
@@ -140,7 +140,7 @@ function loadClip(clip: Clip, isWanted: () => boolean): AsyncThunk {
       dispatch(clipAnalysed({ clip, analysis }));
       if (!cached)
         await repository.write(db =>
-          insertSound(db, { filmId, key, analysis }),
+          insertAnalysis(db, { filmId, key, analysis }),
         );
     } catch (error) {
       logError("Loading a line's sound", error);
@@ -151,7 +151,7 @@ function loadClip(clip: Clip, isWanted: () => boolean): AsyncThunk {
 
 function selectIsLoaded(
   { sounds }: RootState,
-  { span, isExact }: Clip,
+  { span, isExact }: ClipRequest,
 ): boolean {
   const key = spanKey(span);
   return isExact

@@ -86,7 +86,7 @@ it.each(['ios', 'android'] as const)(
   '11. plays on behind the lock screen, whose controls pause and resume it, on %s',
   async system => {
     const inPocket = (ms: number) =>
-      act(() => phone.pass(ms, { runsTimers: false }));
+      act(() => phone.advance(ms, { runsTimers: false }));
     await openPlayer({ system });
     await tap('Audio only');
 

@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 import { ScrollArea } from './ScrollArea';
 
 interface Props {
-  /** Without one, the app's mark is shown. */
+  /** Without one, the app's logo is shown. */
   icon?: IconName;
   title: string;
   body: string;

@@ -26,6 +26,8 @@ const MOMENTUM_SECONDS = 0.15;
 interface Props {
   title: string;
   action?: ReactNode;
+  /** It cannot be closed until its work is done. */
+  isBusy?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -33,6 +35,7 @@ interface Props {
 export function Sheet({
   title,
   action,
+  isBusy = false,
   onClose,
   children,
 }: Props): ReactElement {
@@ -44,7 +47,7 @@ export function Sheet({
   }));
 
   const pan = Gesture.Pan()
-    .withTestId('sheet-drag')
+    .enabled(!isBusy)
     .activeOffsetY(8)
     .onUpdate(finger => dragY.set(Math.max(0, finger.translationY)))
     .onEnd(({ translationY, velocityY }) => {
@@ -54,7 +57,7 @@ export function Sheet({
     });
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={() => isBusy || onClose()}>
       <Animated.View
         exiting={SlideOutDown.duration(EXIT_MS)}
         style={styles.slot}

@@ -57,25 +57,32 @@ export function FilmMenu({ filmId, onClose, onDeleted }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={film.title} onClose={onClose}>
-      <ReimportAction film={film} onDone={onClose}>
-        {button => <ListRow {...button} />}
-      </ReimportAction>
-      <Divider />
-      <ListRow
-        icon="pencil-outline"
-        label={t('film.rename')}
-        onPress={() => setIsRenaming(true)}
-      />
-      <Divider />
-      <ListRow
-        isDestructive
-        icon="trash-outline"
-        label={t('common.delete')}
-        onPress={() =>
-          void dispatch(readDeleteCounts(filmId)).then(setDeleteCounts)
-        }
-      />
-    </Sheet>
+    <ReimportAction film={film} onDone={onClose}>
+      {(reimport, status) => (
+        <Sheet
+          title={film.title}
+          isBusy={reimport.isDisabled}
+          onClose={onClose}
+        >
+          {status}
+          <ListRow {...reimport} />
+          <Divider />
+          <ListRow
+            icon="pencil-outline"
+            label={t('film.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+          <Divider />
+          <ListRow
+            isDestructive
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() =>
+              void dispatch(readDeleteCounts(filmId)).then(setDeleteCounts)
+            }
+          />
+        </Sheet>
+      )}
+    </ReimportAction>
   );
 }

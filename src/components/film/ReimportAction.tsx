@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasWaveforms, heardTrack } from '../../domain/films/checkVideo';
@@ -22,7 +22,11 @@ import type { TouchableProps } from '../ui/Touchable';
 interface Props {
   film: Film;
   onDone?(): void;
-  children(button: TouchableProps & { icon: IconName }): ReactElement;
+  /** The button is disabled while a copy is under way. */
+  children(
+    button: TouchableProps & { icon: IconName },
+    status: ReactNode,
+  ): ReactElement;
 }
 
 /** "Re-import video", with its progress, and its question about a video of another length. */
@@ -56,17 +60,19 @@ export function ReimportAction({
 
   return (
     <>
-      {importing.status && (
-        <Card>
-          <VideoStatus status={importing.status} />
-        </Card>
+      {children(
+        {
+          icon: 'folder-open-outline',
+          label: t('film.reimport'),
+          isDisabled: importing.status?.kind === 'copying',
+          onPress: choose,
+        },
+        importing.status && (
+          <Card>
+            <VideoStatus status={importing.status} />
+          </Card>
+        ),
       )}
-      {children({
-        icon: 'folder-open-outline',
-        label: t('film.reimport'),
-        isDisabled: importing.status?.kind === 'copying',
-        onPress: choose,
-      })}
       {otherLength && (
         <Dialog
           title={t('film.otherLength.title')}

@@ -73,11 +73,17 @@ export function SubtitleStep({
           isGold={refusal !== undefined}
           onPress={() => void subtitles.choose(slot)}
         />
-        {!isEmpty && (
+        {refusal && (
           <Chip
-            label={t(refusal ? 'import.skip' : `subtitles.${slot}.remove`)}
-            text={t(refusal ? 'import.skip' : 'common.remove')}
-            onPress={() => subtitles.skip(slot)}
+            label={t('import.skip')}
+            onPress={() => subtitles.dismissRefusal(slot)}
+          />
+        )}
+        {draft && !refusal && (
+          <Chip
+            label={t(`subtitles.${slot}.remove`)}
+            text={t('common.remove')}
+            onPress={() => subtitles.remove(slot)}
           />
         )}
       </ChipRow>

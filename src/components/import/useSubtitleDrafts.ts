@@ -4,16 +4,15 @@ import { type Drafts, otherSlot } from '../../domain/lines/drafts';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppSelector } from '../../hooks/store';
 import {
-  type Refusals,
+  type SubtitlePicker,
   useSubtitlePicker,
 } from '../subtitles/useSubtitlePicker';
 
-export interface SubtitleDrafts {
+export interface SubtitleDrafts extends SubtitlePicker {
   drafts: Drafts;
-  refusals: Refusals;
   nativeLanguage: string;
   choose(slot: SubtitleSlot): Promise<void>;
-  skip(slot: SubtitleSlot): void;
+  remove(slot: SubtitleSlot): void;
   setNativeLanguage(language: string): void;
 }
 
@@ -29,7 +28,7 @@ export function useSubtitleDrafts(): SubtitleDrafts {
       ...drafts,
       native: drafts.native && { ...drafts.native, language },
     },
-    refusals: picker.refusals,
+    ...picker,
     nativeLanguage: language,
     async choose(slot) {
       const isOtherEmpty = !drafts[otherSlot(slot)];
@@ -41,10 +40,7 @@ export function useSubtitleDrafts(): SubtitleDrafts {
       setDrafts(before => ({ ...before, ...picked }));
       if (picked?.native) setLanguage(picked.native.language);
     },
-    skip(slot) {
-      if (picker.refusals[slot]) picker.dismiss(slot);
-      else setDrafts({ ...drafts, [slot]: undefined });
-    },
+    remove: slot => setDrafts({ ...drafts, [slot]: undefined }),
     setNativeLanguage: setLanguage,
   };
 }

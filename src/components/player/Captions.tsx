@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isSentence } from '../../domain/subtitles/spokenText';
+import { hasSpokenWords } from '../../domain/subtitles/spokenText';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { loopLineOnScreen } from '../../stores/playback/controls';
 import { selectSubtitle } from '../../stores/playback/selectors';
@@ -25,7 +25,7 @@ export function LapCaptions({ size }: Pick<Props, 'size'>): ReactElement {
   const dispatch = useAppDispatch();
   const english = useAppSelector(state => selectSubtitle(state, 'english'));
   const native = useAppSelector(state => selectSubtitle(state, 'native'));
-  const canLoop = isSentence(english || native || '');
+  const canLoop = hasSpokenWords(english || native || '');
 
   return (
     <Captions

@@ -12,7 +12,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useLapSummary,
-  useViewing,
+  useViewingEachSecond,
 } from '../../hooks/store';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { selectFilm, selectLaps } from '../../stores/openFilm/selectors';
@@ -39,7 +39,7 @@ export function EndCard(): ReactElement {
   const { isShort } = useScreenShape();
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
-  const viewing = useViewing();
+  const viewing = useViewingEachSecond();
   const { session, durationMs } = viewing;
   const percent = finalCoveragePercent(viewing);
   const outcome = outcomeOf(session, durationMs);

@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { minutesUntilLap } from '../../domain/laps/progress';
 import { MAX_LAP_SPEED } from '../../domain/laps/session';
 import { SLOTS_OF_MODE } from '../../domain/laps/stages';
-import { useAppSelector, useLapSummary, useViewing } from '../../hooks/store';
+import {
+  useAppSelector,
+  useLapSummary,
+  useViewingEachSecond,
+} from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { useSize } from '../../hooks/useSize';
@@ -84,7 +88,7 @@ export function ListeningView(): ReactElement {
 function LapStatus(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const viewing = useViewing();
+  const viewing = useViewingEachSecond();
   const isLooping = useAppSelector(state => selectPlayer(state).loop !== null);
   const minutes = minutesUntilLap(viewing);
   const isEarning =

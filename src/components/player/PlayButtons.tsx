@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectLines } from '../../stores/openFilm/selectors';
 import { togglePlay } from '../../stores/playback/controls';
-import { skipSeconds, stepLine } from '../../stores/playback/lapPlayer';
+import { seekTenSeconds, stepLine } from '../../stores/playback/lapPlayer';
 import { selectPlayer } from '../../stores/playback/selectors';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -39,7 +39,7 @@ export function PlayButtons(): ReactElement {
   const skipButton = (direction: 1 | -1): ReactElement => (
     <Touchable
       label={t(direction === 1 ? 'player.forward' : 'player.rewind')}
-      onPress={() => dispatch(skipSeconds(direction))}
+      onPress={() => dispatch(seekTenSeconds(direction))}
       style={[layout.centre, styles.target]}
     >
       <Text type="figureLarge">{direction === 1 ? '+10' : '−10'}</Text>

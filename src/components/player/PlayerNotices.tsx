@@ -11,7 +11,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useLapSummary,
-  useViewing,
+  useViewingEachSecond,
 } from '../../hooks/store';
 import { selectLines } from '../../stores/openFilm/selectors';
 import {
@@ -118,7 +118,7 @@ function LapNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isAudioOnly = useAppSelector(selectIsAudioOnly);
-  const { session, playhead, durationMs } = useViewing();
+  const { session, playhead, durationMs } = useViewingEachSecond();
   const { minutesLeft } = useLapSummary();
   const nextLap = (
     <NextLapGuard onStart={() => dispatch(startNextLap())}>

@@ -6,9 +6,9 @@ import Svg, { Path } from 'react-native-svg';
 import type { Interval } from '../../domain/laps/intervals';
 import { coveragePercent } from '../../domain/laps/progress';
 import { ENDING_MARK, wouldVoid } from '../../domain/laps/session';
-import { useAppDispatch, useViewing } from '../../hooks/store';
+import { useAppDispatch, useViewingEachSecond } from '../../hooks/store';
 import { seekTo } from '../../stores/playback/controls';
-import { skipSeconds } from '../../stores/playback/lapPlayer';
+import { seekTenSeconds } from '../../stores/playback/lapPlayer';
 import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles, usePalette } from '../../theme/useTheme';
 import { clockTime } from '../../utils/clockTime';
@@ -36,7 +36,7 @@ export function ScrubBar({ onScrubbingChange }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const dispatch = useAppDispatch();
-  const { session, playhead, durationMs } = useViewing();
+  const { session, playhead, durationMs } = useViewingEachSecond();
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = draggedMs ?? playhead.positionMs;
 
@@ -71,7 +71,7 @@ export function ScrubBar({ onScrubbingChange }: Props): ReactElement {
         aria-valuetext={`${clockTime(positionMs)} / ${clockTime(durationMs)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          dispatch(skipSeconds(actionName === 'increment' ? 1 : -1))
+          dispatch(seekTenSeconds(actionName === 'increment' ? 1 : -1))
         }
         onDrag={handleDrag}
         onDrop={drag => seekToShare(drag.to)}

@@ -18,6 +18,7 @@ import { useSubtitleDrafts } from '../import/useSubtitleDrafts';
 import { useVideoImport } from '../import/useVideoImport';
 import { VideoStep } from '../import/VideoStep';
 import { Button } from '../ui/Button';
+import { Spinner } from '../ui/Spinner';
 
 export function AddFilmScreen({
   navigation,
@@ -70,7 +71,12 @@ export function AddFilmScreen({
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={!video || !title?.trim() || phase !== 'editing'}
+          isDisabled={
+            !video ||
+            !title?.trim() ||
+            phase !== 'editing' ||
+            subtitles.isPicking
+          }
           onPress={save}
         />
       }
@@ -86,6 +92,7 @@ export function AddFilmScreen({
           onChangeText={setTypedTitle}
         />
       </ScrollArea>
+      {subtitles.isPicking && <Spinner />}
       <LeaveGuard
         isOn={(hasFile || Boolean(typedTitle)) && phase === 'editing'}
         question={t('import.discardQuestion')}

@@ -49,16 +49,20 @@ export function FilmHomeScreen({
         <>
           <FilmTiles onOpen={screen => navigation.navigate(screen)} />
           {isVideoMissing ? (
-            <>
-              <Notice
-                icon="alert-circle"
-                colour="error"
-                message={t('film.videoMissing')}
-              />
-              <ReimportAction film={film}>
-                {button => <Button {...button} />}
-              </ReimportAction>
-            </>
+            <ReimportAction film={film}>
+              {(button, status) => (
+                <>
+                  {status ?? (
+                    <Notice
+                      icon="alert-circle"
+                      colour="error"
+                      message={t('film.videoMissing')}
+                    />
+                  )}
+                  <Button {...button} />
+                </>
+              )}
+            </ReimportAction>
           ) : (
             <LapAction
               filmId={film.id}

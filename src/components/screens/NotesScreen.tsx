@@ -37,7 +37,7 @@ export function NotesScreen({
   function openLine(line: Line): void {
     navigation.navigate(
       'Shadowing',
-      { lineId: line.id, isLookup: true },
+      { lineId: line.id, keepsBookmark: true },
       { pop: true, merge: true },
     );
   }

@@ -38,7 +38,7 @@ export function SentencesScreen({
       navigation.navigate('Shadowing', {
         lineId: line.id,
         filter: filter.mastery,
-        isLookup: filter.query.trim() !== '',
+        keepsBookmark: filter.query.trim() !== '',
       }),
     [navigation, filter],
   );

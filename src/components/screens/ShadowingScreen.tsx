@@ -18,6 +18,7 @@ import { useDependencies } from '../../hooks/services';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectEnglishLines,
+  selectLinesById,
   selectMasteries,
   selectNotedLineIds,
 } from '../../stores/openFilm/selectors';
@@ -30,7 +31,7 @@ import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { MasteryPicker } from '../lines/MasteryPicker';
 import { Feedback } from '../shadowing/Feedback';
-import { LineStage } from '../shadowing/LineStage';
+import { LineLayout } from '../shadowing/LineLayout';
 import { ListeningOptions } from '../shadowing/ListeningOptions';
 import { useLoopSpan, useReference, useSound } from '../shadowing/useSound';
 import { VoiceButtons } from '../shadowing/VoiceButtons';
@@ -44,15 +45,31 @@ const MELODY_HINTS: Hint[] = [
   'followMelody',
 ];
 
-export function ShadowingScreen({
+export function ShadowingScreen(
+  props: ScreenProps<'Shadowing'>,
+): ReactElement | null {
+  const { navigation, route } = props;
+  const hasLine = useAppSelector(selectLinesById).has(route.params.lineId);
+
+  // A fit can move the line out of the film.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasLine) navigation.goBack();
+    }, [hasLine, navigation]),
+  );
+
+  return hasLine ? <Shadowing {...props} /> : null;
+}
+
+function Shadowing({
   navigation,
   route,
 }: ScreenProps<'Shadowing'>): ReactElement {
-  const { lineId, filter = 'all', isLookup = false } = route.params;
+  const { lineId, filter = 'all', keepsBookmark = false } = route.params;
   const { t } = useTranslation();
   const { practicePlayer } = useDependencies();
   const dispatch = useAppDispatch();
-  const hasNotes = useAppSelector(selectNotedLineIds).has(lineId);
+  const notedIds = useAppSelector(selectNotedLineIds);
   const lines = useAppSelector(selectEnglishLines);
   const masteries = useAppSelector(selectMasteries);
   const passage = useAppSelector(state => selectPassage(state, lineId));
@@ -73,13 +90,20 @@ export function ShadowingScreen({
     total: lines.length,
   });
   const goTo = (line: Line): void =>
-    navigation.setParams({ lineId: line.id, isLookup: false });
+    navigation.setParams({ lineId: line.id, keepsBookmark: false });
+
+  function openNotes(): void {
+    const noted = passage.lines.find(({ id }) => notedIds.has(id));
+    navigation.navigate(noted ? 'Notes' : 'NoteEditor', {
+      lineId: (noted ?? passage.first).id,
+    });
+  }
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(enterLine(lineId, { movesBookmark: !isLookup }));
+      dispatch(enterLine(lineId, { keepsBookmark }));
       return () => dispatch(leaveLine());
-    }, [dispatch, lineId, isLookup]),
+    }, [dispatch, lineId, keepsBookmark]),
   );
   useLoadSounds(passage, next);
   useEffect(() => practicePlayer.unload, [practicePlayer]);
@@ -97,11 +121,7 @@ export function ShadowingScreen({
             <IconButton
               icon="document-text-outline"
               label={t('notes.ofLine')}
-              onPress={() =>
-                navigation.navigate(hasNotes ? 'Notes' : 'NoteEditor', {
-                  lineId,
-                })
-              }
+              onPress={openNotes}
             />
           }
         />
@@ -121,14 +141,14 @@ export function ShadowingScreen({
         </>
       }
     >
-      <LineStage passage={passage}>
+      <LineLayout passage={passage}>
         <WaveformCard
           passage={passage}
           showsReferenceMelody={
             comparison !== null && MELODY_HINTS.includes(comparison.hint)
           }
         />
-      </LineStage>
+      </LineLayout>
     </Page>
   );
 }

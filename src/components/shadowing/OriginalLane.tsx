@@ -23,10 +23,11 @@ import { type Drag, DragArea } from '../ui/DragArea';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { HeadingButton, Lane } from './Lane';
-import { FilmPlayhead } from './Playhead';
 import { placeOnAxis } from './TimeAxis';
 import { TrimSheet } from './TrimSheet';
+import { useLoopSpan } from './useSound';
 import { Bars, Melody } from './Waveform';
+import { FilmCursor } from './WaveformCursor';
 
 interface Props {
   passage: Passage;
@@ -53,6 +54,7 @@ export function OriginalLane({
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector(selectAudioOwner) === 'original';
   const phrase = useAppSelector(state => state.shadowing.phrase);
+  const loop = useLoopSpan(passage);
   const [dragged, setDragged] = useState<Span | null>(null);
 
   const marked = dragged ?? phrase;
@@ -65,7 +67,7 @@ export function OriginalLane({
     phraseBetween(
       originMs + from * filmAxisMs,
       originMs + to * filmAxisMs,
-      span,
+      loop,
     );
   const place = (part: Span): ViewStyle =>
     placeOnAxis(part, originMs, filmAxisMs);
@@ -125,7 +127,7 @@ export function OriginalLane({
               <View style={[styles.compared, place(reference)]} />
             )}
             <Bars waveform={waveform} colour="gold" {...canvas} />
-            {isPlaying && <FilmPlayhead originMs={originMs} canvas={canvas} />}
+            {isPlaying && <FilmCursor originMs={originMs} canvas={canvas} />}
             <Melody waveform={waveform} {...canvas} />
             {marked && (
               <View style={[styles.compared, styles.phrase, place(marked)]} />

@@ -9,10 +9,10 @@ import { useFormat } from '../../hooks/useFormat';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { HeadingButton, Lane } from './Lane';
-import { TakePlayhead } from './Playhead';
 import { TakesSheet } from './TakesSheet';
 import { placeOnAxis } from './TimeAxis';
 import { Bars, Melody } from './Waveform';
+import { TakeCursor } from './WaveformCursor';
 
 interface Placement {
   waveform: Waveform;
@@ -25,14 +25,14 @@ interface Props extends Placement {
   take: Take;
   takes: Take[];
   /** The actor's melody, to be dotted in under the take's. */
-  reference: Waveform | undefined;
+  original: Waveform | undefined;
 }
 
 export function TakeLane({
   take,
   takes,
   waveform,
-  reference,
+  original,
   offsetMs,
   axisMs,
 }: Props): ReactElement {
@@ -70,12 +70,12 @@ export function TakeLane({
           >
             <Bars waveform={waveform} colour="violet" {...canvas} />
             {isPlaying && (
-              <TakePlayhead
+              <TakeCursor
                 durationMs={waveform.voiceMs + 2 * MARGIN_MS}
                 canvas={canvas}
               />
             )}
-            <Melody waveform={waveform} reference={reference} {...canvas} />
+            <Melody waveform={waveform} original={original} {...canvas} />
           </View>
         )}
       </Lane>

@@ -44,14 +44,14 @@ export const Bars = memo(function Bars({
 /** A voice's melody, over a dotted line for the one that it is copying. */
 export const Melody = memo(function Melody({
   waveform,
-  reference,
+  original,
   ...canvas
-}: Props & { reference?: Waveform }): ReactElement {
+}: Props & { original?: Waveform }): ReactElement {
   const palette = usePalette();
   const path = melodyPath(waveform, canvas);
-  const referencePath =
-    reference &&
-    melodyPath(reference, canvas, waveform.voiceMs / reference.voiceMs);
+  const originalPath =
+    original &&
+    melodyPath(original, canvas, waveform.voiceMs / original.voiceMs);
 
   return (
     <Svg
@@ -59,17 +59,17 @@ export const Melody = memo(function Melody({
       height={canvas.height}
       style={layout.absoluteFill}
     >
-      {referencePath !== undefined && (
+      {originalPath !== undefined && (
         <>
           <Path
             {...LINE}
-            d={referencePath}
+            d={originalPath}
             stroke={palette.card}
             strokeWidth={4.5}
           />
           <Path
             {...LINE}
-            d={referencePath}
+            d={originalPath}
             stroke={palette.gold}
             strokeWidth={2.2}
             strokeDasharray="1.5 4"

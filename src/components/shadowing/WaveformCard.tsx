@@ -96,7 +96,7 @@ export function WaveformCard({
             take={take}
             takes={takes}
             waveform={mine}
-            reference={showsReferenceMelody ? compared : undefined}
+            original={showsReferenceMelody ? compared : undefined}
             offsetMs={offsetMs}
             axisMs={axisMs}
           />

@@ -71,7 +71,7 @@ export function DraftMessages({
   draft: SubtitleDraft;
 }): ReactElement {
   const { t } = useTranslation();
-  const { cues, language, isHalf, brokenCount } = draft;
+  const { cues, language, isFromBilingualFile, brokenCount } = draft;
   const isMisplaced = useMemo(
     () => language === 'en' && detectNativeLanguage(cues) !== undefined,
     [language, cues],
@@ -86,7 +86,7 @@ export function DraftMessages({
           text={t('subtitles.notEnglish')}
         />
       )}
-      {isHalf && (
+      {isFromBilingualFile && (
         <InlineMessage
           icon="language"
           colour="tealText"

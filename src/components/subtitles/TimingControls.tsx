@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { byHand } from '../../domain/lines/changeTracks';
+import { manualTimingChange } from '../../domain/lines/changeTracks';
 import {
   leadingSlot,
   type SubtitleSlot,
@@ -16,7 +16,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useFormat } from '../../hooks/useFormat';
 import { selectTracks } from '../../stores/openFilm/selectors';
-import { adjustTrack, requestFit } from '../../stores/openFilm/timing';
+import { adjustSubtitles, requestFit } from '../../stores/openFilm/timing';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { InlineMessage } from '../common/InlineMessage';
 import { LineQuote } from '../notes/LineQuote';
@@ -46,10 +46,12 @@ export function TimingControls({ slot, track, preview }: Props): ReactElement {
   const { timing, syncStatus } = track;
   // Correcting drift leaves the line that was last set by ear where it is.
   const [heardMs, setHeardMs] = useState<number | null>(null);
-  const needsEar = ['unsure', 'manual', 'unchecked'].includes(syncStatus);
+  const showsManualSync = ['unsure', 'manual', 'unchecked'].includes(
+    syncStatus,
+  );
 
   const setTiming = (to: Timing): void =>
-    void dispatch(adjustTrack(slot, byHand(to)));
+    void dispatch(adjustSubtitles(slot, manualTimingChange(to)));
   const shift = (byMs: number): void =>
     setTiming({ ...timing, offsetMs: timing.offsetMs + byMs });
 
@@ -82,8 +84,8 @@ export function TimingControls({ slot, track, preview }: Props): ReactElement {
         valueAfter={steps => format.shift(timing.offsetMs + steps * STEP_MS, 1)}
         onStep={steps => shift(steps * STEP_MS)}
       />
-      {preview && needsEar && (
-        <View style={styles.byEar}>
+      {preview && showsManualSync && (
+        <View style={styles.manualSync}>
           <LineQuote text={preview.line[slot]} />
           <Button
             tone="card"
@@ -119,7 +121,9 @@ function SyncMessage({
     <Chip
       label={t('common.undo')}
       onPress={() =>
-        void dispatch(adjustTrack(slot, byHand(track.manualTiming)))
+        void dispatch(
+          adjustSubtitles(slot, manualTimingChange(track.manualTiming)),
+        )
       }
     />
   );
@@ -180,5 +184,5 @@ function SyncMessage({
 const styles = StyleSheet.create({
   // As high as a message with a chip, so that the stepper under it stays put.
   progress: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 6 },
-  byEar: { gap: 8, paddingVertical: 6 },
+  manualSync: { gap: 8, paddingVertical: 6 },
 });

@@ -9,7 +9,7 @@ import {
   selectDurationMs,
   selectTracks,
 } from '../../stores/openFilm/selectors';
-import { adjustTrack } from '../../stores/openFilm/timing';
+import { adjustSubtitles } from '../../stores/openFilm/timing';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -80,7 +80,10 @@ export function TrackCard({ slot, changes, preview }: Props): ReactElement {
           onPress={() => void changes.choose(slot)}
         />
         {refusal && (
-          <Chip label={t('import.skip')} onPress={() => changes.skip(slot)} />
+          <Chip
+            label={t('import.skip')}
+            onPress={() => changes.dismissRefusal(slot)}
+          />
         )}
         {track && !refusal && (
           <Chip
@@ -95,7 +98,7 @@ export function TrackCard({ slot, changes, preview }: Props): ReactElement {
           <LanguageChip
             language={track.language}
             onChoose={language =>
-              void dispatch(adjustTrack(slot, { language }))
+              void dispatch(adjustSubtitles(slot, { language }))
             }
           />
         )}

@@ -10,18 +10,15 @@ import {
   type SubtitlePlan,
 } from '../../stores/openFilm/planSubtitles';
 import { selectTracks } from '../../stores/openFilm/selectors';
-import { type Refusals, useSubtitlePicker } from './useSubtitlePicker';
+import { type SubtitlePicker, useSubtitlePicker } from './useSubtitlePicker';
 
-export interface SubtitleChanges {
-  refusals: Refusals;
+export interface SubtitleChanges extends SubtitlePicker {
   /** The files saved last, for the remarks on how they were read. */
   justSaved: Drafts;
   /** A change that waits for the learner's answer. */
   question: SubtitlePlan | null;
   isBusy: boolean;
   choose(slot: SubtitleSlot): Promise<void>;
-  /** Puts away the message about a refused file. */
-  skip(slot: SubtitleSlot): void;
   remove(slot: SubtitleSlot): Promise<void>;
   confirm(plan: SubtitlePlan): Promise<void>;
   cancel(): void;
@@ -44,10 +41,10 @@ export function useSubtitleChanges(): SubtitleChanges {
   }
 
   return {
-    refusals: picker.refusals,
+    ...picker,
     justSaved,
     question,
-    isBusy,
+    isBusy: isBusy || picker.isPicking,
     async choose(slot) {
       const drafts = await picker.pick({
         slot,
@@ -62,7 +59,6 @@ export function useSubtitleChanges(): SubtitleChanges {
       if (needsConfirmation(plan)) setQuestion(plan);
       else await confirm(plan);
     },
-    skip: picker.dismiss,
     async remove(slot) {
       setQuestion(await dispatch(planSubtitles({}, slot)));
     },

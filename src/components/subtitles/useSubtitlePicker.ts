@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import {
-  fillSlots,
   type Destination,
   type Drafts,
+  fillSlots,
 } from '../../domain/lines/drafts';
 import { SUBTITLE_SLOTS, type SubtitleSlot } from '../../domain/lines/tracks';
 import { useAppDispatch } from '../../hooks/store';
@@ -12,34 +13,39 @@ import {
   type RefusedSubtitles,
 } from '../../stores/library/pickSubtitles';
 
-export type Refusals = Partial<Record<SubtitleSlot, RefusedSubtitles>>;
-
-interface SubtitlePicker {
-  refusals: Refusals;
-  /** Resolves to null if the learner cancels or the file is refused. */
+export interface SubtitlePicker {
+  refusals: Partial<Record<SubtitleSlot, RefusedSubtitles>>;
+  /** A file on a cloud drive can take a while to arrive. */
+  isPicking: boolean;
+  /** Resolves to null if the learner cancels or leaves the screen, or the file is refused. */
   pick(destination: Destination): Promise<Drafts | null>;
-  dismiss(slot: SubtitleSlot): void;
+  dismissRefusal(slot: SubtitleSlot): void;
 }
 
 export function useSubtitlePicker(): SubtitlePicker {
   const dispatch = useAppDispatch();
-  const [refusals, setRefusals] = useState<Refusals>({});
+  const navigation = useNavigation();
+  const [refusals, setRefusals] = useState<SubtitlePicker['refusals']>({});
+  const [isPicking, setIsPicking] = useState(false);
 
-  function dismiss(slot: SubtitleSlot): void {
+  function dismissRefusal(slot: SubtitleSlot): void {
     setRefusals(before => ({ ...before, [slot]: undefined }));
   }
 
   async function pick(destination: Destination): Promise<Drafts | null> {
+    setIsPicking(true);
     const file = await dispatch(pickSubtitles());
-    if (!file) return null;
+    setIsPicking(false);
+    if (!file || !navigation.isFocused()) return null;
+
     if ('problem' in file) {
       setRefusals(before => ({ ...before, [destination.slot]: file }));
       return null;
     }
     const drafts = fillSlots(file, destination);
-    SUBTITLE_SLOTS.filter(slot => drafts[slot]).forEach(dismiss);
+    SUBTITLE_SLOTS.filter(slot => drafts[slot]).forEach(dismissRefusal);
     return drafts;
   }
 
-  return { refusals, pick, dismiss };
+  return { refusals, isPicking, pick, dismissRefusal };
 }

@@ -197,3 +197,12 @@ it("closes only the sheet with Android's back button", async () => {
   expect(isHandled).toBe(true);
   expect(screen.queryByText('Rename')).toBeNull();
 });
+
+it('opens the library though the settings cannot be read', async () => {
+  await launchAfter(() => {
+    phone.services.preferences.load = () =>
+      Promise.reject(new Error('Bad JSON.'));
+  });
+
+  expect(control(/^Low Tide/)).toBeOnTheScreen();
+});

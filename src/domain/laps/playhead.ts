@@ -2,9 +2,9 @@
 const SLACK_MS = 1000;
 /** How long updates from before one of the app's own seeks may keep arriving. */
 const STALE_UPDATES_MS = 2000;
-/** The most film that plays between two regular updates: 250 ms at 2x, and a margin. */
-const MAX_REGULAR_STEP_MS = 600;
-const CLOCK_TOLERANCE = 0.1;
+/** A pause that is reported later than this could be hiding a jump. */
+const MAX_PAUSE_DELAY_MS = 5000;
+const CLOCK_TOLERANCE = 0.01;
 
 /** Where the player says that the film is, and when the app heard so. */
 export interface PositionReport {
@@ -57,20 +57,18 @@ export function classifyStep(
     return { kind: 'ignored', playhead: { ...before, staleUntilMs } };
   }
 
-  // Leftover credit is for regular updates that arrive in a bunch. A longer
-  // step must fit the time since the last update.
-  const usable = stepMs > MAX_REGULAR_STEP_MS ? dropCredit(before) : before;
   const earnedMs = before.isMoving ? filmTimeSince(before, nowMs) : 0;
-  const creditMs = usable.creditMs + earnedMs;
+  const creditMs = before.creditMs + earnedMs;
   const playhead = { ...before, creditMs, creditedAtMs: nowMs, staleUntilMs };
 
-  if (stepMs > 0 && creditMs - stepMs >= -SLACK_MS) {
+  // Credit from before the last update pays for a bunch of late ones, but never for a long step.
+  if (stepMs > 0 && stepMs <= Math.min(creditMs, earnedMs) + SLACK_MS) {
     return {
       kind: 'played',
       playhead: { ...playhead, creditMs: creditMs - stepMs },
     };
   }
-  // A real jump is still there once the stale updates have stopped.
+  // It may be from before the app's own seek. If it is a real jump, later updates report it again.
   if (stepMs === 0 || nowMs < staleUntilMs)
     return { kind: 'ignored', playhead };
   return { kind: 'jumped', playhead: dropCredit(playhead) };
@@ -78,7 +76,7 @@ export function classifyStep(
 
 /**
  * Play and pause events can arrive late, so the clock cannot say how long the
- * film played around one. The credit becomes the film that is still unreported.
+ * film played around one. The credit is capped at the distance since the last update.
  */
 export function setMoving(
   playhead: Playhead,
@@ -99,8 +97,12 @@ export function hasPlayedThroughout(
   { positionMs, nowMs }: PositionReport,
 ): boolean {
   const expectedMs = filmTimeSince(playhead, nowMs);
-  const errorMs = Math.abs(positionMs - playhead.positionMs - expectedMs);
-  return playhead.isMoving && errorMs <= expectedMs * CLOCK_TOLERANCE;
+  const movedMs = positionMs - playhead.positionMs;
+  return (
+    playhead.isMoving &&
+    movedMs > Math.max(0, expectedMs - MAX_PAUSE_DELAY_MS) &&
+    movedMs <= expectedMs * (1 + CLOCK_TOLERANCE)
+  );
 }
 
 /** For the moment at which the app sends a seek of its own to the player. */

@@ -35,7 +35,7 @@ export interface Viewing {
 /** A viewing after its playhead has moved, and what the Player must do about it. */
 export interface Move {
   viewing: Viewing;
-  outcome: 'moved' | 'voided' | 'undone' | 'nextLap';
+  outcome: 'moved' | 'undone' | 'nextLap';
 }
 
 export function newViewing(
@@ -86,10 +86,9 @@ export function afterJump(before: Viewing, positionMs: number): Move {
   }
 
   const jumped = recordJump(session, [fromMs, toMs], durationMs);
-  const isVoided = session.status === 'active' && jumped.status === 'void';
   return {
     viewing: { ...moveTo(before, toMs), session: jumped },
-    outcome: isVoided ? 'voided' : 'moved',
+    outcome: 'moved',
   };
 }
 

@@ -4,16 +4,16 @@ import type { Cue } from '../subtitles/cue';
 import { findSync } from '../subtitles/findSync';
 import {
   compose,
+  ignoreSmallShift,
   isAsWritten,
   type Timing,
-  unlessInStep,
 } from '../subtitles/timing';
 import type {
   SubtitleFile,
   SubtitleSlot,
   SubtitleTrack,
+  SubtitleTracks,
   SyncStatus,
-  Tracks,
 } from './tracks';
 
 /** A file that starts this share of its cues when the old one did is a corrected copy of it. */
@@ -23,7 +23,10 @@ const MIN_SAME_STARTS_SHARE = 0.5;
 const SETTLED: SyncStatus[] = ['manual', 'fitted', 'inStep'];
 
 /** Puts new tracks, or null, in their slots. */
-export function changeTracks(before: Tracks, change: Partial<Tracks>): Tracks {
+export function changeTracks(
+  before: SubtitleTracks,
+  change: Partial<SubtitleTracks>,
+): SubtitleTracks {
   const { english, native } = { ...before, ...change };
   return matchNative({
     english: english && inheritTiming(english, before.english),
@@ -33,10 +36,10 @@ export function changeTracks(before: Tracks, change: Partial<Tracks>): Tracks {
 
 /** Changes one file's settings. A change to the English timing may move the native file too. */
 export function adjustTracks(
-  before: Tracks,
+  before: SubtitleTracks,
   slot: SubtitleSlot,
   changes: Partial<SubtitleFile>,
-): Tracks {
+): SubtitleTracks {
   const after = {
     ...before,
     [slot]: { ...required(before[slot], 'such track'), ...changes },
@@ -44,12 +47,12 @@ export function adjustTracks(
   return slot === 'english' ? matchNative(after) : after;
 }
 
-export function byHand(timing: Timing): Partial<SubtitleFile> {
+export function manualTimingChange(timing: Timing): Partial<SubtitleFile> {
   return { timing, manualTiming: timing, syncStatus: 'manual' };
 }
 
 export function subtitleIdsOf(
-  tracks: Tracks,
+  tracks: SubtitleTracks,
 ): Pick<Film, 'englishSubtitleId' | 'nativeSubtitleId'> {
   return {
     englishSubtitleId: tracks.english?.id ?? null,
@@ -71,7 +74,7 @@ function inheritTiming(
   return { ...track, timing, manualTiming, syncStatus };
 }
 
-function matchNative(tracks: Tracks): Tracks {
+function matchNative(tracks: SubtitleTracks): SubtitleTracks {
   const { english, native } = tracks;
   if (!english || !native || SETTLED.includes(native.syncStatus)) return tracks;
 
@@ -81,7 +84,7 @@ function matchNative(tracks: Tracks): Tracks {
   // Files with the same times move together. Any other may have been right all along.
   const timing = isAsWritten(toEnglish)
     ? english.timing
-    : unlessInStep(compose(toEnglish, english.timing), native.cues);
+    : ignoreSmallShift(compose(toEnglish, english.timing), native.cues);
   return { english, native: { ...native, timing, syncStatus: 'matched' } };
 }
 

@@ -16,7 +16,7 @@ export interface PickedSubtitles {
 export interface SubtitleDraft extends PickedSubtitles {
   language: string;
   /** Whether the cues are one language of a file that has both. */
-  isHalf: boolean;
+  isFromBilingualFile: boolean;
 }
 
 export type Drafts = Partial<Record<SubtitleSlot, SubtitleDraft>>;
@@ -43,16 +43,21 @@ export function fillSlots(
       slot === 'english'
         ? 'en'
         : (named ?? detectNativeLanguage(file.cues) ?? nativeLanguage);
-    return { [slot]: { ...file, language, isHalf: false } };
+    return { [slot]: { ...file, language, isFromBilingualFile: false } };
   }
 
   const halves = {
-    english: { ...file, cues: split.english, language: 'en', isHalf: true },
+    english: {
+      ...file,
+      cues: split.english,
+      language: 'en',
+      isFromBilingualFile: true,
+    },
     native: {
       ...file,
       cues: split.native,
       language: named ?? split.language ?? nativeLanguage,
-      isHalf: true,
+      isFromBilingualFile: true,
     },
   };
   return isOtherEmpty ? halves : { [slot]: halves[slot] };

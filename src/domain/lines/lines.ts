@@ -1,12 +1,12 @@
 import type { Span } from '../span';
 import { alignCues } from '../subtitles/alignCues';
 import type { Cue } from '../subtitles/cue';
-import { isSentence, unwrapRows } from '../subtitles/spokenText';
+import { hasSpokenWords, unwrapRows } from '../subtitles/spokenText';
 import {
   cueId,
   cuesInFilmTime,
   type SubtitleTrack,
-  type Tracks,
+  type SubtitleTracks,
 } from './tracks';
 
 /** Nothing can be said in less. Such cues carry a subtitler's credit. */
@@ -22,7 +22,7 @@ export interface Line extends Span {
 
 /** Pairs the two tracks by time. */
 export function buildLines(
-  { english, native }: Tracks,
+  { english, native }: SubtitleTracks,
   durationMs: number,
 ): Line[] {
   const englishCues = spokenCues(english, durationMs);
@@ -47,7 +47,7 @@ export function buildLines(
 export function makesLine(cue: Cue, durationMs: number): boolean {
   return (
     Math.min(cue.endMs, durationMs) - cue.startMs >= MIN_LINE_MS &&
-    isSentence(cue.text)
+    hasSpokenWords(cue.text)
   );
 }
 

@@ -1,10 +1,10 @@
 import { isSameSpan } from '../span';
 import { matchLines } from '../subtitles/matchLines';
-import { isSentence } from '../subtitles/spokenText';
+import { hasSpokenWords } from '../subtitles/spokenText';
 import { wordsOf } from '../subtitles/wordsOf';
 import { buildLines } from './lines';
 import { lowest, type Masteries, masteryOf } from './mastery';
-import { cueId, cuesInFilmTime, type Tracks } from './tracks';
+import { cueId, cuesInFilmTime, type SubtitleTracks } from './tracks';
 import type { Trim } from './trim';
 
 const MIN_SAME_SHARE = 0.2;
@@ -29,8 +29,8 @@ export type Successors = Map<string, Successor>;
 
 /** Only a line that the lists will show can be a successor, so that no work is hidden unasked. */
 export function findSuccessors(
-  before: Tracks,
-  after: Tracks,
+  before: SubtitleTracks,
+  after: SubtitleTracks,
   durationMs: number,
 ): Successors {
   const successors: Successors = new Map();
@@ -47,7 +47,7 @@ export function findSuccessors(
   oldCues.forEach((cue, index) => {
     const parts = (matches[index] ?? []).flatMap(at => lines[at] ?? []);
     const [line] = parts;
-    if (!line || !isSentence(cue.text)) return;
+    if (!line || !hasSpokenWords(cue.text)) return;
     successors.set(cueId(oldTrack, index), {
       id: line.id,
       partIds: parts.map(part => part.id),
@@ -60,8 +60,8 @@ export function findSuccessors(
 
 /** Lines that match only by time are more likely another film's than a new wording. */
 export function seemsAnotherFilm(
-  before: Tracks,
-  after: Tracks,
+  before: SubtitleTracks,
+  after: SubtitleTracks,
   successors: Successors,
 ): boolean {
   if (

@@ -1,9 +1,11 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
-import type { Span } from '../span';
+import { lengthOf, type Span } from '../span';
 import type { Cue } from '../subtitles/cue';
 
 /** A cue that outlasts this many later ones is a watermark, not a line. */
 const LOOK_BACK = 50;
+/** A span that runs longer than this is a credit or a sign, not something being said. */
+const MAX_SPOKEN_MS = 30_000;
 
 /** The index of the last span that has started by this time, or -1. */
 export function lastStartedIndex(spans: Span[], positionMs: number): number {
@@ -20,7 +22,9 @@ export function textAt(cues: Cue[], positionMs: number): string {
 /** The index of the latest span that is running at this time, or else the last to have started. */
 export function currentIndex(spans: Span[], positionMs: number): number {
   const started = lastStartedIndex(spans, positionMs);
-  const running = spansAt(spans, positionMs).at(-1);
+  const running = spansAt(spans, positionMs).findLast(
+    span => lengthOf(span) <= MAX_SPOKEN_MS,
+  );
   return running ? spans.lastIndexOf(running, started) : started;
 }
 

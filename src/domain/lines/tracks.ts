@@ -38,16 +38,16 @@ export interface SubtitleTrack extends SubtitleFile {
   cues: Cue[];
 }
 
-export type Tracks = Record<SubtitleSlot, SubtitleTrack | null>;
+export type SubtitleTracks = Record<SubtitleSlot, SubtitleTrack | null>;
 
-export const NO_TRACKS: Tracks = { english: null, native: null };
+export const NO_TRACKS: SubtitleTracks = { english: null, native: null };
 
 export function cuesInFilmTime(track: SubtitleTrack | null): Cue[] {
   return track ? retime(track.cues, track.timing) : [];
 }
 
 /** The file that is fitted to the sound: the English one, or the native one if that is alone. */
-export function leadingSlot(tracks: Tracks): SubtitleSlot {
+export function leadingSlot(tracks: SubtitleTracks): SubtitleSlot {
   return tracks.english ? 'english' : 'native';
 }
 
@@ -57,13 +57,19 @@ export function cueId(file: Pick<SubtitleFile, 'id'>, index: number): string {
 }
 
 /** The tracks of `these` that `those` do not have. */
-export function tracksOnlyIn(these: Tracks, those: Tracks): SubtitleTrack[] {
+export function tracksOnlyIn(
+  these: SubtitleTracks,
+  those: SubtitleTracks,
+): SubtitleTrack[] {
   return SUBTITLE_SLOTS.flatMap(slot => {
     const track = these[slot];
     return track && track.id !== those[slot]?.id ? [track] : [];
   });
 }
 
-export function pathsOnlyIn(these: Tracks, those: Tracks): string[] {
+export function pathsOnlyIn(
+  these: SubtitleTracks,
+  those: SubtitleTracks,
+): string[] {
   return tracksOnlyIn(these, those).map(track => track.path);
 }

@@ -9,7 +9,7 @@ import {
   speechActivity,
 } from './speechActivity';
 import { spokenText } from './spokenText';
-import { RATES, type Timing, unlessInStep } from './timing';
+import { ignoreSmallShift, RATES, type Timing } from './timing';
 import {
   bestTiming,
   emptyScores,
@@ -226,5 +226,8 @@ function isSettled(best: Peak, peaks: Peak[]): boolean {
 }
 
 function toTiming({ rate, offsetMs }: Peak, utterances: Span[]): Timing {
-  return unlessInStep({ rate, offsetMs: offsetMs - CUE_LEAD_MS }, utterances);
+  return ignoreSmallShift(
+    { rate, offsetMs: offsetMs - CUE_LEAD_MS },
+    utterances,
+  );
 }

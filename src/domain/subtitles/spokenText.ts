@@ -32,7 +32,7 @@ const WEB_ADDRESS = /\bwww\.\w|https?:\/\/|^[\w.-]+\.(?:com|org|net)$/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** False for a cue with nothing to say, such as `[door slams]`, `♪ ♪` or an advert. */
-export function isSentence(text: string): boolean {
+export function hasSpokenWords(text: string): boolean {
   return LETTER_OR_DIGIT.test(spokenText(text));
 }
 

@@ -22,7 +22,7 @@ export function isAsWritten({ rate, offsetMs }: Timing): boolean {
 }
 
 /** The timing, unless it would barely move the first and the last of the cues. */
-export function unlessInStep(timing: Timing, cues: Span[]): Timing {
+export function ignoreSmallShift(timing: Timing, cues: Span[]): Timing {
   const isInStep = [cues[0], cues.at(-1)]
     .map(cue => cue?.startMs ?? 0)
     .every(ms => Math.abs(toFilmMs(ms, timing) - ms) <= IN_STEP_MS);

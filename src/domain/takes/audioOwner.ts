@@ -1,5 +1,5 @@
 /**
- * Who has the phone's audio in Shadowing. Playback gives way to anything. A take
+ * Who has the phone's audio in Shadowing. Any new sound or take stops playback. A take
  * goes through the last four in order, and may skip ahead to `closingMic`.
  */
 export type AudioOwner =

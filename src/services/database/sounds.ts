@@ -4,7 +4,7 @@ import type { LineAnalysis } from '../../domain/speech/analyseLine';
 import type { Db } from './repository';
 import { sounds } from './schema';
 
-export async function readSound(
+export async function readAnalysis(
   db: Db,
   filmId: string,
   key: string,
@@ -16,13 +16,13 @@ export async function readSound(
   return row?.analysis;
 }
 
-export async function insertSound(
+export async function insertAnalysis(
   db: Db,
   sound: typeof sounds.$inferInsert,
 ): Promise<void> {
   await db.insert(sounds).values(sound).onConflictDoNothing();
 }
 
-export async function deleteSounds(db: Db, filmId: string): Promise<void> {
+export async function deleteAnalyses(db: Db, filmId: string): Promise<void> {
   await db.delete(sounds).where(eq(sounds.filmId, filmId));
 }

@@ -6,14 +6,14 @@ import {
   NO_TRACKS,
   type SubtitleFile,
   type SubtitleTrack,
-  type Tracks,
+  type SubtitleTracks,
   tracksOnlyIn,
 } from '../../domain/lines/tracks';
 import { required } from '../../utils/required';
 import type { Db } from './repository';
 import { cues, lines, subtitleFiles } from './schema';
 
-export async function readTracks(db: Db, film: Film): Promise<Tracks> {
+export async function readTracks(db: Db, film: Film): Promise<SubtitleTracks> {
   const { englishSubtitleId: englishId, nativeSubtitleId: nativeId } = film;
   return {
     english: englishId === null ? null : await readTrack(db, englishId),
@@ -24,7 +24,7 @@ export async function readTracks(db: Db, film: Film): Promise<Tracks> {
 /** Stores the tracks that the film did not have before. */
 export async function insertTracks(
   db: Db,
-  { before, after }: { before: Tracks; after: Tracks },
+  { before, after }: { before: SubtitleTracks; after: SubtitleTracks },
 ): Promise<void> {
   for (const track of tracksOnlyIn(after, before)) {
     await insertTrack(db, track);
@@ -32,7 +32,10 @@ export async function insertTracks(
   }
 }
 
-export async function updateTracks(db: Db, tracks: Tracks): Promise<void> {
+export async function updateTracks(
+  db: Db,
+  tracks: SubtitleTracks,
+): Promise<void> {
   for (const track of tracksOnlyIn(tracks, NO_TRACKS)) {
     const { language, timing, syncStatus, manualTiming } = track;
     await db

@@ -1,6 +1,6 @@
 export const FILMS_FOLDER = 'films';
 /** Where a picked subtitle file is kept while it is read. */
-export const PICKED_SUBTITLES_PATH = 'picked-subtitles';
+export const PICKED_FOLDER = 'picked';
 
 export const FILM_PARTS = ['video', 'still', 'subtitles', 'takes'] as const;
 type FilmPart = (typeof FILM_PARTS)[number];

@@ -24,7 +24,7 @@ export interface AudioSource {
   durationMs: number;
 }
 
-export interface Clip {
+export interface ClipRequest {
   span: Span;
   /** Otherwise an edge that cuts through a word moves to the nearest pause. */
   isExact: boolean;
@@ -38,7 +38,7 @@ export interface Analyser {
   /** Its span is in film time. Null if, by its turn, the clip is no longer wanted. */
   analyseClip(
     source: AudioSource,
-    clip: Clip,
+    clip: ClipRequest,
     isWanted: () => boolean,
   ): Promise<LineAnalysis | null>;
   analyseTake(path: string): Promise<Speech>;
@@ -88,7 +88,7 @@ export function createAnalyser({
 
   async function analyseClip(
     source: AudioSource,
-    clip: Clip,
+    clip: ClipRequest,
   ): Promise<LineAnalysis> {
     const context = padSpan(clip.span, CONTEXT_MS, source.durationMs);
     const channels = await readSound(source, context);

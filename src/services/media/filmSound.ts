@@ -13,10 +13,10 @@ import { createYielder } from '../../utils/createYielder';
 import type { OpenFile } from '../files/FileStore';
 import { openInput } from './openInput';
 
-/** Each packet leans on those before it, so a decoder needs a run-up. */
+/** Decoding a packet needs the ones before it. */
 const PRE_ROLL_MS = 150;
 
-export interface SoundClip {
+export interface EncodedClip {
   /** A whole M4A file. */
   bytes: Uint8Array;
   /** The film time of its first decoded sample. An encoder's priming lies before 0. */
@@ -28,7 +28,7 @@ export interface FilmSound {
   /** Opens the track's index, which would otherwise hold up the first cut. */
   prepare(trackIndex: number): Promise<void>;
   /** Covers as much of the span as the track does; null if that is none of it. */
-  cut(trackIndex: number, span: Span): Promise<SoundClip | null>;
+  cut(trackIndex: number, span: Span): Promise<EncodedClip | null>;
   /** Closes the file too. Work that is still under way rejects. */
   close(): void;
 }

@@ -13,8 +13,8 @@ export interface PracticePlayer extends Pick<
   Player,
   'VideoView' | 'releaseAudio' | 'unload' | 'release'
 > {
-  /** Resolves when it has finished or been stopped, and rejects if the film cannot be played. */
-  play(film: Film, loop: PracticeLoop): Promise<void>;
+  /** Resolves to whether it played to its end, and rejects if the film cannot be played. */
+  play(film: Film, loop: PracticeLoop): Promise<boolean>;
   stop(): void;
   /** Returns a function that stops listening. */
   onPosition(listener: (positionMs: number) => void): () => void;
@@ -23,7 +23,7 @@ export interface PracticePlayer extends Pick<
 interface PlayRequest {
   film: Film;
   loop: PracticeLoop;
-  resolve(): void;
+  resolve(hasFinished: boolean): void;
   reject(error: Error): void;
 }
 
@@ -62,12 +62,15 @@ export function createPracticePlayer(services: Services): PracticePlayer {
     unload();
   }
 
-  function start({ film, loop }: PlayRequest): void {
+  function start({ film, loop, resolve }: PlayRequest): void {
     loopEngine.start({
       ...loop,
       onPosition: positionMs =>
         listeners.forEach(listener => listener(positionMs)),
-      onFinish: stop,
+      onFinish() {
+        resolve(true);
+        stop();
+      },
       // A call ends the loop. The player's own pause at the film's end does not.
       onPause() {
         if (player.readPositionMs() < film.durationMs - END_SLACK_MS) stop();
@@ -78,7 +81,7 @@ export function createPracticePlayer(services: Services): PracticePlayer {
 
   function endRequest(): void {
     loopEngine.stop();
-    request?.resolve();
+    request?.resolve(false);
     request = null;
   }
 

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { Drafts } from '../../domain/lines/drafts';
-import { SUBTITLE_SLOTS, type Tracks } from '../../domain/lines/tracks';
+import { SUBTITLE_SLOTS, type SubtitleTracks } from '../../domain/lines/tracks';
 import { AS_WRITTEN } from '../../domain/subtitles/timing';
 import type { FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
@@ -10,8 +10,8 @@ import { filePath } from '../../services/files/paths';
 export function tracksFromDrafts(
   drafts: Drafts,
   filmId: string,
-): Partial<Tracks> {
-  const tracks: Partial<Tracks> = {};
+): Partial<SubtitleTracks> {
+  const tracks: Partial<SubtitleTracks> = {};
   for (const slot of SUBTITLE_SLOTS) {
     const draft = drafts[slot];
     if (!draft) continue;
@@ -33,7 +33,7 @@ export function tracksFromDrafts(
 export async function writeDrafts(
   files: FileStore,
   drafts: Drafts,
-  tracks: Tracks,
+  tracks: SubtitleTracks,
 ): Promise<void> {
   for (const slot of SUBTITLE_SLOTS) {
     const [draft, track] = [drafts[slot], tracks[slot]];

@@ -7,7 +7,7 @@ import {
 import { type FilmVideo, isSameLength } from '../../domain/films/film';
 import type { VideoProblem } from '../../domain/films/video';
 import type { Db } from '../../services/database/repository';
-import { deleteSounds } from '../../services/database/sounds';
+import { deleteAnalyses } from '../../services/database/sounds';
 import { requestRefit } from '../../services/database/subtitles';
 import { clearTakeSpans } from '../../services/database/takes';
 import type { ExternalFile, FileStore } from '../../services/files/FileStore';
@@ -76,7 +76,7 @@ export function replaceVideo(
     const isSameCut = isSameLength(film, video);
 
     async function forgetOldSound(db: Db): Promise<void> {
-      await deleteSounds(db, filmId);
+      await deleteAnalyses(db, filmId);
       await requestRefit(db, filmId);
       if (!isSameCut) await clearTakeSpans(db, filmId);
     }

@@ -75,7 +75,7 @@ function addStill(film: Film): AsyncThunk {
     });
     await orphanCleanup;
     await files.importFile(still, stillPath);
-    await dispatch(saveUnasked(film.id, { stillPath }));
+    await dispatch(saveSilently(film.id, { stillPath }));
   };
 }
 
@@ -88,13 +88,13 @@ function addVideoFacts(film: Film): AsyncThunk {
     if ('kind' in facts || !facts.picture) return;
     const { soundTracks, picture } = facts;
     await dispatch(
-      saveUnasked(film.id, { soundTracks, aspectRatio: picture.aspectRatio }),
+      saveSilently(film.id, { soundTracks, aspectRatio: picture.aspectRatio }),
     );
   };
 }
 
 /** The learner asked for nothing, so a failure rejects and shows no message. */
-function saveUnasked(filmId: string, changes: Partial<Film>): AsyncThunk {
+function saveSilently(filmId: string, changes: Partial<Film>): AsyncThunk {
   return async (dispatch, _, { repository }) => {
     await repository.write(db => updateFilm(db, filmId, changes));
     dispatch(filmChanged({ filmId, changes }));

@@ -6,7 +6,7 @@ import {
   seemsAnotherFilm,
   type Successors,
 } from '../../domain/lines/successors';
-import type { SubtitleSlot, Tracks } from '../../domain/lines/tracks';
+import type { SubtitleSlot, SubtitleTracks } from '../../domain/lines/tracks';
 import { listTakesOfFilm } from '../../services/database/takes';
 import { tracksFromDrafts } from '../library/draftTracks';
 import type { AsyncThunk } from '../store';
@@ -16,8 +16,8 @@ import { selectFilm } from './selectors';
 export interface SubtitlePlan {
   drafts: Drafts;
   removedSlot: SubtitleSlot | null;
-  before: Tracks;
-  after: Tracks;
+  before: SubtitleTracks;
+  after: SubtitleTracks;
   successors: Successors;
   resetsStage: boolean;
   seemsAnotherFilm: boolean;

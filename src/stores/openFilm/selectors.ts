@@ -7,7 +7,7 @@ import type { AvailableSubtitles, Stage } from '../../domain/laps/stages';
 import { buildLines, hasEnglish, type Line } from '../../domain/lines/lines';
 import { countByMastery, type Masteries } from '../../domain/lines/mastery';
 import { findSentences } from '../../domain/lines/passages';
-import { cuesInFilmTime, type Tracks } from '../../domain/lines/tracks';
+import { cuesInFilmTime, type SubtitleTracks } from '../../domain/lines/tracks';
 import type { AudioSource } from '../../services/media/analyser';
 import { required } from '../../utils/required';
 import { selectEntry } from '../library/selectors';
@@ -66,7 +66,8 @@ export const selectAvailableSubtitles = createSelector(
   (english, native): AvailableSubtitles => ({ english, native }),
 );
 
-export const selectTracks = (state: RootState): Tracks => state.openFilm.tracks;
+export const selectTracks = (state: RootState): SubtitleTracks =>
+  state.openFilm.tracks;
 
 export const selectMasteries = (state: RootState): Masteries =>
   state.openFilm.masteries;

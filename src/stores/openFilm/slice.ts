@@ -2,13 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Mastery } from '../../domain/lines/mastery';
 import type { LineWork } from '../../domain/lines/successors';
-import { NO_TRACKS, type Tracks } from '../../domain/lines/tracks';
+import { NO_TRACKS, type SubtitleTracks } from '../../domain/lines/tracks';
 import type { Trim } from '../../domain/lines/trim';
 import type { Note } from '../../domain/note';
 import { filmDeleted } from '../library/slice';
 
 interface FilmContents extends LineWork {
-  tracks: Tracks;
+  tracks: SubtitleTracks;
   notes: Note[];
 }
 
@@ -46,7 +46,7 @@ export const openFilmSlice = createSlice({
     contentsFailed(open) {
       open.status = 'failed';
     },
-    tracksAdjusted(open, { payload: tracks }: PayloadAction<Tracks>) {
+    tracksAdjusted(open, { payload: tracks }: PayloadAction<SubtitleTracks>) {
       open.tracks = tracks;
     },
     fitProgressed(

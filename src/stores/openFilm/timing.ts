@@ -7,6 +7,7 @@ import {
 import type { Span } from '../../domain/span';
 import { fitToSound } from '../../domain/subtitles/fitToSound';
 import { isAsWritten, type Timing } from '../../domain/subtitles/timing';
+import { canPlay } from '../../domain/takes/audioOwner';
 import { updateTracks } from '../../services/database/subtitles';
 import { delay } from '../../utils/async';
 import { logError } from '../../utils/logError';
@@ -18,7 +19,7 @@ import { fitEnded, fitProgressed, tracksAdjusted } from './slice';
 /** While anything plays or records, the fit rests this long before each excerpt. */
 const REST_MS = 500;
 
-export function adjustTrack(
+export function adjustSubtitles(
   slot: SubtitleSlot,
   changes: Partial<SubtitleFile>,
 ): AsyncThunk {
@@ -36,7 +37,7 @@ export function adjustTrack(
 
 export function requestFit(slot: SubtitleSlot): AsyncThunk {
   return async dispatch => {
-    await dispatch(adjustTrack(slot, { syncStatus: 'pending' }));
+    await dispatch(adjustSubtitles(slot, { syncStatus: 'pending' }));
     await dispatch(fitPendingSubtitles());
   };
 }
@@ -83,8 +84,10 @@ export function fitPendingSubtitles(): AsyncThunk {
       if (isWanted()) logError('Fitting subtitles', error);
     }
 
+    // A line must not move in the middle of its take.
+    while (!canPlay(getState().shadowing.audio)) await delay(REST_MS);
     dispatch(fitEnded(id));
-    if (isWanted()) await dispatch(adjustTrack(slot, fitResult(timing)));
+    if (isWanted()) await dispatch(adjustSubtitles(slot, fitResult(timing)));
   };
 }
 

@@ -10,7 +10,7 @@ import { filmChanged } from '../library/slice';
 import { selectFilmId, selectLines } from '../openFilm/selectors';
 import type { Thunk } from '../store';
 import { tryWriting } from '../trySaving';
-import { command } from './lapPlayer';
+import { runCommand } from './lapPlayer';
 import {
   selectIsPlayerOpen,
   selectPlayer,
@@ -35,38 +35,38 @@ import {
 
 export function openPlayer(): Thunk {
   return (dispatch, _, { device }) => {
-    dispatch(command(() => playerOpened(device.nowMs())));
+    dispatch(runCommand(() => playerOpened(device.nowMs())));
     void dispatch(setFilmOptions({ updatedAt: new Date().toISOString() }));
   };
 }
 
 export function closePlayer(): Thunk {
-  return command(state =>
+  return runCommand(state =>
     selectIsPlayerOpen(state) ? playerClosed() : undefined,
   );
 }
 
 export function retryPlaying(): Thunk {
-  return command(() => loadStarted({ isPlaying: true }));
+  return runCommand(() => loadStarted({ isPlaying: true }));
 }
 
 export function togglePlay(): Thunk {
-  return command(state =>
+  return runCommand(state =>
     selectPlayer(state).isPlaying ? pauseRequested() : playRequested(),
   );
 }
 
 /** Seeks in the lap, leaving any loop. */
 export function seekTo(positionMs: number): Thunk {
-  return command(() => seeked(positionMs));
+  return runCommand(() => seeked(positionMs));
 }
 
 export function undoSkip(): Thunk {
-  return command(() => skipUndone());
+  return runCommand(() => skipUndone());
 }
 
 export function startNextLap(): Thunk {
-  return command(() => nextLapRequested());
+  return runCommand(() => nextLapRequested());
 }
 
 export function watchMissed(): Thunk {
@@ -74,17 +74,17 @@ export function watchMissed(): Thunk {
     const { session, playhead, durationMs } = selectViewing(getState());
     dispatch(setSpeed(Math.min(playhead.speed, MAX_LAP_SPEED)));
     dispatch(seekTo(missedPositionMs(session, durationMs)));
-    dispatch(command(() => playRequested()));
+    dispatch(runCommand(() => playRequested()));
   };
 }
 
 export function loopLine(line: Line): Thunk {
-  return command(() => loopStarted(line));
+  return runCommand(() => loopStarted(line));
 }
 
 /** The nearest line, since a native cue can show a little before or after its English one. */
 export function loopLineOnScreen(): Thunk {
-  return command(state => {
+  return runCommand(state => {
     const line =
       selectPlayer(state).loop?.line ??
       nearestSpan(selectLines(state), selectPositionMs(state));
@@ -93,28 +93,31 @@ export function loopLineOnScreen(): Thunk {
 }
 
 export function backToLap(): Thunk {
-  return command(() => loopStopped());
+  return runCommand(() => loopStopped());
 }
 
 export function setSpeed(speed: number): Thunk {
-  return command(() => speedChanged(speed));
+  return runCommand(() => speedChanged(speed));
 }
 
 /** Sets choices that are kept with the film: the audio track, subtitles and Audio only. */
 export function setPlayerOptions(changes: Partial<Film>): Thunk {
   return (dispatch, getState) => {
     const filmId = selectFilmId(getState());
-    dispatch(command(() => filmChanged({ filmId, changes })));
+    dispatch(runCommand(() => filmChanged({ filmId, changes })));
     void dispatch(tryWriting(db => updateFilm(db, filmId, changes)));
   };
 }
 
 export function setPlayerFocused(isFocused: boolean): Thunk {
-  return command(() => focusChanged(isFocused));
+  return runCommand(() => focusChanged(isFocused));
 }
 
 export function setAppState(appState: AppStatus): Thunk {
-  return command(state =>
-    selectIsPlayerOpen(state) ? appStateChanged(appState) : undefined,
-  );
+  return (dispatch, getState) => {
+    const action = appStateChanged(appState);
+    dispatch(
+      selectIsPlayerOpen(getState()) ? runCommand(() => action) : action,
+    );
+  };
 }

@@ -17,6 +17,7 @@ import {
   selectCurrentLineIndex,
   selectLapNumber,
   selectLockScreenButtons,
+  selectLoopedLine,
   selectMustPause,
   selectPlayer,
   selectPositionMs,
@@ -46,10 +47,10 @@ import {
  * behind a locked screen.
  */
 
-const SKIP_MS = 10_000;
+const SEEK_STEP_MS = 10_000;
 
 /** Records the film played since the last time update, and then applies the action. */
-export function command(
+export function runCommand(
   toAction: (state: RootState) => Action | undefined,
 ): Thunk {
   return (dispatch, getState, { device, lapPlayer }) => {
@@ -87,8 +88,8 @@ function handleEvent(event: PlayerEvent): Thunk {
     } else if (event.type === 'timeUpdate') {
       const { positionMs } = event;
       dispatch(apply(timeUpdated({ positionMs, nowMs: device.nowMs() })));
-    } else {
-      dispatch(command(() => filmEnded()));
+    } else if (event.type === 'ended') {
+      dispatch(runCommand(() => filmEnded()));
     }
   };
 }
@@ -187,20 +188,22 @@ function seekAndPlay({
 
 function startLoop(line: Line, speed: number): Thunk {
   return (dispatch, getState, { lapLoop }) => {
-    const passage = passageOf(line);
     const isLooping = (): boolean =>
       selectPlayer(getState()).loop?.line === line;
-    void dispatch(loadPassageSound(passage, isLooping));
 
     lapLoop.start({
-      getSpan: () => selectLoopSpan(getState(), passage),
+      getSpan() {
+        const passage = passageOf(selectLoopedLine(getState()) ?? line);
+        void dispatch(loadPassageSound(passage, isLooping));
+        return selectLoopSpan(getState(), passage);
+      },
       speed,
       repeat: 'loop',
       onRepeat: () => dispatch(loopRepeated()),
       // The lock screen's ±10 s belong to the lap. With the app in view, it is only a slow seek.
       onJump(direction) {
-        const { appState } = selectPlayer(getState());
-        if (appState !== 'active') dispatch(skipSeconds(direction));
+        const { appState } = getState().playback;
+        if (appState !== 'active') dispatch(seekTenSeconds(direction));
       },
     });
   };
@@ -218,15 +221,15 @@ function restartLap(): AsyncThunk {
 
 // These two commands also come from the lock screen. The others are in controls.ts.
 
-export function skipSeconds(direction: 1 | -1): Thunk {
-  return command(state =>
-    seeked(selectPositionMs(state) + direction * SKIP_MS),
+export function seekTenSeconds(direction: 1 | -1): Thunk {
+  return runCommand(state =>
+    seeked(selectPositionMs(state) + direction * SEEK_STEP_MS),
   );
 }
 
 /** Moves the loop if there is one, and otherwise the lap. */
 export function stepLine(direction: 1 | -1): Thunk {
-  return command(state => {
+  return runCommand(state => {
     const lines = selectLines(state);
     if (selectPlayer(state).loop) {
       const line = lines[selectCurrentLineIndex(state) + direction];

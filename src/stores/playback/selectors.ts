@@ -19,6 +19,7 @@ import {
   type SubtitleMode,
 } from '../../domain/laps/stages';
 import { isAtEnd, type Viewing } from '../../domain/laps/viewing';
+import type { Line } from '../../domain/lines/lines';
 import { LOOP_UPDATE_MS } from '../../domain/lines/loop';
 import { currentIndex, textAt } from '../../domain/lines/timeline';
 import type { SubtitleSlot } from '../../domain/lines/tracks';
@@ -30,6 +31,7 @@ import {
   selectFilmId,
   selectLaps,
   selectLines,
+  selectLinesById,
 } from '../openFilm/selectors';
 import type { RootState } from '../store';
 import type { LapPlayerState } from './slice';
@@ -44,7 +46,7 @@ export const selectPlayer = (state: RootState): LapPlayerState =>
 export const selectIsPlayerOpen = (state: RootState): boolean =>
   selectPlayer(state).status !== 'closed';
 
-/** This changes at every time update. Components use `useViewing` or `selectLapSummary`. */
+/** This changes at every time update. Components use the hooks that round it. */
 export function selectViewing(
   state: RootState,
   filmId = selectFilmId(state),
@@ -119,11 +121,24 @@ export function selectLockScreenButtons(
   return selectLines(state).length > 0 ? film.lockScreenButtons : 'seconds';
 }
 
-/** The film is playing where the learner can neither see nor stop it. */
+/** The film plays out of sight, and either may not or earns nothing. Only a pause can tell of a void lap there. */
 export function selectMustPause(state: RootState): boolean {
-  const { isPlaying, isCovered, appState } = selectPlayer(state);
-  const isHidden = isCovered || appState === 'background';
-  return isPlaying && isHidden && selectLockScreenButtons(state) === null;
+  const { appState, player } = state.playback;
+  const viewing = selectViewing(state);
+  const isHidden = player.isCovered || appState === 'background';
+  // At the film's end, the lock screen's Play is about to undo the skip.
+  const isVoid = viewing.session.status === 'void' && !isAtEnd(viewing);
+  return (
+    player.isPlaying &&
+    ((isHidden && selectLockScreenButtons(state) === null) ||
+      (isVoid && appState !== 'active' && !player.loop))
+  );
+}
+
+/** The looping line as it is now, since a fit can retime it. */
+export function selectLoopedLine(state: RootState): Line | undefined {
+  const line = selectPlayer(state).loop?.line;
+  return line && (selectLinesById(state).get(line.id) ?? line);
 }
 
 /** The learner's choice while its files are there, or else the stage's own. */
@@ -138,7 +153,7 @@ export function selectSubtitleMode(state: RootState): SubtitleMode {
 /** The line that is looping or being said, or else the last one said. It is -1 before the first. */
 export const selectCurrentLineIndex = createSelector(
   selectLines,
-  (state: RootState) => selectPlayer(state).loop?.line,
+  selectLoopedLine,
   selectPositionMs,
   (lines, loopedLine, positionMs) =>
     loopedLine ? lines.indexOf(loopedLine) : currentIndex(lines, positionMs),

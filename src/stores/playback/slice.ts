@@ -46,7 +46,6 @@ export interface LapPlayerState {
   /** While a line loops, the lap's playhead stands still. */
   loop: { line: Line; speed: number; pass: number } | null;
   audioTracks: AudioTrack[];
-  appState: AppStatus;
   /** Another screen, such as Shadowing, is on top of the Player. */
   isCovered: boolean;
   savedAtMs: number;
@@ -57,6 +56,7 @@ interface Playback {
   /** By film id. This is the store's only copy of each session. */
   viewings: Record<string, Viewing>;
   openFilmId: string;
+  appState: AppStatus;
   player: LapPlayerState;
 }
 
@@ -67,20 +67,24 @@ const CLOSED: LapPlayerState = {
   needsSeek: false,
   loop: null,
   audioTracks: [],
-  appState: 'active',
   isCovered: false,
   savedAtMs: 0,
   saveStatus: 'saved',
 };
 
-const INITIAL: Playback = { viewings: {}, openFilmId: '', player: CLOSED };
+const INITIAL: Playback = {
+  viewings: {},
+  openFilmId: '',
+  appState: 'active',
+  player: CLOSED,
+};
 
 export const playbackSlice = createSlice({
   name: 'playback',
   initialState: INITIAL,
   reducers: {
     playerOpened(state, { payload: nowMs }: PayloadAction<number>) {
-      const viewing = viewingOf(state);
+      const viewing = viewingBeforeAction(state);
       const isPlaying =
         viewing.session.status === 'active' && !isAtEnd(viewing);
       state.player = {
@@ -113,10 +117,7 @@ export const playbackSlice = createSlice({
     },
 
     timeUpdated(state, { payload: report }: PayloadAction<PositionReport>) {
-      const move = afterTimeUpdate(viewingOf(state), report);
-      applyMove(state, move);
-      // This jump came from the lock screen, where only a pause can tell the learner.
-      if (move.outcome === 'voided') state.player.isPlaying = false;
+      applyMove(state, afterTimeUpdate(viewingBeforeAction(state), report));
     },
     playerStateChanged(
       state,
@@ -125,7 +126,11 @@ export const playbackSlice = createSlice({
       const { player } = state;
       const isPlaying = payload.state !== 'paused';
       const isMoving = payload.state === 'playing';
-      const playhead = setMoving(viewingOf(state).playhead, isMoving, payload);
+      const playhead = setMoving(
+        viewingBeforeAction(state).playhead,
+        isMoving,
+        payload,
+      );
       // Once the lock screen has pressed Play, the app's last seek is long over.
       if (isPlaying && !player.isNativePlaying) playhead.staleUntilMs = 0;
       setPlayhead(state, playhead);
@@ -133,7 +138,7 @@ export const playbackSlice = createSlice({
       player.isNativePlaying = isPlaying;
     },
     filmEnded(state) {
-      state.viewings[state.openFilmId] = afterEnd(viewingOf(state));
+      state.viewings[state.openFilmId] = afterEnd(viewingBeforeAction(state));
       state.player.isPlaying = false;
     },
 
@@ -144,18 +149,21 @@ export const playbackSlice = createSlice({
       player.isPlaying = false;
     },
     seeked(state, { payload: positionMs }: PayloadAction<number>) {
-      const move = afterJump(viewingOf(state), positionMs);
+      const move = afterJump(viewingBeforeAction(state), positionMs);
       returnToLap(state.player, move.viewing);
       applyMove(state, move);
     },
     skipUndone(state) {
       applyMove(state, {
-        viewing: afterUndo(viewingOf(state)),
+        viewing: afterUndo(viewingBeforeAction(state)),
         outcome: 'undone',
       });
     },
     nextLapRequested(state) {
-      applyMove(state, { viewing: viewingOf(state), outcome: 'nextLap' });
+      applyMove(state, {
+        viewing: viewingBeforeAction(state),
+        outcome: 'nextLap',
+      });
     },
     speedChanged(state, { payload: speed }: PayloadAction<number>) {
       const { player } = state;
@@ -165,7 +173,7 @@ export const playbackSlice = createSlice({
     },
     loopStarted(state, { payload: line }: PayloadAction<Line>) {
       const { player } = state;
-      const { speed } = player.loop ?? viewingOf(state).playhead;
+      const { speed } = player.loop ?? viewingBeforeAction(state).playhead;
       player.loop = { line, speed, pass: 1 };
       player.isPlaying = true;
       player.needsSeek = true;
@@ -174,10 +182,11 @@ export const playbackSlice = createSlice({
       if (player.loop) player.loop.pass += 1;
     },
     loopStopped(state) {
-      if (state.player.loop) returnToLap(state.player, viewingOf(state));
+      if (state.player.loop)
+        returnToLap(state.player, viewingBeforeAction(state));
     },
-    appStateChanged({ player }, { payload }: PayloadAction<AppStatus>) {
-      player.appState = payload;
+    appStateChanged(state, { payload }: PayloadAction<AppStatus>) {
+      state.appState = payload;
     },
     focusChanged({ player }, { payload: isFocused }: PayloadAction<boolean>) {
       player.isCovered = !isFocused;
@@ -186,7 +195,10 @@ export const playbackSlice = createSlice({
     commandsSent(state, { payload: nowMs }: PayloadAction<number>) {
       const { player } = state;
       if (player.needsSeek) {
-        setPlayhead(state, expectSeek(viewingOf(state).playhead, nowMs));
+        setPlayhead(
+          state,
+          expectSeek(viewingBeforeAction(state).playhead, nowMs),
+        );
       }
       player.needsSeek = false;
       player.isNativePlaying = player.isPlaying;
@@ -251,12 +263,12 @@ export const {
 } = playbackSlice.actions;
 
 /** The viewing from before this action. Immer's draft of it would slow the rules down. */
-function viewingOf(state: Playback): Viewing {
+function viewingBeforeAction(state: Playback): Viewing {
   return required(original(state)?.viewings[state.openFilmId], 'open film');
 }
 
 function setPlayhead(state: Playback, changes: Partial<Playhead>): void {
-  const viewing = viewingOf(state);
+  const viewing = viewingBeforeAction(state);
   const playhead = { ...viewing.playhead, ...changes };
   state.viewings[state.openFilmId] = { ...viewing, playhead };
 }

@@ -29,13 +29,13 @@ import { loadTakes } from './takes';
 
 export function enterLine(
   lineId: string,
-  { movesBookmark = true } = {},
+  { keepsBookmark = false } = {},
 ): Thunk {
   return dispatch => {
     dispatch(lineEntered(lineId));
     void dispatch(playOriginal());
     void dispatch(loadTakes(lineId));
-    if (movesBookmark) {
+    if (!keepsBookmark) {
       void dispatch(
         setFilmOptions({
           lastLineId: lineId,
@@ -147,10 +147,10 @@ function playFilm(loop: PracticeLoop): AsyncThunk<boolean> {
   };
 }
 
-/** Resolves to whether the sound ended with nobody having taken the audio from it. */
+/** Resolves to whether the sound played to its end. */
 function playExclusively(
   owner: 'original' | 'mine',
-  play: () => Promise<void>,
+  play: () => Promise<boolean | void>,
 ): AsyncThunk<boolean> {
   return async (dispatch, getState) => {
     if (!canPlay(selectAudioOwner(getState()))) return false;
@@ -161,8 +161,7 @@ function playExclusively(
       getState().shadowing.requestId === requestId;
 
     try {
-      await play();
-      return isCurrent();
+      return (await play()) === true && isCurrent();
     } catch (error) {
       logError('Playing in Shadowing', error);
       dispatch(toastShown({ kind: 'playFailed' }));

@@ -17,7 +17,6 @@ import {
   selectPassage,
   selectPracticeSpan,
   selectShadowingOptions,
-  selectTakes,
 } from './selectors';
 import {
   audioOwnerChanged,
@@ -113,13 +112,15 @@ function saveRecording(
       }),
     );
 
-    const isFirstTake = !selectTakes(atStop, passage)?.length;
     const masteries = selectMasteries(getState());
-    const newLines = passage.lines.filter(
-      ({ id }) => masteryOf(masteries, id) === 'new',
+    const earlierTakes = atStop.shadowing.takes ?? [];
+    const untried = passage.lines.filter(
+      ({ id }) =>
+        masteryOf(masteries, id) === 'new' &&
+        !earlierTakes.some(take => take.lineId === id),
     );
-    if (isSaved && isFirstTake)
-      await dispatch(setMastery(newLines, 'practising'));
+    if (isSaved && untried.length > 0)
+      await dispatch(setMastery(untried, 'practising'));
     return isSaved;
   };
 }

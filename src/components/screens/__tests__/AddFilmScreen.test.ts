@@ -301,3 +301,13 @@ it('keeps the form after a failed save, so that Save works next time', async () 
     'video',
   ]);
 });
+
+it('does not save while a subtitle file is still arriving', async () => {
+  await openAddFilm();
+  await pickVideo();
+  slowDown('importFile', 5000);
+
+  await pick('Choose English subtitles', 'en.srt', srt(ENGLISH));
+
+  expect(control('Save')).toBeDisabled();
+});

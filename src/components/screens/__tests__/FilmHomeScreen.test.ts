@@ -198,3 +198,21 @@ describe('with the video missing', () => {
     expect(control('Start lap')).toBeOnTheScreen();
   });
 });
+
+it('finishes a re-import though the learner taps beside its sheet', async () => {
+  await openFilmHome();
+  await tap('Film menu');
+  slowDown('importFile', 5000);
+  await pick(
+    'Re-import video',
+    'cut.mp4',
+    await makeVideo({ durationMs: 80_000 }),
+  );
+
+  fireEvent.press(
+    screen.getByLabelText('Close', { includeHiddenElements: true }),
+  );
+  await wait(6000);
+
+  expect(control('Use this video')).toBeOnTheScreen();
+});

@@ -291,3 +291,14 @@ it('deletes a take with its file', async () => {
   expect(control('Play mine')).toBeDisabled();
   expect(await storedTakes()).toEqual([]);
 });
+
+it('does not go on to my take when unplugged earphones pause the original', async () => {
+  await recordTake();
+  await tap('Back to back');
+  await wait(500);
+
+  phone.practicePlayer.lockScreen.pause();
+  await wait(200);
+
+  expect(phone.state.playingTakeUri).toBeNull();
+});

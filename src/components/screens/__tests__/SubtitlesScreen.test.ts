@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ENGLISH, type Script, srt } from '../../../../test/films';
+import { ENGLISH, type Script, SPANISH, srt } from '../../../../test/films';
 import {
   addLineNote,
   control,
@@ -10,7 +10,9 @@ import {
   pick,
   recordTake,
   restartApp,
+  slowDown,
   tap,
+  wait,
 } from '../../../../test/learner';
 
 async function openSentencesAfresh() {
@@ -195,4 +197,16 @@ describe('after work on the first line', () => {
       expect(await phone.files.list('films/film/takes')).toEqual([]);
     });
   });
+});
+
+it('drops a file that arrives after the learner has left the screen', async () => {
+  await openFilmHome({ native: null });
+  await tap('Manage subtitles');
+  slowDown('importFile', 5000);
+  await pick('Choose subtitles in my language', 'es.srt', srt(SPANISH));
+
+  await tap('Back');
+  await wait(6000);
+
+  expect(phone.database.count('subtitle_files')).toBe(1);
 });

@@ -115,7 +115,7 @@ describe('English subtitles that are 7 s late', () => {
     phone.state.filmSound = (_, span) => filmSound(cues, span);
     await storeFilm(phone, {
       video: { durationMs: 600_000 },
-      english: late,
+      english: [[1, 3, 'Previously.'], ...late],
       native: spoken,
     });
     await openApp();
@@ -168,6 +168,16 @@ describe('English subtitles that are 7 s late', () => {
     await wait(3000);
 
     expect(shifts()[0]).toBe('−0.1 s');
+  });
+
+  it('close Shadowing if the fit moves its line out of the film', async () => {
+    slowDown('open', 1000);
+    for (const button of [/^Low Tide/, 'Sentences', /^Previously/])
+      await tap(button);
+
+    await wait(20_000);
+
+    expect(screen.getByText('0 of 90 mastered')).toBeOnTheScreen();
   });
 
   it('are read at most twice a second while a lap plays', async () => {

@@ -1,7 +1,11 @@
 import { numberedLines } from '../../../../test/films';
 import { AS_WRITTEN } from '../../subtitles/timing';
-import { adjustTracks, byHand, changeTracks } from '../changeTracks';
-import { NO_TRACKS, type SubtitleTrack, type Tracks } from '../tracks';
+import {
+  adjustTracks,
+  changeTracks,
+  manualTimingChange,
+} from '../changeTracks';
+import { NO_TRACKS, type SubtitleTrack, type SubtitleTracks } from '../tracks';
 import { trackOf } from './trackOf';
 
 const shifted = (offsetMs: number) => ({ rate: 1, offsetMs });
@@ -11,8 +15,9 @@ const added = (english: SubtitleTrack, native: SubtitleTrack) =>
   changeTracks(NO_TRACKS, { english, native });
 
 describe('when the English file, which is 7 s late, is moved into step,', () => {
-  const nativeAfter = (tracks: Tracks) =>
-    adjustTracks(tracks, 'english', byHand(shifted(-6900))).native.timing;
+  const nativeAfter = (tracks: SubtitleTracks) =>
+    adjustTracks(tracks, 'english', manualTimingChange(shifted(-6900))).native
+      .timing;
 
   it('a native file with the same times moves with it', () => {
     expect(nativeAfter(added(fileOf('en', 7), fileOf('es', 7)))).toEqual(
@@ -36,7 +41,7 @@ describe('when the English file, which is 7 s late, is moved into step,', () => 
     const tracks = adjustTracks(
       added(fileOf('en', 7), fileOf('es', 7)),
       'native',
-      byHand(shifted(500)),
+      manualTimingChange(shifted(500)),
     );
 
     expect(nativeAfter(tracks)).toEqual(shifted(500));
@@ -45,7 +50,7 @@ describe('when the English file, which is 7 s late, is moved into step,', () => 
 
 describe('a file that replaces one shifted by hand', () => {
   const before = {
-    english: { ...fileOf('old', 2), ...byHand(shifted(-2000)) },
+    english: { ...fileOf('old', 2), ...manualTimingChange(shifted(-2000)) },
     native: null,
   };
 

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import {
   adjacentSpan,
+  currentIndex,
   lastStartedIndex,
   nearestSpan,
   textAt,
@@ -66,4 +67,13 @@ it.each([
   [7500, 'Two'],
 ])('takes the nearest line to %d ms to be %s', (positionMs, text) => {
   expect(nearestSpan(cues, positionMs).text).toBe(text);
+});
+
+it('does not take a film-long credit for the current line', () => {
+  const credited = trackOf('es', [
+    [0, 600, 'Credit'],
+    [5, 7, 'One'],
+  ]);
+
+  expect(currentIndex(credited.cues, 8000)).toBe(1);
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { isSentence, splitSpoken, unwrapRows } from '../spokenText';
+import { hasSpokenWords, splitSpoken, unwrapRows } from '../spokenText';
 
 describe('isSentence', () => {
   it.each([
@@ -18,7 +18,7 @@ describe('isSentence', () => {
     'More subtitles at www.example.com',
     'Example.com',
   ])('finds nothing to say in %j', text => {
-    expect(isSentence(text)).toBe(false);
+    expect(hasSpokenWords(text)).toBe(false);
   });
 
   it.each([
@@ -33,7 +33,7 @@ describe('isSentence', () => {
     'AT 10:30',
     '*You* did *what*',
   ])('finds something to say in %j', text => {
-    expect(isSentence(text)).toBe(true);
+    expect(hasSpokenWords(text)).toBe(true);
   });
 });
 

@@ -34,7 +34,7 @@ async function open(...scripts: string[]) {
   await store.dispatch(
     loadPassageSound(selectPassage(store.getState()), () => true),
   );
-  await phone.pass(0);
+  await phone.advance(0);
   return store.getState();
 }
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { makeVideo } from '../../../../test/makeVideo';
 import { openBytes } from '../../../../test/memoryFiles';
-import { openFilmSound, type SoundClip } from '../filmSound';
+import { type EncodedClip, openFilmSound } from '../filmSound';
 import { inspectVideo } from '../inspectVideo';
 
 // The films here last 100 s, in packets of 200 ms.
@@ -12,7 +12,7 @@ async function soundOf(options?: Parameters<typeof makeVideo>[0]) {
   return openFilmSound(openBytes(await makeVideo(options)));
 }
 
-async function describeClip(clip: SoundClip | null) {
+async function describeClip(clip: EncodedClip | null) {
   if (!clip) throw new Error('There is no clip.');
   const facts = await inspectVideo(openBytes(clip.bytes));
   if ('kind' in facts) throw new Error(`The clip is refused: ${facts.kind}.`);

@@ -5,7 +5,7 @@ import { SPEEDS } from '../../../domain/films/film';
 import { totalMs } from '../../../domain/laps/intervals';
 import { isAtEnd } from '../../../domain/laps/viewing';
 import { backToLap, setSpeed, togglePlay, undoSkip } from '../controls';
-import { command } from '../lapPlayer';
+import { runCommand } from '../lapPlayer';
 import { playRequested } from '../slice';
 import { startViewing, type Viewer } from './viewer';
 
@@ -125,7 +125,7 @@ async function viewThrough(
     if (viewer.lapCount() === 0) await run(viewer);
   }
   while (!isAtEnd(viewer.viewing())) {
-    viewer.do(command(() => playRequested()));
+    viewer.do(runCommand(() => playRequested()));
     await viewer.watch(5000);
   }
 }

@@ -1,7 +1,12 @@
 import { FILM_MS, type FilmOptions } from '../../../../test/films';
 import { stageChange } from '../../../domain/films/film';
 import { restartFilm } from '../../library/changeFilm';
-import { setPlayerOptions, setSpeed } from '../controls';
+import {
+  closePlayer,
+  openPlayer,
+  setPlayerOptions,
+  setSpeed,
+} from '../controls';
 import { startViewing } from './viewer';
 
 describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
@@ -55,6 +60,28 @@ describe.each(['ios', 'android'] as const)('in a pocket, on %s', system => {
     await watch(1000);
 
     expect([session().status, phone.player.isPlaying]).toEqual(['void', false]);
+  });
+
+  it("pauses when a headset's Next voids the lap", async () => {
+    const { watch, lockScreen, session, phone } = await startListening();
+    await watch(12_000);
+
+    lockScreen.line(1);
+    await watch(1000);
+
+    expect([session().status, phone.player.isPlaying]).toEqual(['void', false]);
+  });
+
+  it('pauses again when the scrub that voided the lap resumes the film', async () => {
+    const { watch, lockScreen, phone } = await startListening();
+    lockScreen.pause();
+    await watch(1000);
+
+    lockScreen.skip(50_000);
+    lockScreen.play();
+    await watch(1000);
+
+    expect(phone.player.isPlaying).toBe(false);
   });
 
   it('takes Play after a slip to the end as Undo', async () => {
@@ -205,6 +232,17 @@ it('plays on at stage 5 when the phone is locked', async () => {
     isPlaying: true,
     backgroundButtons: 'seconds',
   });
+});
+
+it('does not play if the app was left before the Player opened', async () => {
+  const viewer = await startViewing();
+  viewer.do(closePlayer());
+  viewer.phone.leaveApp();
+
+  viewer.do(openPlayer());
+  await viewer.watch(1000);
+
+  expect(viewer.phone.player.isPlaying).toBe(false);
 });
 
 it('lets no headset restart a film that paused on leaving the app', async () => {

@@ -1,6 +1,7 @@
 import { SPEEDS } from '../../../domain/films/film';
+import { adjustSubtitles } from '../../openFilm/timing';
 import { backToLap, setSpeed } from '../controls';
-import { skipSeconds, stepLine } from '../lapPlayer';
+import { seekTenSeconds, stepLine } from '../lapPlayer';
 import { startViewing } from './viewer';
 
 describe.each(['ios', 'android'] as const)('on %s', system => {
@@ -90,7 +91,7 @@ it("skips 10 s from the lap's place, not the loop's", async () => {
   viewer.loop(3);
   await viewer.watch(1000);
 
-  viewer.do(skipSeconds(-1));
+  viewer.do(seekTenSeconds(-1));
 
   expect(viewer.player().loop).toBeNull();
   expect(viewer.phone.player.seeks.at(-1).toMs).toBe(20_000);
@@ -107,4 +108,16 @@ it('wins no slack back for the lap', async () => {
   viewer.do(backToLap());
 
   expect(creditMs()).toBeLessThanOrEqual(-900);
+});
+
+it('follows its line, from the next pass, when the subtitles are retimed', async () => {
+  const viewer = await startViewing();
+  viewer.loop(0);
+
+  viewer.do(
+    adjustSubtitles('english', { timing: { rate: 1, offsetMs: 20_000 } }),
+  );
+  await viewer.watch(2500);
+
+  expect(viewer.phone.player.seeks.at(-1).toMs).toBe(22_000);
 });

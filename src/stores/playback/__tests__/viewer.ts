@@ -9,7 +9,7 @@ import type { PhoneSystem } from '../../../domain/films/video';
 import { selectLines } from '../../openFilm/selectors';
 import type { AppStore } from '../../store';
 import { loopLine, openPlayer } from '../controls';
-import { command } from '../lapPlayer';
+import { runCommand } from '../lapPlayer';
 import { selectPlayer, selectPositionMs, selectViewing } from '../selectors';
 import { seeked } from '../slice';
 
@@ -32,7 +32,7 @@ export async function startViewing(
         reallyPlayed.fill(1, fromMs, toMs);
     };
     store.dispatch(openPlayer());
-    await phone.pass(0);
+    await phone.advance(0);
   }
 
   await storeFilm(phone, film);
@@ -42,7 +42,7 @@ export async function startViewing(
     phone,
     do: (thunk => store.dispatch(thunk)) as AppStore['dispatch'],
     /** No timer runs, as behind a locked screen. */
-    watch: (ms: number) => phone.pass(ms, { runsTimers: false }),
+    watch: (ms: number) => phone.advance(ms, { runsTimers: false }),
     loop: (index: number) =>
       store.dispatch(loopLine(selectLines(store.getState())[index])),
     async restart() {
@@ -50,7 +50,9 @@ export async function startViewing(
       await open();
     },
     seekBy: (byMs: number) =>
-      store.dispatch(command(state => seeked(selectPositionMs(state) + byMs))),
+      store.dispatch(
+        runCommand(state => seeked(selectPositionMs(state) + byMs)),
+      ),
     player: () => selectPlayer(store.getState()),
     viewing: () => selectViewing(store.getState()),
     session: () => selectViewing(store.getState()).session,

@@ -57,7 +57,7 @@ function afterAnyHappenings(
       const shadowing = await enterFirstLine();
       for (const [name, gapMs] of chosen) {
         HAPPENINGS[name](shadowing);
-        if (gapMs !== null) await shadowing.phone.pass(gapMs);
+        if (gapMs !== null) await shadowing.phone.advance(gapMs);
       }
       await check(shadowing);
     }),
@@ -67,7 +67,7 @@ function afterAnyHappenings(
 
 it('never gives the audio to two at once', () =>
   afterAnyHappenings(async ({ phone }) => {
-    await phone.pass(100);
+    await phone.advance(100);
 
     expect(phone.state.mostAudioUsers).toBeLessThan(2);
   }));
@@ -75,7 +75,7 @@ it('never gives the audio to two at once', () =>
 it('leaves the microphone off, and no stray file, on leaving', () =>
   afterAnyHappenings(async ({ phone, dispatch }) => {
     dispatch(leaveLine());
-    await phone.pass(400);
+    await phone.advance(400);
 
     expect([phone.state.mic, phone.files.temporaryCount()]).toEqual([null, 0]);
     expect(await phone.files.list('films/film/takes')).toHaveLength(
@@ -86,9 +86,9 @@ it('leaves the microphone off, and no stray file, on leaving', () =>
 it('never leaves the film silent', () =>
   afterAnyHappenings(async ({ phone, dispatch }) => {
     dispatch(stopRecording());
-    await phone.pass(400);
+    await phone.advance(400);
     dispatch(playOriginal());
-    await phone.pass(3000);
+    await phone.advance(3000);
 
     expect(phone.practicePlayer.isPlaying).toBe(true);
   }));
@@ -98,7 +98,7 @@ it('stops a take at 60 s, and keeps it', async () => {
   dispatch(startRecording());
   dispatch(recordHeld());
 
-  await phone.pass(70_000);
+  await phone.advance(70_000);
 
   expect(getState().shadowing.takes).toMatchObject([{ durationMs: 60_000 }]);
   expect(getState().toast).toEqual({ kind: 'takeAtLimit' });
@@ -109,10 +109,10 @@ it.each(['leaveApp', 'coverApp'] as const)(
   async leave => {
     const { phone, dispatch } = await enterFirstLine();
     dispatch(startRecording());
-    await phone.pass(50);
+    await phone.advance(50);
 
     phone[leave]();
-    await phone.pass(1000);
+    await phone.advance(1000);
 
     expect(phone.state.mic).toBeNull();
   },
@@ -126,7 +126,7 @@ it("records once the system's own prompt has been answered", async () => {
   };
 
   dispatch(startRecording());
-  await phone.pass(1000);
+  await phone.advance(1000);
 
   expect(phone.state.mic).not.toBeNull();
 });
@@ -136,7 +136,7 @@ it('stays silent when the app is left while a trim is being saved', async () => 
   dispatch(trimPassage('endMs', 50));
 
   phone.leaveApp();
-  await phone.pass(1000);
+  await phone.advance(1000);
 
   expect(phone.practicePlayer.isPlaying).toBe(false);
 });
@@ -144,11 +144,11 @@ it('stays silent when the app is left while a trim is being saved', async () => 
 it('plays nothing back when the app is left while a take is being saved', async () => {
   const { phone, dispatch } = await enterFirstLine();
   dispatch(startRecording());
-  await phone.pass(2500);
+  await phone.advance(2500);
 
   dispatch(finishRecording());
   phone.coverApp();
-  await phone.pass(500);
+  await phone.advance(500);
 
   expect([
     phone.database.count('takes'),
@@ -158,11 +158,11 @@ it('plays nothing back when the app is left while a take is being saved', async 
 
 it("lets no headset's Play run on through the film", async () => {
   const { phone, dispatch } = await enterFirstLine();
-  await phone.pass(500);
+  await phone.advance(500);
   dispatch(stopPlaying());
 
   phone.practicePlayer.lockScreen.play();
-  await phone.pass(100);
+  await phone.advance(100);
 
   expect(phone.practicePlayer.isPlaying).toBe(false);
 });

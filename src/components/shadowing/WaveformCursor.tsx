@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** Follows the practice player's time updates, with no render. */
-export function FilmPlayhead(props: Props): ReactElement {
+export function FilmCursor(props: Props): ReactElement {
   const { practicePlayer } = useDependencies();
   const timeMs = useSharedValue(0);
 
@@ -30,11 +30,11 @@ export function FilmPlayhead(props: Props): ReactElement {
     [practicePlayer, timeMs],
   );
 
-  return <Playhead timeMs={timeMs} {...props} />;
+  return <WaveformCursor timeMs={timeMs} {...props} />;
 }
 
 /** Runs once through a take. It carries meaning, so it moves under Reduce Motion too. */
-export function TakePlayhead({
+export function TakeCursor({
   durationMs,
   canvas,
 }: {
@@ -53,11 +53,11 @@ export function TakePlayhead({
     );
   }, [timeMs, durationMs]);
 
-  return <Playhead timeMs={timeMs} originMs={0} canvas={canvas} />;
+  return <WaveformCursor timeMs={timeMs} originMs={0} canvas={canvas} />;
 }
 
 /** A line at the playing position. The bars after it are dimmed. */
-function Playhead({
+function WaveformCursor({
   timeMs,
   originMs,
   canvas: { width, axisMs },

@@ -33,7 +33,7 @@ const GAP = 8;
 const MAX_LARGE_TYPE_LENGTH = 60;
 
 /** The film's picture and the line's words, over the waveforms. */
-export function LineStage({
+export function LineLayout({
   passage,
   children,
 }: PropsWithChildren<{ passage: Passage }>): ReactElement {
