@@ -6,7 +6,7 @@ import { lengthOf, type Span } from '../../span';
 import type { Cue } from '../cue';
 import { fitToSound } from '../fitToSound';
 import { AS_WRITTEN, RATES, retime } from '../timing';
-import { cue, film } from './fixtures';
+import { cue, film, lecture } from './fixtures';
 
 const SHORT = film(60);
 const SHORT_MS = 420_000;
@@ -60,6 +60,16 @@ describe('subtitles for this film', () => {
     expect(
       await fitToSound(late(SHORT, lateMs), SHORT_MS, soundOf(SHORT)),
     ).toEqual(timing);
+  });
+
+  it('are fitted when the talk never stops', async () => {
+    const cues = lecture(1600);
+    const moved = retime(cues, { rate: 23.976 / 25, offsetMs: 7000 });
+
+    expect(await fitToSound(moved, TWO_HOURS_MS, soundOf(cues))).toEqual({
+      rate: 25 / 23.976,
+      offsetMs: expect.closeTo(-7300, -2.5),
+    });
   });
 
   it('are not outweighed by 5,000 cues at one time', async () => {

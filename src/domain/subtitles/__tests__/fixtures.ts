@@ -1,5 +1,5 @@
 import type { Cue } from '../cue';
-import { readSubtitles, type ParsedSubtitles } from '../readSubtitles';
+import { type ParsedSubtitles, readSubtitles } from '../readSubtitles';
 
 export function cue(startMs: number, endMs: number, text = 'Hello.'): Cue {
   return { startMs, endMs, text };
@@ -34,6 +34,17 @@ export function film(cueCount: number, seed = 1): Cue[] {
     const startMs = endMs + random(random(5) === 0 ? 12_000 : 600);
     endMs = startMs + 800 + random(3500);
     return cue(startMs, endMs, `Line ${at}`);
+  });
+}
+
+/** Long lines with short pauses between them, and no scene without talk. */
+export function lecture(cueCount: number): Cue[] {
+  const random = randomFrom(1);
+  let endMs = 0;
+  return Array.from({ length: cueCount }, () => {
+    const startMs = endMs + 100 + random(3800);
+    endMs = startMs + 1000 + random(3000);
+    return cue(startMs, endMs, 'And so on. '.repeat(7));
   });
 }
 
