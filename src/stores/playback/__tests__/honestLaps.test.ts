@@ -51,6 +51,8 @@ const HONEST_MOVES = [
     phone.player.lockScreen.pause();
     await watch(forMs);
     phone.player.play();
+    // A skip in the very instant of Play cannot be told from a late Play.
+    await watch(10);
   }),
   move(
     'loop',
@@ -72,6 +74,7 @@ const HONEST_MOVES = [
     phone.player.delaysEvents = false;
     await watch(200);
     phone.player.play();
+    await watch(10);
   }),
   move('latePlay', ms(100, 8000), async ({ phone, watch }, lateMs) => {
     phone.player.lockScreen.pause();
@@ -182,4 +185,20 @@ it('does not credit film that played at 2x with no ticks, once the speed drops',
   await viewer.watch(1000);
 
   expect(viewer.session().coveredIntervals).toEqual([[40_000, 41_000]]);
+});
+
+
+it('does not take a jump made during a pause for a late Play', async () => {
+  const viewer = await startViewing('ios');
+  await viewer.watch(5000);
+  viewer.do(togglePlay());
+  viewer.seekBy(-1000);
+  await viewer.watch(500);
+
+  viewer.phone.player.lockScreen.skip(30_000);
+  await viewer.watch(40_000);
+  viewer.phone.player.play();
+  await viewer.watch(1000);
+
+  expect(viewer.session().status).toBe('void');
 });
