@@ -1,3 +1,5 @@
+import { firstIndexWhere } from '../utils/firstIndexWhere';
+
 const MOSTLY = 0.8;
 
 /** A stretch of a film or a recording. */
@@ -39,4 +41,15 @@ export function padSpan(
     startMs: Math.max(0, startMs - marginMs),
     endMs: Math.min(limitMs, endMs + marginMs),
   };
+}
+
+/** Of spans in time order, the one that starts nearest to this time. */
+export function nearestStart<T extends Span>(
+  spans: T[],
+  ms: number,
+): T | undefined {
+  const at = firstIndexWhere(spans, span => span.startMs >= ms);
+  const [earlier, later] = [spans[at - 1], spans[at]];
+  if (!earlier || !later) return earlier ?? later;
+  return ms - earlier.startMs <= later.startMs - ms ? earlier : later;
 }

@@ -1,3 +1,5 @@
+import { delay } from './async';
+
 const SLICE_MS = 10;
 
 /**
@@ -9,7 +11,7 @@ export function createYielder(): () => Promise<void> {
 
   return async () => {
     if (performance.now() - sliceStartMs < SLICE_MS) return;
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await delay(0);
     sliceStartMs = performance.now();
   };
 }

@@ -30,3 +30,7 @@ export function InlineMessage({
     </Row>
   );
 }
+
+export function InlineWarning({ text }: { text: string }): ReactElement {
+  return <InlineMessage icon="warning-outline" colour="error" text={text} />;
+}

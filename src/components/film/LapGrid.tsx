@@ -10,8 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { LAP_GOAL, type LapSession } from '../../domain/laps/session';
+import { LAP_GOAL } from '../../domain/laps/session';
 import { type Stage, STAGES } from '../../domain/laps/stages';
+import type { LapSummary } from '../../stores/playback/selectors';
 import { STAGE_COLOURS } from '../../theme/tokens';
 import { usePalette } from '../../theme/useTheme';
 import { SQUARE_ROUNDING } from '../ui/StageSquare';
@@ -31,9 +32,7 @@ const LANDING_SPRING = { duration: 500, dampingRatio: 0.7 };
 interface Props {
   laps: Stage[];
   /** While its session is active, the lap under way fills its square from the bottom. */
-  status?: LapSession['status'];
-  stage?: Stage;
-  percent?: number;
+  current?: Pick<LapSummary, 'status' | 'stage' | 'percent'>;
   columns?: 10 | 20;
   landsLastLap?: boolean;
 }
@@ -41,9 +40,7 @@ interface Props {
 /** Fills the width that it is given. */
 export const LapGrid = memo(function LapGrid({
   laps,
-  status,
-  stage: openStage,
-  percent = 0,
+  current,
   columns = 10,
   landsLastLap = false,
 }: Props): ReactElement {
@@ -75,11 +72,11 @@ export const LapGrid = memo(function LapGrid({
             fill={palette[STAGE_COLOURS[stage]]}
           />
         ))}
-        {status === 'active' && openStage && laps.length < LAP_GOAL && (
+        {current?.status === 'active' && laps.length < LAP_GOAL && (
           <OpenSquare
             {...squareAt(laps.length, columns)}
-            percent={percent}
-            colour={palette[STAGE_COLOURS[openStage]]}
+            percent={current.percent}
+            colour={palette[STAGE_COLOURS[current.stage]]}
           />
         )}
       </Svg>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { stageChange } from '../../domain/films/film';
 import {
-  missingForStage,
+  isStageAvailable,
   SHADOWING_STAGE,
   type Stage,
   STAGES,
@@ -64,7 +64,7 @@ export function StagePicker({
             name: t(`film.stages.${stage}.name`),
           }),
           badge: <StageSquare stage={stage} />,
-          isDisabled: missingForStage(stage, available) !== undefined,
+          isDisabled: !isStageAvailable(stage, available),
         }))}
         chosen={lap.stage}
         onChoose={lap.hasProgressToLose ? setAskedStage : changeTo}

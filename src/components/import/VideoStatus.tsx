@@ -7,7 +7,7 @@ import type { SoundTrack } from '../../domain/films/video';
 import { useDevice } from '../../hooks/services';
 import { useFormat } from '../../hooks/useFormat';
 import type { ImportProblem } from '../../stores/library/importVideo';
-import { InlineMessage } from '../common/InlineMessage';
+import { InlineWarning } from '../common/InlineMessage';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { FileError, FileName } from './FileText';
@@ -72,18 +72,10 @@ function SoundWarnings({ tracks }: { tracks: SoundTrack[] }): ReactElement {
   return (
     <>
       {main && main !== heard && (
-        <InlineMessage
-          icon="warning-outline"
-          colour="error"
-          text={t('import.otherTrack', { codec: main.codec })}
-        />
+        <InlineWarning text={t('import.otherTrack', { codec: main.codec })} />
       )}
       {heard && !hasWaveforms(heard) && (
-        <InlineMessage
-          icon="warning-outline"
-          colour="error"
-          text={t('common.toast.noWaveforms')}
-        />
+        <InlineWarning text={t('common.toast.noWaveforms')} />
       )}
     </>
   );

@@ -34,7 +34,7 @@ export function FeaturedFilmCard({
   const styles = useStyles();
   const { isShort } = useScreenShape();
   const { film, laps, isVideoMissing } = entry;
-  const { status, stage, percent } = useLapSummary(film.id);
+  const lap = useLapSummary(film.id);
   const { label, statusRow } = useDescription(entry);
 
   return (
@@ -51,13 +51,7 @@ export function FeaturedFilmCard({
           />
           {statusRow}
           <View style={styles.wideGrid}>
-            <LapGrid
-              columns={20}
-              laps={laps}
-              status={status}
-              stage={stage}
-              percent={percent}
-            />
+            <LapGrid columns={20} laps={laps} current={lap} />
           </View>
         </View>
       </Touchable>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,12 @@ import {
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { clockTime } from '../../utils/clockTime';
+import { Sheet } from '../common/Sheet';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { MasteryPicker } from './MasteryPicker';
 import { MasteryRing } from './MasteryRing';
 import { SpokenText } from './SpokenText';
 
@@ -27,7 +29,6 @@ interface Props {
   slots?: readonly SubtitleSlot[];
   /** Without it, the row is only there to be read. */
   onPress?(line: Line): void;
-  onPressMastery(line: Line): void;
   onOpenNotes?(line: Line): void;
 }
 
@@ -36,7 +37,6 @@ export const LineRow = memo(function LineRow({
   isCurrent,
   slots = SUBTITLE_SLOTS,
   onPress,
-  onPressMastery,
   onOpenNotes,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +47,9 @@ export const LineRow = memo(function LineRow({
   const hasNote = useAppSelector(state =>
     selectNotedLineIds(state).has(line.id),
   );
+  // Lists reuse rows, so this one may show another line by the time the picker closes.
+  const [pickerLine, setPickerLine] = useState<Line | null>(null);
+  const closePicker = (): void => setPickerLine(null);
   const masteryName = t(`lines.mastery.${mastery}`);
   const [leading = '', second = ''] = slots.map(slot => line[slot]);
   const label = [leading, second, hasEnglish(line) && masteryName]
@@ -109,11 +112,16 @@ export const LineRow = memo(function LineRow({
       {hasEnglish(line) && (
         <Touchable
           label={`${t('shadowing.mastery')}, ${masteryName}`}
-          onPress={() => onPressMastery(line)}
+          onPress={() => setPickerLine(line)}
           style={[layout.centre, styles.ring]}
         >
           <MasteryRing mastery={mastery} size={18} />
         </Touchable>
+      )}
+      {pickerLine && (
+        <Sheet title={pickerLine.english} onClose={closePicker}>
+          <MasteryPicker lines={[pickerLine]} onChosen={closePicker} />
+        </Sheet>
       )}
     </View>
   );

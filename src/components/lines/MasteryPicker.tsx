@@ -6,7 +6,6 @@ import { lowest, MASTERIES, masteryOf } from '../../domain/lines/mastery';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { setMastery } from '../../stores/openFilm/lineWork';
 import { selectMasteries } from '../../stores/openFilm/selectors';
-import { Sheet } from '../common/Sheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { MasteryRing } from './MasteryRing';
 
@@ -35,19 +34,5 @@ export function MasteryPicker({ lines, onChosen }: Props): ReactElement {
         onChosen?.();
       }}
     />
-  );
-}
-
-export function MasterySheet({
-  line,
-  onClose,
-}: {
-  line: Line;
-  onClose(): void;
-}): ReactElement {
-  return (
-    <Sheet title={line.english} onClose={onClose}>
-      <MasteryPicker lines={[line]} onChosen={onClose} />
-    </Sheet>
   );
 }

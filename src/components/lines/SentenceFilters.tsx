@@ -2,15 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MASTERY_FILTERS, type LineFilter } from '../../domain/lines/filter';
+import { type LineFilter, MASTERY_FILTERS } from '../../domain/lines/filter';
+import { useAppSelector } from '../../hooks/store';
+import {
+  selectEnglishLines,
+  selectMasteryCounts,
+} from '../../stores/openFilm/selectors';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipStrip } from '../ui/ChipRow';
-import { TextField } from '../ui/TextField';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { MasteryProgress } from './MasteryProgress';
-import { MasteryRing } from './MasteryRing';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { MASTERY_COLOURS, MasteryRing } from './MasteryRing';
+
+const FURTHEST_FIRST = ['mastered', 'almost', 'practising'] as const;
 
 interface Props {
   filter: LineFilter;
@@ -64,7 +72,30 @@ export function SentenceFilters({
   );
 }
 
+function MasteryProgress(): ReactElement {
+  const { t } = useTranslation();
+  const counts = useAppSelector(selectMasteryCounts);
+  const total = useAppSelector(selectEnglishLines).length;
+  const label = t('lines.masteredSoFar', { mastered: counts.mastered, total });
+
+  return (
+    <View style={styles.progress}>
+      <Text type="label" colour="goldText">
+        {label}
+      </Text>
+      <ProgressBar
+        label={label}
+        parts={FURTHEST_FIRST.map(mastery => ({
+          share: counts[mastery] / total,
+          colour: MASTERY_COLOURS[mastery],
+        }))}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  progress: { gap: 5 },
   filters: { gap: 7, paddingBottom: 7 },
   search: {
     flexDirection: 'row',

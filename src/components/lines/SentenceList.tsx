@@ -1,13 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  type ReactElement,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type LineFilter, matcherOf } from '../../domain/lines/filter';
@@ -27,7 +20,6 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
 import { LineRow } from './LineRow';
-import { MasterySheet } from './MasteryPicker';
 
 interface Props {
   filter: LineFilter;
@@ -45,7 +37,6 @@ export const SentenceList = memo(function SentenceList({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const list = useRef<FlashListRef<Line>>(null);
-  const [masteryLine, setMasteryLine] = useState<Line | null>(null);
   const lines = useAppSelector(selectLines);
   const masteries = useAppSelector(selectMasteries);
   const lastLine = useAppSelector(state =>
@@ -100,14 +91,10 @@ export const SentenceList = memo(function SentenceList({
             line={line}
             isCurrent={line === lastLine}
             onPress={hasEnglish(line) ? onShadow : undefined}
-            onPressMastery={setMasteryLine}
             onOpenNotes={onOpenNotes}
           />
         )}
       />
-      {masteryLine && (
-        <MasterySheet line={masteryLine} onClose={() => setMasteryLine(null)} />
-      )}
     </Card>
   );
 });

@@ -39,6 +39,7 @@ export function EndCard(): ReactElement {
   const { isShort } = useScreenShape();
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
+  const lap = useLapSummary();
   const viewing = useViewingEachSecond();
   const { session, durationMs } = viewing;
   const percent = finalCoveragePercent(viewing);
@@ -73,9 +74,7 @@ export function EndCard(): ReactElement {
               <LapGrid
                 laps={laps}
                 landsLastLap={status === 'counted'}
-                status={session.status}
-                stage={session.stage}
-                percent={percent}
+                current={lap}
               />
             </View>
             <Text colour="quiet" isCentred>

@@ -23,7 +23,6 @@ import {
 import { RADIUS } from '../../theme/tokens';
 import { LIST_DEFAULTS } from '../common/lists';
 import { LineRow } from '../lines/LineRow';
-import { MasterySheet } from '../lines/MasteryPicker';
 import { Chip } from '../ui/Chip';
 import { Divider } from '../ui/Divider';
 import { layout } from '../ui/layout';
@@ -113,8 +112,6 @@ function LoopableRow({
     state => selectCurrentLineIndex(state) === index,
   );
   const mode = useAppSelector(selectSubtitleMode);
-  // The list reuses rows, so this one may show another line by the time the sheet closes.
-  const [masteryLine, setMasteryLine] = useState<Line | null>(null);
   const hasNoText = mode === 'english' && !hasEnglish(line);
 
   return (
@@ -124,11 +121,7 @@ function LoopableRow({
         slots={ROW_SLOTS[hasNoText ? 'both' : mode]}
         isCurrent={isCurrent}
         onPress={() => dispatch(loopLine(line))}
-        onPressMastery={setMasteryLine}
       />
-      {masteryLine && (
-        <MasterySheet line={masteryLine} onClose={() => setMasteryLine(null)} />
-      )}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function ListeningView(): ReactElement {
   const title = useAppSelector(state => selectFilm(state).title);
   const laps = useAppSelector(selectLaps);
   const hasSubtitles = useAppSelector(selectSubtitleMode) !== 'none';
-  const { status, stage, percent } = useLapSummary();
+  const lap = useLapSummary();
   const [{ height: side }, onLayout] = useSize();
 
   return (
@@ -63,14 +63,7 @@ export function ListeningView(): ReactElement {
           },
         ]}
       >
-        {side >= MIN_GRID_SIDE && (
-          <LapGrid
-            laps={laps}
-            status={status}
-            stage={stage}
-            percent={percent}
-          />
-        )}
+        {side >= MIN_GRID_SIDE && <LapGrid laps={laps} current={lap} />}
       </View>
       <LapStatus />
       {hasSubtitles ? (

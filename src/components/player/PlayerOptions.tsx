@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPEEDS } from '../../domain/films/film';
-import { missingForMode, SUBTITLE_MODES } from '../../domain/laps/stages';
+import { isModeAvailable, SUBTITLE_MODES } from '../../domain/laps/stages';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectAvailableSubtitles } from '../../stores/openFilm/selectors';
 import { setPlayerOptions, setSpeed } from '../../stores/playback/controls';
@@ -49,7 +49,7 @@ export function PlayerOptions(): ReactElement {
         text={t(`player.modes.${mode}.short`)}
         isGold={mode !== 'none'}
         choices={SUBTITLE_MODES.map(value => {
-          const isDisabled = missingForMode(value, available) !== undefined;
+          const isDisabled = !isModeAvailable(value, available);
           const detail = isDisabled ? t('player.noFile') : undefined;
           return {
             value,

@@ -115,7 +115,7 @@ function GridCard(): ReactElement {
   const { t } = useTranslation();
   const { isShort, isTablet, isLandscape } = useScreenShape();
   const laps = useAppSelector(selectLaps);
-  const { status, stage: openStage, percent } = useLapSummary();
+  const current = useLapSummary();
 
   return (
     <Card style={styles.card}>
@@ -128,9 +128,7 @@ function GridCard(): ReactElement {
         <LapGrid
           columns={isTablet && isLandscape ? 20 : 10}
           laps={laps}
-          status={status}
-          stage={openStage}
-          percent={percent}
+          current={current}
         />
       </View>
       <View style={styles.legend}>

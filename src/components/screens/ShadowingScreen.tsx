@@ -22,11 +22,9 @@ import {
   selectMasteries,
   selectNotedLineIds,
 } from '../../stores/openFilm/selectors';
-import { enterLine } from '../../stores/shadowing/listening';
+import { enterLine, loadSounds } from '../../stores/shadowing/listening';
 import { leaveLine } from '../../stores/shadowing/recording';
 import { selectPassage, selectTake } from '../../stores/shadowing/selectors';
-import { loadReferenceSound } from '../../stores/shadowing/takes';
-import { loadPassageSound } from '../../stores/sounds';
 import { Header } from '../common/Header';
 import { Page } from '../common/Page';
 import { MasteryPicker } from '../lines/MasteryPicker';
@@ -167,7 +165,7 @@ function useComparison(
   );
 }
 
-/** Analyses the passage, then what its take is compared with, and then the next passage in advance. */
+/** Loads again whenever a trim, a phrase or another take needs more of the film. */
 function useLoadSounds(passage: Passage, nextLine: Line | undefined): void {
   const dispatch = useAppDispatch();
   const loop = useLoopSpan(passage);
@@ -178,15 +176,7 @@ function useLoadSounds(passage: Passage, nextLine: Line | undefined): void {
 
   useEffect(() => {
     let isCurrent = true;
-    const isWanted = (): boolean => isCurrent;
-
-    async function load(): Promise<void> {
-      await dispatch(loadPassageSound(passage, isWanted));
-      await dispatch(loadReferenceSound(passage, isWanted));
-      if (next) await dispatch(loadPassageSound(next, isWanted));
-    }
-
-    void load();
+    void dispatch(loadSounds(passage, next, () => isCurrent));
     return () => {
       isCurrent = false;
     };

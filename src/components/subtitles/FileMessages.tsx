@@ -15,7 +15,7 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import type { RefusedSubtitles } from '../../stores/library/pickSubtitles';
-import { InlineMessage } from '../common/InlineMessage';
+import { InlineMessage, InlineWarning } from '../common/InlineMessage';
 import { FileError, FileName } from '../import/FileText';
 import { Text } from '../ui/Text';
 
@@ -79,13 +79,7 @@ export function DraftMessages({
 
   return (
     <>
-      {isMisplaced && (
-        <InlineMessage
-          icon="warning-outline"
-          colour="error"
-          text={t('subtitles.notEnglish')}
-        />
-      )}
+      {isMisplaced && <InlineWarning text={t('subtitles.notEnglish')} />}
       {isFromBilingualFile && (
         <InlineMessage
           icon="language"
@@ -113,13 +107,7 @@ export function PairingWarning({
   const { english, native } = useDebouncedValue(cues);
   const isPoor = useMemo(() => pairsPoorly(english, native), [english, native]);
 
-  return isPoor ? (
-    <InlineMessage
-      icon="warning-outline"
-      colour="error"
-      text={t('subtitles.pairsPoorly')}
-    />
-  ) : null;
+  return isPoor ? <InlineWarning text={t('subtitles.pairsPoorly')} /> : null;
 }
 
 export function RefusedFile({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { COLOUR_ON_TONE, RaisedButton, type Tone } from './RaisedButton';
 import type { TouchableProps } from './Touchable';
 
@@ -20,7 +20,7 @@ export function RoundButton({
     <RaisedButton
       {...raised}
       radius={size / 2}
-      faceStyle={[styles.face, { width: size, height: size }]}
+      faceStyle={[layout.centre, { width: size, height: size }]}
     >
       <Icon
         name={icon}
@@ -30,7 +30,3 @@ export function RoundButton({
     </RaisedButton>
   );
 }
-
-const styles = StyleSheet.create({
-  face: { alignItems: 'center', justifyContent: 'center' },
-});

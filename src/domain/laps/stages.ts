@@ -26,16 +26,16 @@ export const SLOTS_OF_MODE: Record<SubtitleMode, SubtitleSlot[]> = {
   both: ['english', 'native'],
 };
 
-export function missingForMode(
+export function isModeAvailable(
   mode: SubtitleMode,
   available: AvailableSubtitles,
-): SubtitleSlot | undefined {
-  return SLOTS_OF_MODE[mode].find(slot => !available[slot]);
+): boolean {
+  return SLOTS_OF_MODE[mode].every(slot => available[slot]);
 }
 
-export function missingForStage(
+export function isStageAvailable(
   stage: Stage,
   available: AvailableSubtitles,
-): SubtitleSlot | undefined {
-  return missingForMode(MODE_OF_STAGE[stage], available);
+): boolean {
+  return isModeAvailable(MODE_OF_STAGE[stage], available);
 }

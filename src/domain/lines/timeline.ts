@@ -1,11 +1,9 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { lengthOf, type Span } from '../span';
-import type { Cue } from '../subtitles/cue';
+import { type Cue, MAX_SPOKEN_MS } from '../subtitles/cue';
 
 /** A cue that outlasts this many later ones is a watermark, not a line. */
 const LOOK_BACK = 50;
-/** A span that runs longer than this is a credit or a sign, not something being said. */
-const MAX_SPOKEN_MS = 30_000;
 
 /** The index of the last span that has started by this time, or -1. */
 export function lastStartedIndex(spans: Span[], positionMs: number): number {

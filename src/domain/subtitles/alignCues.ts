@@ -1,10 +1,9 @@
-import { lengthOf, overlapOf, type Span } from '../span';
 import { mean } from '../../utils/statistics';
+import { lengthOf, overlapOf, type Span } from '../span';
+import { MAX_SPOKEN_MS } from './cue';
 import { retime } from './timing';
 
 const MIN_OVERLAP = 0.4;
-/** A cue that stays longer than this is a credit or a watermark. */
-const MAX_SPOKEN_MS = 20_000;
 /** More cues than this at once are an effect, and pairing them all would take quadratic time. */
 const MAX_AT_ONCE = 50;
 

@@ -1,6 +1,6 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { median, sum } from '../../utils/statistics';
-import type { Span } from '../span';
+import { nearestStart, type Span } from '../span';
 import { AS_WRITTEN, RATES, type Timing } from './timing';
 import {
   bestTiming,
@@ -8,10 +8,10 @@ import {
   findPeak,
   MAX_OFFSET_MS,
   MIN_CUES,
-  MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
   type ScoredTiming,
+  withoutEffects,
 } from './timingSearch';
 
 /** Two people who time the same cue start it about this close together. */
@@ -31,12 +31,12 @@ const MIN_RATE_GAIN = 1.1;
  * are too few to judge or nothing fits.
  */
 export function findSync(cues: Span[], reference: Span[]): Timing | null {
-  const starts = spreadSample(distinctStarts(cues), MAX_STARTS);
-  const targets = distinctStarts(reference);
-  if (Math.min(starts.length, targets.length) < MIN_CUES) return null;
+  const sample = spreadSample(withoutEffects(cues), MAX_STARTS);
+  const targets = withoutEffects(reference);
+  if (Math.min(sample.length, targets.length) < MIN_CUES) return null;
 
   const candidates = RATES.flatMap(rate => {
-    const scaled = starts.map(startMs => startMs * rate);
+    const scaled = sample.map(cue => cue.startMs * rate);
     const peak = findPeak(rate, voteOnOffset(scaled, targets));
     return isClear(peak) ? [refine(peak, scaled, targets)] : [];
   });
@@ -48,30 +48,19 @@ export function findSync(cues: Span[], reference: Span[]): Timing | null {
   return isInStep ? AS_WRITTEN : { rate, offsetMs };
 }
 
-function distinctStarts(cues: Span[]): number[] {
-  const starts: number[] = [];
-  let lastMs = -Infinity;
-  for (const startMs of cues.map(cue => cue.startMs).sort((a, b) => a - b)) {
-    if (startMs - lastMs < MIN_START_GAP_MS) continue;
-    starts.push(startMs);
-    lastMs = startMs;
-  }
-  return starts;
-}
-
-function spreadSample(values: number[], maxCount: number): number[] {
-  const step = Math.ceil(values.length / maxCount);
-  return values.filter((_, at) => at % step === 0);
+function spreadSample(cues: Span[], maxCount: number): Span[] {
+  const step = Math.ceil(cues.length / maxCount);
+  return cues.filter((_, at) => at % step === 0);
 }
 
 /** Each start votes for every offset that would put it on a target. */
-function voteOnOffset(starts: number[], targets: number[]): number[] {
+function voteOnOffset(starts: number[], targets: Span[]): number[] {
   const votes = emptyScores();
   for (const startMs of starts) {
     const earliestMs = startMs - MAX_OFFSET_MS;
-    const first = firstIndexWhere(targets, ms => ms >= earliestMs);
+    const first = firstIndexWhere(targets, cue => cue.startMs >= earliestMs);
     for (let at = first; at < targets.length; at++) {
-      const targetMs = targets[at] ?? Infinity;
+      const targetMs = targets[at]?.startMs ?? Infinity;
       const step = Math.round((targetMs - earliestMs) / OFFSET_STEP_MS);
       if (step >= votes.length) break;
       votes[step] = (votes[step] ?? 0) + 1;
@@ -95,22 +84,14 @@ function isClear({ score, runnerUpScore }: Peak): boolean {
 }
 
 /** Finds the offset to the millisecond, and scores it by how close the starts then come. */
-function refine(peak: Peak, starts: number[], targets: number[]): ScoredTiming {
+function refine(peak: Peak, starts: number[], targets: Span[]): ScoredTiming {
   const roughMs = peak.offsetMs;
   const offsets = starts
-    .map(ms => (targets[nearestTo(targets, ms + roughMs)] ?? Infinity) - ms)
+    .map(ms => (nearestStart(targets, ms + roughMs)?.startMs ?? Infinity) - ms)
     .filter(ms => Math.abs(ms - roughMs) <= TOLERANCE_MS);
   const offsetMs = Math.round(median(offsets));
   const score = sum(
     offsets.map(ms => Math.max(0, TOLERANCE_MS - Math.abs(ms - offsetMs))),
   );
   return { rate: peak.rate, offsetMs, score };
-}
-
-/** The index in an ascending list of the item that is nearest to `value`. */
-export function nearestTo(ascending: number[], value: number): number {
-  const after = firstIndexWhere(ascending, item => item >= value);
-  const gapBefore = value - (ascending[after - 1] ?? -Infinity);
-  const gapAfter = (ascending[after] ?? Infinity) - value;
-  return gapBefore < gapAfter ? after - 1 : after;
 }

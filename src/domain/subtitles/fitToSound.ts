@@ -16,9 +16,9 @@ import {
   findPeak,
   MAX_OFFSET_MS,
   MIN_CUES,
-  MIN_START_GAP_MS,
   OFFSET_STEP_MS,
   type Peak,
+  withoutEffects,
 } from './timingSearch';
 import { wordsOf } from './wordsOf';
 
@@ -101,8 +101,6 @@ async function estimateUtterances(cues: Cue[]): Promise<Span[]> {
   const utterances: Span[] = [];
   for (const { startMs, endMs, text } of cues) {
     await yieldIfBusy();
-    const gapMs = startMs - (utterances.at(-1)?.startMs ?? -Infinity);
-    if (gapMs < MIN_START_GAP_MS) continue;
     const words = wordsOf(spokenText(text));
     if (words === '') continue;
 
@@ -110,7 +108,7 @@ async function estimateUtterances(cues: Cue[]): Promise<Span[]> {
     const spokenMs = UTTERANCE_BASE_MS + MS_PER_LETTER * letters.length;
     utterances.push({ startMs, endMs: Math.min(endMs, startMs + spokenMs) });
   }
-  return utterances;
+  return withoutEffects(utterances);
 }
 
 /** Parts of the film that are rich in cues, ordered so that the first few already span it. */

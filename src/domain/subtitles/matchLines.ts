@@ -1,6 +1,6 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
 import { median } from '../../utils/statistics';
-import { overlapOf, type Span } from '../span';
+import { nearestStart, overlapOf, shiftSpan, type Span } from '../span';
 import { alignCues } from './alignCues';
 import type { Cue } from './cue';
 import { wordsOf } from './wordsOf';
@@ -107,13 +107,6 @@ function shiftLikeNeighbours(
       at + NEIGHBOURS + 1,
     );
     const byMs = median(nearby.map(shift => shift.byMs));
-    return { ...cue, startMs: cue.startMs + byMs, endMs: cue.endMs + byMs };
+    return { ...cue, ...shiftSpan(cue, byMs) };
   });
-}
-
-function nearestStart(cues: Occurrence[], ms: number): Occurrence | undefined {
-  const at = firstIndexWhere(cues, cue => cue.startMs >= ms);
-  const [earlier, later] = [cues[at - 1], cues[at]];
-  if (!earlier || !later) return earlier ?? later;
-  return ms - earlier.startMs <= later.startMs - ms ? earlier : later;
 }

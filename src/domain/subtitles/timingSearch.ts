@@ -1,4 +1,5 @@
 import { mean } from '../../utils/statistics';
+import type { Span } from '../span';
 import type { Timing } from './timing';
 
 /** A minute either way, with room for a change of frame rate on top. */
@@ -9,7 +10,7 @@ const OFFSET_COUNT = (2 * MAX_OFFSET_MS) / OFFSET_STEP_MS + 1;
 /** Fewer cues than this can match a wrong timing by chance. */
 export const MIN_CUES = 12;
 /** Cues that start closer together than this are a visual effect, and count as one. */
-export const MIN_START_GAP_MS = 250;
+const MIN_START_GAP_MS = 250;
 /** Offsets within 1.5 s of the best one score well because of it, so they are not compared with it. */
 const PEAK_RADIUS_STEPS = 1500 / OFFSET_STEP_MS;
 
@@ -23,6 +24,16 @@ export interface Peak extends ScoredTiming {
   /** The scores of the offsets on either side of it, which show what chance gives. */
   before: number[];
   after: number[];
+}
+
+/** The cues in time order, with only the first of those that start almost together. */
+export function withoutEffects<T extends Span>(cues: T[]): T[] {
+  const kept: T[] = [];
+  for (const cue of [...cues].sort((a, b) => a.startMs - b.startMs)) {
+    const gapMs = cue.startMs - (kept.at(-1)?.startMs ?? -Infinity);
+    if (gapMs >= MIN_START_GAP_MS) kept.push(cue);
+  }
+  return kept;
 }
 
 /** A score for each offset, in steps from -MAX_OFFSET_MS up. */

@@ -1,4 +1,4 @@
-import { missingForStage } from '../../domain/laps/stages';
+import { isStageAvailable } from '../../domain/laps/stages';
 import { changeTracks } from '../../domain/lines/changeTracks';
 import type { Drafts } from '../../domain/lines/drafts';
 import {
@@ -56,7 +56,7 @@ export function planSubtitles(
       before,
       after,
       successors,
-      resetsStage: missingForStage(film.currentStage, available) !== undefined,
+      resetsStage: !isStageAvailable(film.currentStage, available),
       seemsAnotherFilm: seemsAnotherFilm(before, after, successors),
       droppedMasteryCount: Object.entries(masteries).filter(
         ([lineId, mastery]) => mastery !== 'new' && isDropped(lineId),

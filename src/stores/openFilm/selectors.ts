@@ -27,7 +27,7 @@ export const selectIsVideoMissing = (state: RootState): boolean =>
   selectOpenEntry(state).isVideoMissing;
 
 export const selectIsRestarting = (state: RootState): boolean =>
-  selectOpenEntry(state).isRestarting === true;
+  selectOpenEntry(state).isRestarting;
 
 export const selectLaps = (state: RootState): Stage[] =>
   selectOpenEntry(state).laps;

@@ -13,7 +13,7 @@ import {
 } from '../../domain/laps/progress';
 import type { LapSession } from '../../domain/laps/session';
 import {
-  missingForMode,
+  isModeAvailable,
   MODE_OF_STAGE,
   SLOTS_OF_MODE,
   type SubtitleMode,
@@ -145,7 +145,7 @@ export function selectLoopedLine(state: RootState): Line | undefined {
 export function selectSubtitleMode(state: RootState): SubtitleMode {
   const { subtitleMode, currentStage } = selectFilm(state);
   return subtitleMode &&
-    !missingForMode(subtitleMode, selectAvailableSubtitles(state))
+    isModeAvailable(subtitleMode, selectAvailableSubtitles(state))
     ? subtitleMode
     : MODE_OF_STAGE[currentStage];
 }

@@ -1,4 +1,5 @@
 import type { ShadowingOptions } from '../../domain/films/film';
+import type { Passage } from '../../domain/lines/passages';
 import type { Edge } from '../../domain/lines/trim';
 import { padSpan, type Span } from '../../domain/span';
 import { canPlay } from '../../domain/takes/audioOwner';
@@ -9,6 +10,7 @@ import { logError } from '../../utils/logError';
 import { setFilmOptions } from '../library/changeFilm';
 import { changeTrim } from '../openFilm/lineWork';
 import { selectFilm, selectIsVideoMissing } from '../openFilm/selectors';
+import { loadPassageSound, loadSound } from '../sounds';
 import type { AsyncThunk, Thunk } from '../store';
 import { failureResolved, toastShown } from '../toast';
 import {
@@ -43,6 +45,20 @@ export function enterLine(
         }),
       );
     }
+  };
+}
+
+/** Analyses the passage, then what its take is compared with, and then the next passage in advance. */
+export function loadSounds(
+  passage: Passage,
+  next: Passage | undefined,
+  isWanted: () => boolean,
+): AsyncThunk {
+  return async (dispatch, getState) => {
+    await dispatch(loadPassageSound(passage, isWanted));
+    if (!isWanted()) return;
+    await dispatch(loadSound(selectReference(getState(), passage), isWanted));
+    if (next) await dispatch(loadPassageSound(next, isWanted));
   };
 }
 

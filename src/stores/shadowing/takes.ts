@@ -1,6 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import type { Passage } from '../../domain/lines/passages';
 import type { Take } from '../../domain/takes/take';
 import type { RecordedSound } from '../../services/audio/Audio';
 import {
@@ -12,11 +11,10 @@ import {
 import { filePath } from '../../services/files/paths';
 import { logError } from '../../utils/logError';
 import { deleteFiles } from '../files';
-import { loadSound } from '../sounds';
 import type { AsyncThunk } from '../store';
 import { toastShown } from '../toast';
 import { tryWriting } from '../trySaving';
-import { selectReference, selectSentence } from './selectors';
+import { selectSentence } from './selectors';
 import {
   takeAdded,
   takeAnalysed,
@@ -40,16 +38,6 @@ export function loadTakes(lineId: string): AsyncThunk {
     for (const take of [...takes].reverse()) {
       if (!take.speech) await dispatch(analyseTake(take));
     }
-  };
-}
-
-export function loadReferenceSound(
-  passage: Passage,
-  isWanted: () => boolean,
-): AsyncThunk {
-  return async (dispatch, getState) => {
-    if (isWanted())
-      await dispatch(loadSound(selectReference(getState(), passage), isWanted));
   };
 }
 
