@@ -187,7 +187,6 @@ it('does not credit film that played at 2x with no ticks, once the speed drops',
   expect(viewer.session().coveredIntervals).toEqual([[40_000, 41_000]]);
 });
 
-
 it('does not take a jump made during a pause for a late Play', async () => {
   const viewer = await startViewing('ios');
   await viewer.watch(5000);
