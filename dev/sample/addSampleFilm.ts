@@ -17,6 +17,7 @@ import { importVideo } from '../../src/stores/library/importVideo';
 import { saveNote, setMastery } from '../../src/stores/openFilm/lineWork';
 import { openFilm } from '../../src/stores/openFilm/openFilm';
 import { selectEnglishLines } from '../../src/stores/openFilm/selectors';
+import { adjustSubtitles } from '../../src/stores/openFilm/timing';
 import { selectViewing } from '../../src/stores/playback/selectors';
 import { saveTake } from '../../src/stores/shadowing/takes';
 import { required } from '../../src/utils/required';
@@ -65,6 +66,8 @@ async function importSample({ store }: RunningApp): Promise<void> {
     }),
   );
   await store.dispatch(openFilm(FILM_ID));
+  // The subtitles were timed from this very sound, but a minute is too short for a fit to be sure.
+  await store.dispatch(adjustSubtitles('english', { syncStatus: 'inStep' }));
 }
 
 async function addLaps({ store, dependencies }: RunningApp): Promise<void> {

@@ -117,6 +117,8 @@ test('notes, subtitles and settings', async ({ page, t, shoot }) => {
   await tap(page, t('subtitles.title'));
   await page.waitForTimeout(1500);
   await shoot('subtitles');
+  await tap(page, t('common.later', { name: t('subtitles.english.name') }));
+  await shoot('subtitles-by-hand');
   await tap(page, t('subtitles.english.remove'));
   await shoot('subtitles-remove');
 });

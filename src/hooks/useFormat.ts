@@ -9,6 +9,8 @@ interface Format {
   seconds(ms: number, decimals: number): string;
   /** Seconds with their sign, as in +0.25 s. */
   shift(ms: number, decimals: number): string;
+  /** Adds a speed other than 1× to a label. */
+  withSpeed(label: string, speed: number): string;
   day(isoTime: string): string;
   dayAndTime(isoTime: string): string;
 }
@@ -50,6 +52,10 @@ export function useFormat(): Format {
     return ms > 0 ? `+${amount}` : `−${amount}`;
   }
 
+  function withSpeed(label: string, speed: number): string {
+    return speed === 1 ? label : `${label} · ${t('player.times', { speed })}`;
+  }
+
   function day(isoTime: string): string {
     const date = new Date(isoTime);
     if (isDaysAgo(date, 0)) return t('common.today');
@@ -72,7 +78,7 @@ export function useFormat(): Format {
     return isDaysAgo(date, 0) ? time : `${day(isoTime)} ${time}`;
   }
 
-  return { size, length, seconds, shift, day, dayAndTime };
+  return { size, length, seconds, shift, withSpeed, day, dayAndTime };
 }
 
 function isDaysAgo(date: Date, days: number): boolean {

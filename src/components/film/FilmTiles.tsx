@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { SyncStatus } from '../../domain/lines/tracks';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectEnglishLines,
@@ -13,6 +14,12 @@ import { RaisedButton } from '../ui/RaisedButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
+/** Loops may hold the wrong words while a fit runs, and after one that found nothing. */
+const SYNC_ICONS: Partial<Record<SyncStatus, IconName>> = {
+  pending: 'hourglass-outline',
+  unsure: 'alert-circle-outline',
+};
+
 interface Props {
   onOpen(screen: 'Sentences' | 'Notes' | 'Subtitles'): void;
 }
@@ -23,6 +30,7 @@ export function FilmTiles({ onOpen }: Props): ReactElement {
   const total = useAppSelector(selectEnglishLines).length;
   const noteCount = useAppSelector(state => state.openFilm.notes.length);
   const { english, native } = useAppSelector(selectTracks);
+  const { syncStatus = 'unchecked' } = english ?? native ?? {};
   const languages = [english, native].flatMap(track =>
     track ? [track.language.slice(0, 2).toUpperCase()] : [],
   );
@@ -42,7 +50,7 @@ export function FilmTiles({ onOpen }: Props): ReactElement {
         onPress={() => onOpen('Notes')}
       />
       <Tile
-        icon="text-outline"
+        icon={SYNC_ICONS[syncStatus] ?? 'text-outline'}
         label={t('subtitles.title')}
         figure={languages.join('·')}
         onPress={() => onOpen('Subtitles')}

@@ -82,7 +82,8 @@ export function SubtitleStep({
         {draft && !refusal && (
           <Chip
             label={t(`subtitles.${slot}.remove`)}
-            text={t('common.remove')}
+            icon="trash-outline"
+            text=""
             onPress={() => subtitles.remove(slot)}
           />
         )}

@@ -90,8 +90,9 @@ function Shadowing({
   const goTo = (line: Line): void =>
     navigation.setParams({ lineId: line.id, keepsBookmark: false });
 
+  const noted = passage.lines.find(({ id }) => notedIds.has(id));
+
   function openNotes(): void {
-    const noted = passage.lines.find(({ id }) => notedIds.has(id));
     navigation.navigate(noted ? 'Notes' : 'NoteEditor', {
       lineId: (noted ?? passage.first).id,
     });
@@ -117,7 +118,7 @@ function Shadowing({
           }
           action={
             <IconButton
-              icon="document-text-outline"
+              icon={noted ? 'document-text' : 'document-text-outline'}
               label={t('notes.ofLine')}
               onPress={openNotes}
             />

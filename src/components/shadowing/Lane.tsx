@@ -94,7 +94,7 @@ const useStyles = themedStyles(palette => ({
     marginTop: -10,
     marginBottom: -5,
   },
-  canvas: { flexGrow: 1, minHeight: 44, overflow: 'hidden' },
+  canvas: { flexGrow: 1, minHeight: 30, overflow: 'hidden' },
   empty: {
     flexGrow: 1,
     paddingHorizontal: 16,

@@ -25,8 +25,8 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The picture gets only the height that is left once the waveforms have this much. */
-const MIN_CARD_HEIGHT = 244;
+/** The picture shrinks first and the waveforms next. Only then does the picture go. */
+const CARD_HEIGHT = { min: 190, usual: 244 };
 const PICTURE_HEIGHT = { min: 64, phone: 124, tablet: 240 };
 const GAP = 8;
 /** How many letters fit in two rows of the large type. */
@@ -38,14 +38,15 @@ export function LineLayout({
   children,
 }: PropsWithChildren<{ passage: Passage }>): ReactElement {
   const { VideoView } = useDependencies().practicePlayer;
-  const { isTablet } = useScreenShape();
+  const { isShort, isTablet } = useScreenShape();
   const aspectRatio =
     useAppSelector(state => selectFilm(state).aspectRatio) ?? 16 / 9;
   const [area, onAreaLayout] = useSize();
   const [text, onTextLayout] = useSize();
 
+  const room = area.height - text.height - 2 * GAP;
   const height = Math.min(
-    area.height - text.height - MIN_CARD_HEIGHT - 2 * GAP,
+    Math.max(room - CARD_HEIGHT.usual, PICTURE_HEIGHT.min),
     area.width / aspectRatio,
     isTablet ? PICTURE_HEIGHT.tablet : PICTURE_HEIGHT.phone,
   );
@@ -54,7 +55,7 @@ export function LineLayout({
     <ScrollArea gap={GAP} onLayout={onAreaLayout}>
       <VideoFrame
         isRounded
-        isHidden={height < PICTURE_HEIGHT.min}
+        isHidden={isShort || room - height < CARD_HEIGHT.min}
         style={[styles.picture, { height, aspectRatio }]}
       >
         <VideoView />

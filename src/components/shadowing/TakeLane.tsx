@@ -40,7 +40,7 @@ export function TakeLane({
   const format = useFormat();
   const isPlaying = useAppSelector(state => state.shadowing.isTakePlaying);
   const [isListOpen, setIsListOpen] = useState(false);
-  const number = takes.indexOf(take) + 1;
+  const name = t('shadowing.take', { number: takes.indexOf(take) + 1 });
 
   return (
     <>
@@ -51,7 +51,7 @@ export function TakeLane({
             onPress={() => setIsListOpen(true)}
           >
             <Text type="label" colour="violet">
-              {t('shadowing.mine')} · {t('shadowing.take', { number })}
+              {t('shadowing.mine')} · {format.withSpeed(name, take.speed)}
             </Text>
             <Icon name="caret-down" size={11} colour="violet" />
           </HeadingButton>

@@ -71,7 +71,10 @@ export function TakesSheet({ takes, chosen, onClose }: Props): ReactElement {
             <View style={layout.fill}>
               <ListRow
                 role="radio"
-                label={t('shadowing.take', numberOf(take))}
+                label={format.withSpeed(
+                  t('shadowing.take', numberOf(take)),
+                  take.speed,
+                )}
                 detail={`${format.seconds(lengthOf(voiceOf(take)), 1)} · ${format.dayAndTime(take.createdAt)}`}
                 isOn={take === chosen}
                 endIcon={

@@ -75,11 +75,7 @@ export function TimingControls({ slot, track, preview }: Props): ReactElement {
     <>
       <SyncMessage slot={slot} track={track} />
       <Stepper
-        label={
-          timing.rate === 1
-            ? t('subtitles.timing')
-            : `${t('subtitles.timing')} · ${t('player.times', { speed: timing.rate })}`
-        }
+        label={format.withSpeed(t('subtitles.timing'), timing.rate)}
         name={t(`subtitles.${slot}.name`)}
         valueAfter={steps => format.shift(timing.offsetMs + steps * STEP_MS, 1)}
         onStep={steps => shift(steps * STEP_MS)}

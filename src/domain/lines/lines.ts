@@ -1,6 +1,6 @@
-import type { Span } from '../span';
+import { isMostlyWithin, type Span } from '../span';
 import { alignCues } from '../subtitles/alignCues';
-import type { Cue } from '../subtitles/cue';
+import { type Cue, MAX_SPOKEN_MS } from '../subtitles/cue';
 import { hasSpokenWords, unwrapRows } from '../subtitles/spokenText';
 import {
   cueId,
@@ -45,10 +45,11 @@ export function buildLines(
 
 /** Whether a cue, in film time, is within the film and has something to say. */
 export function makesLine(cue: Cue, durationMs: number): boolean {
-  return (
-    Math.min(cue.endMs, durationMs) - cue.startMs >= MIN_LINE_MS &&
-    hasSpokenWords(cue.text)
-  );
+  const shownMs = Math.min(cue.endMs, durationMs) - cue.startMs;
+  const isWatermark =
+    shownMs > MAX_SPOKEN_MS &&
+    isMostlyWithin({ startMs: 0, endMs: durationMs }, cue);
+  return shownMs >= MIN_LINE_MS && !isWatermark && hasSpokenWords(cue.text);
 }
 
 /** Only a line in English can be shadowed and mastered. */

@@ -46,8 +46,8 @@ const NEARBY_STEPS = 15_000 / OFFSET_STEP_MS;
 const MIN_RATE_GAIN = 1.03;
 /** Close rates score alike, so reading goes on until one leads by this many times. */
 const SETTLED_RATE_RATIO = 1.3;
-/** Neither chance nor a file for another cut, which has a second peak, leads by this many times. */
-const DECISIVE_LEAD_RATIO = 2.5;
+/** A file for another cut has a second peak, which a few excerpts can miss. */
+const SETTLED_LEAD_RATIO = 2.5;
 
 /** The usual time by which a cue starts before its words. Subtitlers differ by 300 ms either way. */
 const CUE_LEAD_MS = 100;
@@ -183,18 +183,17 @@ function addScores(
 }
 
 function isClear({ score, runnerUpScore, before, after }: Peak): boolean {
-  const standsOutAmong = (others: number[]): boolean =>
-    score > MIN_Z_SCORE * rootMeanSquare(others);
-  if (!standsOutAmong([...before, ...after])) return false;
-  if (score > DECISIVE_LEAD_RATIO * runnerUpScore) return true;
-
-  // Scores vary most where a scene's cues pass over a scene of talk, so a peak
-  // with a smaller lead must also stand out among the offsets near it.
-  const nearby = [
+  // Scores vary most where a scene's cues pass over a scene of talk, so the peak
+  // must also stand out among the rises near it. The troughs there are its own.
+  const nearbyRises = [
     ...before.slice(-NEARBY_STEPS),
     ...after.slice(0, NEARBY_STEPS),
-  ];
-  return score > MIN_LEAD_RATIO * runnerUpScore && standsOutAmong(nearby);
+  ].filter(other => other > 0);
+  const spread = Math.max(
+    rootMeanSquare(nearbyRises),
+    rootMeanSquare([...before, ...after]),
+  );
+  return score > MIN_Z_SCORE * spread && score > MIN_LEAD_RATIO * runnerUpScore;
 }
 
 /** Speech activity averages zero, so this is the deviation of scores that chance gives. */
@@ -219,7 +218,7 @@ function countHeard(
 function isSettled(best: Peak, peaks: Peak[]): boolean {
   const otherRates = peaks.filter(peak => peak !== best);
   return (
-    best.score > DECISIVE_LEAD_RATIO * best.runnerUpScore &&
+    best.score > SETTLED_LEAD_RATIO * best.runnerUpScore &&
     otherRates.every(({ score }) => best.score > SETTLED_RATE_RATIO * score)
   );
 }

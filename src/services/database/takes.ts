@@ -40,18 +40,6 @@ export async function updateTakeSpeech(
   await db.update(takes).set({ speech }).where(eq(takes.id, id));
 }
 
-/** In another cut of the film the old times hold other words, so takes go back to their lines. */
-export async function clearTakeSpans(db: Db, filmId: string): Promise<void> {
-  const filmLines = db
-    .select({ id: lines.id })
-    .from(lines)
-    .where(eq(lines.filmId, filmId));
-  await db
-    .update(takes)
-    .set({ span: null })
-    .where(inArray(takes.lineId, filmLines));
-}
-
 export async function deleteTake(db: Db, id: string): Promise<void> {
   await db.delete(takes).where(eq(takes.id, id));
 }

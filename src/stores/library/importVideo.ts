@@ -9,7 +9,6 @@ import type { VideoProblem } from '../../domain/films/video';
 import type { Db } from '../../services/database/repository';
 import { deleteAnalyses } from '../../services/database/sounds';
 import { requestRefit } from '../../services/database/subtitles';
-import { clearTakeSpans } from '../../services/database/takes';
 import type { ExternalFile, FileStore } from '../../services/files/FileStore';
 import { filePath } from '../../services/files/paths';
 import { inspectStoredVideo } from '../../services/media/inspectVideo';
@@ -73,16 +72,14 @@ export function replaceVideo(
 ): AsyncThunk<boolean> {
   return async (dispatch, getState, { analyser }) => {
     const { film } = selectEntry(getState(), filmId);
-    const isSameCut = isSameLength(film, video);
 
     async function forgetOldSound(db: Db): Promise<void> {
       await deleteAnalyses(db, filmId);
       await requestRefit(db, filmId);
-      if (!isSameCut) await clearTakeSpans(db, filmId);
     }
 
     const isSaved = await dispatch(
-      isSameCut
+      isSameLength(film, video)
         ? changeFilm(
             filmId,
             { ...video, durationMs: film.durationMs },

@@ -17,7 +17,7 @@ import { selectAudioSource, selectDurationMs, selectTracks } from './selectors';
 import { fitEnded, fitProgressed, tracksAdjusted } from './slice';
 
 /** While anything plays or records, the fit rests this long before each excerpt. */
-const REST_MS = 500;
+const REST_MS = 150;
 
 export function adjustSubtitles(
   slot: SubtitleSlot,

@@ -51,11 +51,16 @@ export function selectPracticeSpan(state: RootState): Span {
   return state.shadowing.phrase ?? selectLoopSpan(state, selectPassage(state));
 }
 
-/** The film that the take was recorded to. */
-export function selectTakeSpan(state: RootState, take: Take): Span {
-  return (
-    take.span ?? selectLoopSpan(state, selectLinePassage(state, take.lineId))
+/** The film that the take was recorded to, or its whole line if new timing has moved the line away from that. */
+export function selectTakeSpan(state: RootState, { span, lineId }: Take): Span {
+  const line = selectLoopSpan(state, selectLinePassage(state, lineId));
+  if (!span) return line;
+
+  const sentence = selectSentence(state, lineId);
+  const isPartOfSentence = [sentence, selectLoopSpan(state, sentence)].some(
+    whole => isMostlyWithin(span, whole),
   );
+  return isPartOfSentence || isMostlyWithin(line, span) ? span : line;
 }
 
 /** The passage's takes, oldest first. Undefined while they load. */

@@ -12,14 +12,17 @@ import {
   control,
   openApp,
   openFilmHome,
+  openShadowing,
   phone,
   pick,
+  recordTake,
   restartApp,
   setUpPhone,
   slowDown,
   tap,
   wait,
 } from '../../../../test/learner';
+import { FIRST_LINE } from '../../../../test/voices';
 import { readSubtitles } from '../../../domain/subtitles/readSubtitles';
 
 describe('by hand, the timing', () => {
@@ -58,6 +61,24 @@ describe('by hand, the timing', () => {
     await tap('Tap when you hear this line');
 
     expect(screen.getByText('−6.0 s')).toBeOnTheScreen();
+  });
+
+  it('takes a line away from the film that its take was recorded to, and the take follows', async () => {
+    await openShadowing({
+      english: [[8, 10, 'Is the bridge open?']],
+      native: null,
+    });
+    await recordTake(FIRST_LINE);
+    for (const button of ['Back', 'Back', 'Manage subtitles'])
+      await tap(button);
+    await wait(2300 - phone.practicePlayer.positionMs);
+
+    await tap('Tap when you hear this line');
+    for (const button of ['Back', 'Sentences', /^Is the bridge/])
+      await tap(button);
+    await wait(1000);
+
+    expect(screen.getByLabelText('Rhythm, 3 of 3')).toBeOnTheScreen();
   });
 
   it('is stretched from 25 to 23.976 fps by "Drifts early"', async () => {
@@ -180,13 +201,13 @@ describe('English subtitles that are 7 s late', () => {
     expect(screen.getByText('0 of 90 mastered')).toBeOnTheScreen();
   });
 
-  it('are read at most twice a second while a lap plays', async () => {
+  it('are read with rests between excerpts while a lap plays', async () => {
     slowDown('open', 1000);
     await tap(/^Low Tide/);
 
     await tap('Start lap');
     await wait(2000);
 
-    expect(phone.services.decodeAudio).toHaveBeenCalledTimes(3);
+    expect(phone.services.decodeAudio).toHaveBeenCalledTimes(5);
   });
 });

@@ -1,4 +1,4 @@
-import { buildLines, hasEnglish } from '../lines';
+import { buildLines } from '../lines';
 import { trackOf } from './trackOf';
 
 const FILM_MS = 60_000;
@@ -64,7 +64,7 @@ it('gives each speaker a row', () => {
   expect(line.english).toBe('- Coming?\n- In a minute.');
 });
 
-it('keeps a film-long credit out of every translation', () => {
+it('keeps a film-long credit out of the lines and their translations', () => {
   const lines = linesOf(
     trackOf('en', [
       [10, 12, 'Now.'],
@@ -77,10 +77,7 @@ it('keeps a film-long credit out of every translation', () => {
     ]),
   );
 
-  expect(lines.filter(hasEnglish).map(line => line.native)).toEqual([
-    'Ahora.',
-    'Vete.',
-  ]);
+  expect(lines.map(line => line.native)).toEqual(['Ahora.', 'Vete.']);
 });
 
 it('moves each track by its own timing', () => {
