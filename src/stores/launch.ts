@@ -76,6 +76,7 @@ export async function launch(services: Services): Promise<RunningApp> {
 export async function eraseLibrary(services: Services): Promise<void> {
   await services.files.remove(FILMS_FOLDER);
   await services.repository.destroy();
+  await services.preferences.clear();
 }
 
 async function loadLibrary(db: Db): Promise<StoredFilm[]> {

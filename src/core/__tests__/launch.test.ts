@@ -92,12 +92,14 @@ describe.each([
 
   it('starts again after a question', async () => {
     await launchAfter(damage);
+    await phone.services.preferences.save({ nativeLanguage: 'fr' });
 
     await tap('Start again');
     await tap('Delete everything');
 
     expect(screen.getByText('One film, a hundred times')).toBeOnTheScreen();
     expect(phone.files.paths()).toEqual([]);
+    expect(await phone.services.preferences.load()).toEqual({});
   });
 });
 
