@@ -25,7 +25,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The picture shrinks first and the waveforms next. Only then does the picture go. */
+/** The picture shrinks first, and then the waveforms. On a short screen, the picture goes instead. */
 const CARD_HEIGHT = { min: 190, usual: 244 };
 const PICTURE_HEIGHT = { min: 64, phone: 124, tablet: 240 };
 const GAP = 8;
@@ -45,6 +45,7 @@ export function LineLayout({
   const [text, onTextLayout] = useSize();
 
   const room = area.height - text.height - 2 * GAP;
+  const minCardHeight = isShort ? CARD_HEIGHT.usual : CARD_HEIGHT.min;
   const height = Math.min(
     Math.max(room - CARD_HEIGHT.usual, PICTURE_HEIGHT.min),
     area.width / aspectRatio,
@@ -55,7 +56,7 @@ export function LineLayout({
     <ScrollArea gap={GAP} onLayout={onAreaLayout}>
       <VideoFrame
         isRounded
-        isHidden={isShort || room - height < CARD_HEIGHT.min}
+        isHidden={room - minCardHeight < PICTURE_HEIGHT.min}
         style={[styles.picture, { height, aspectRatio }]}
       >
         <VideoView />
