@@ -46,3 +46,9 @@ export function correlation(a: number[], b: number[]): number {
   });
   return products / (Math.sqrt(squaresA * squaresB) || 1);
 }
+
+/** At most so many items, evenly spaced. */
+export function spreadSample<T>(items: T[], maxCount: number): T[] {
+  const step = Math.ceil(items.length / maxCount);
+  return items.filter((_, at) => at % step === 0);
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { SyncStatus } from '../../domain/lines/tracks';
+import { leadingSlot, type SyncStatus } from '../../domain/lines/tracks';
 import { useAppSelector } from '../../hooks/store';
 import {
   selectEnglishLines,
@@ -29,9 +29,9 @@ export function FilmTiles({ onOpen }: Props): ReactElement {
   const { mastered } = useAppSelector(selectMasteryCounts);
   const total = useAppSelector(selectEnglishLines).length;
   const noteCount = useAppSelector(state => state.openFilm.notes.length);
-  const { english, native } = useAppSelector(selectTracks);
-  const { syncStatus = 'unchecked' } = english ?? native ?? {};
-  const languages = [english, native].flatMap(track =>
+  const tracks = useAppSelector(selectTracks);
+  const syncStatus = tracks[leadingSlot(tracks)]?.syncStatus ?? 'unchecked';
+  const languages = [tracks.english, tracks.native].flatMap(track =>
     track ? [track.language.slice(0, 2).toUpperCase()] : [],
   );
 

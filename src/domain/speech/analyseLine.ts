@@ -3,6 +3,7 @@ import { quantile } from '../../utils/statistics';
 import { lengthOf, type Span } from '../span';
 import { analyseSpeechInSteps, runToEnd } from './analyseSpeech';
 import { framesOf, sliceRange } from './frameRange';
+import { decibels } from './loudness';
 import { separateVoice } from './separateVoice';
 import { ANALYSIS_RATE, FRAME_MS, type Speech } from './speech';
 
@@ -65,7 +66,7 @@ function dbAboveResidue({ levels, pitchHz }: Speech): number {
   const unvoiced = levels.filter(
     (_, i) => !pitchHz[i - 1] && !pitchHz[i] && !pitchHz[i + 1],
   );
-  return Math.round(20 * Math.log10(1 / quantile(unvoiced, RESIDUE_QUANTILE)));
+  return Math.round(decibels(1 / quantile(unvoiced, RESIDUE_QUANTILE)));
 }
 
 /** An edge moves out only if the words run past it and reach a pause soon enough. */

@@ -27,3 +27,7 @@ export function loudnessOf(framesDb: number[], cue: FrameRange): Loudness {
   const floorDb = Math.min(peakDb, quantile(recordedDb, FLOOR_QUANTILE));
   return { framesDb, sustainedDb, peakDb, floorDb };
 }
+
+export function decibels(level: number): number {
+  return 20 * Math.log10(level);
+}

@@ -1,6 +1,7 @@
 import { correlation } from '../../utils/statistics';
 import type { Span } from '../span';
 import { type FrameRange, framesOf, sliceRange } from './frameRange';
+import { decibels } from './loudness';
 import { melodyOf } from './melody';
 import { FRAME_MS, type Speech } from './speech';
 
@@ -38,11 +39,11 @@ export function audibleFrames(
   rangeDb: number,
 ): FrameRange {
   const { start, end } = framesOf(voice);
-  const isAudible = (level: number, i: number) =>
-    i >= start && i < end && decibels(level) > -AUDIBLE_RANGE_SHARE * rangeDb;
+  const isWord = (level: number, i: number) =>
+    i >= start && i < end && isAudible(decibels(level), rangeDb);
   return {
-    start: levels.findIndex(isAudible),
-    end: levels.findLastIndex(isAudible) + 1,
+    start: levels.findIndex(isWord),
+    end: levels.findLastIndex(isWord) + 1,
   };
 }
 
@@ -89,21 +90,19 @@ export function utteranceOf(
   words: FrameRange,
   rangeDb: number,
 ): Utterance {
-  const isAudible = (frame: Frame) =>
-    frame.loudnessDb > -AUDIBLE_RANGE_SHARE * rangeDb;
   const all = sliceRange(
     words,
     melodyOf(speech).map((semitones, i) => ({
       atMs: i * FRAME_MS,
       loudnessDb: Math.max(-rangeDb, decibels(speech.levels[i] ?? 0)),
-      trebleDb: Math.max(-rangeDb * 1, speech.trebleDb[i] ?? 0),
+      trebleDb: Math.max(-rangeDb, speech.trebleDb[i] ?? 0),
       semitones,
     })),
   );
   const frames = all.filter((_, i) =>
     all
       .slice(Math.max(0, i - MAX_CLOSURE_MS / FRAME_MS), i + 1)
-      .some(isAudible),
+      .some(frame => isAudible(frame.loudnessDb, rangeDb)),
   );
   return {
     frames,
@@ -122,6 +121,6 @@ function spread(first: number, last: number, length: number): number[] {
   return Array.from({ length }, (_, i) => Math.round(first + i * stride));
 }
 
-function decibels(level: number): number {
-  return 20 * Math.log10(level);
+function isAudible(loudnessDb: number, rangeDb: number): boolean {
+  return loudnessDb > -AUDIBLE_RANGE_SHARE * rangeDb;
 }

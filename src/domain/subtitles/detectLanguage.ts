@@ -1,5 +1,6 @@
 import { francAll } from 'franc-min';
 
+import { spreadSample } from '../../utils/statistics';
 import { LANGUAGES } from '../languages';
 import type { Cue } from './cue';
 
@@ -32,9 +33,7 @@ const TRADITIONAL =
 export function detectNativeLanguage(
   cues: Pick<Cue, 'text'>[],
 ): string | undefined {
-  const step = Math.ceil(cues.length / SAMPLE_CUES);
-  const text = cues
-    .filter((_, at) => at % step === 0)
+  const text = spreadSample(cues, SAMPLE_CUES)
     .map(cue => cue.text)
     .join(' ');
   const count = (letters: RegExp): number => text.match(letters)?.length ?? 0;

@@ -1,5 +1,5 @@
 import { firstIndexWhere } from '../../utils/firstIndexWhere';
-import { median, sum } from '../../utils/statistics';
+import { median, spreadSample, sum } from '../../utils/statistics';
 import { nearestStart, type Span } from '../span';
 import { AS_WRITTEN, RATES, type Timing } from './timing';
 import {
@@ -46,11 +46,6 @@ export function findSync(cues: Span[], reference: Span[]): Timing | null {
   const { rate, offsetMs } = best;
   const isInStep = rate === 1 && Math.abs(offsetMs) < IN_STEP_MS;
   return isInStep ? AS_WRITTEN : { rate, offsetMs };
-}
-
-function spreadSample(cues: Span[], maxCount: number): Span[] {
-  const step = Math.ceil(cues.length / maxCount);
-  return cues.filter((_, at) => at % step === 0);
 }
 
 /** Each start votes for every offset that would put it on a target. */
